@@ -1,0 +1,47 @@
+export { bytesToHex, hexToBytes } from '@noble/hashes/utils';
+
+/** Takes a list rather than arguments, which a long dive's packets would overflow. */
+export function joinBytes(parts: readonly ArrayLike<number>[]): Uint8Array {
+  const joined = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let at = 0;
+  for (const part of parts) {
+    joined.set(part, at);
+    at += part.length;
+  }
+  return joined;
+}
+
+export function splitBytes(bytes: Uint8Array, size: number): Uint8Array[] {
+  return Array.from({ length: Math.ceil(bytes.length / size) }, (_, part) =>
+    bytes.subarray(part * size, (part + 1) * size),
+  );
+}
+
+export function sameBytes(a: ArrayLike<number>, b: ArrayLike<number>): boolean {
+  if (a.length !== b.length) return false;
+  for (let at = 0; at < a.length; at++) if (a[at] !== b[at]) return false;
+  return true;
+}
+
+export function isFilledWith(bytes: Uint8Array, value: number): boolean {
+  for (let at = 0; at < bytes.length; at++) if (bytes[at] !== value) return false;
+  return true;
+}
+
+/** Up to four bytes, lowest first. A negative value comes out as two's complement. */
+export function littleEndian(value: number, size: number): number[] {
+  return Array.from({ length: size }, (_, at) => (value >>> (8 * at)) & 0xff);
+}
+
+export function bigEndian(value: number, size: number): number[] {
+  return littleEndian(value, size).reverse();
+}
+
+export function asciiBytes(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}
+
+/** For messages: `hex(0x8010)` is `8010`. */
+export function hex(value: number): string {
+  return value.toString(16).toUpperCase().padStart(2, '0');
+}

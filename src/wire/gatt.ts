@@ -1,0 +1,64 @@
+import type { Fault } from '@/models/fault';
+
+import type { Cancel } from './timer';
+
+/** Whole UUIDs in lower case. Look-alike services abound, so nothing is chosen by its properties. */
+export interface Characteristic {
+  service: string;
+  uuid: string;
+}
+
+export interface WriteTarget extends Characteristic {
+  withResponse: boolean;
+}
+
+export interface PacketSource extends Characteristic {
+  mode: 'notify' | 'indicate';
+}
+
+/** One open connection. Its calls reject with a `Fault`. */
+export interface Gatt {
+  /** As granted. A packet holds three bytes fewer. */
+  readonly mtu: number;
+  hasService(uuid: string): boolean;
+  /** Resolves once the subscription should be live. `onPacket` must only queue. */
+  subscribe(source: PacketSource, onPacket: (packet: Uint8Array) => void): Promise<void>;
+  /** Several packets are queued in one tick, with nothing between them. */
+  write(target: WriteTarget, packets: readonly Uint8Array[]): Promise<void>;
+  read(characteristic: Characteristic): Promise<Uint8Array>;
+  /** Ends every subscription too. It never rejects, and can be called again. */
+  disconnect(): Promise<void>;
+}
+
+export interface ConnectOptions {
+  /** On Android. Elsewhere the system decides. */
+  requestLargeMtu: boolean;
+  refreshServices: boolean;
+  /** Called once if the link falls after connecting, but not for our own `disconnect`. */
+  onLost: (fault: Fault) => void;
+  signal?: AbortSignal;
+}
+
+export interface Advertisement {
+  bleId: string;
+  /** From this packet. */
+  localName: string | null;
+  /** The system's memory of the name, which can be another computer's. */
+  cachedName: string | null;
+  rssi: number | null;
+}
+
+export type RadioState = 'ready' | 'bluetooth-off' | 'permission-denied' | 'bluetooth-unsupported';
+
+/** The phone's Bluetooth. */
+export interface Radio {
+  /** Asks for permission if need be, and waits until the state is known. */
+  prepare(): Promise<RadioState>;
+  onStateChange(listener: (state: RadioState) => void): Cancel;
+  /** Unfiltered, with repeats. Only one scan runs at a time. */
+  scan(onAdvertisement: (seen: Advertisement) => void, onFault: (fault: Fault) => void): Cancel;
+  /** Devices that the system already holds, which do not advertise. */
+  connectedDevices(services: readonly string[]): Promise<Advertisement[]>;
+  /** Connects and discovers the services, once. On failure it leaves nothing open. */
+  connect(bleId: string, options: ConnectOptions): Promise<Gatt>;
+}

@@ -1,0 +1,41 @@
+import { isFault, type FaultKind } from '@/models/fault';
+
+/** A lost, late or garbled packet: asking again can cure it. */
+export const HICCUPS: readonly FaultKind[] = ['no-answer', 'bad-reply'];
+
+export interface RetryPlan {
+  /** In all, the first included. */
+  tries: number;
+  /** The faults worth another try; `HICCUPS` if left out. */
+  on?: readonly FaultKind[];
+  /** Runs between tries, typically to wait for quiet and drop stale input. */
+  recover?: (failedTries: number) => Promise<unknown>;
+}
+
+/** `attempt` is told how many tries have failed before it. */
+export async function retry<Result>(
+  { tries, on = HICCUPS, recover }: RetryPlan,
+  attempt: (failedTries: number) => Promise<Result>,
+): Promise<Result> {
+  for (let failedTries = 0; ; failedTries++) {
+    try {
+      return await attempt(failedTries);
+    } catch (error) {
+      if (failedTries + 1 >= tries || !isFault(error, ...on)) throw error;
+    }
+    await recover?.(failedTries + 1);
+  }
+}
+
+/** Gives null in place of the listed faults, for what is worth trying but not worth failing for. */
+export async function nullOn<Result>(
+  kinds: readonly FaultKind[],
+  attempt: Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await attempt;
+  } catch (error) {
+    if (isFault(error, ...kinds)) return null;
+    throw error;
+  }
+}

@@ -1,0 +1,72 @@
+import { cancelled, Fault } from '@/models/fault';
+
+import type { Cancel, Timer } from './timer';
+
+// A time-out that fires this late was frozen with the app, and packets may be queued behind it.
+const SUSPENDED_MS = 1000;
+
+/** Every wait on one link goes through here, so that a lost link or Cancel ends it at once. */
+export class Waits {
+  private readonly timer: Timer;
+  private readonly pending = new Set<(fault: Fault) => void>();
+  private loss: Fault | null = null;
+  private isCancelled = false;
+
+  constructor(timer: Timer) {
+    this.timer = timer;
+  }
+
+  get isLost(): boolean {
+    return this.loss !== null;
+  }
+
+  lose(fault: Fault): void {
+    this.loss ??= fault;
+    this.pending.forEach((abort) => abort(fault));
+  }
+
+  cancel(): void {
+    this.isCancelled = true;
+    this.pending.forEach((abort) => abort(cancelled()));
+  }
+
+  /** Lets the goodbye through after a Cancel. */
+  resume(): void {
+    this.isCancelled = false;
+  }
+
+  stopIfCancelled(): void {
+    if (this.isCancelled) throw cancelled();
+  }
+
+  /** Starts the work, unless the link is done for. With a null time-out no timer runs. */
+  within<Result>(timeoutMs: number | null, start: () => Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      this.stopIfCancelled();
+      if (this.loss) throw this.loss;
+      const work = start();
+      let stopTimer: Cancel | undefined;
+      const finish = (): void => {
+        stopTimer?.();
+        this.pending.delete(abort);
+      };
+      const abort = (error: unknown): void => {
+        finish();
+        reject(error);
+      };
+      const startTimer = (ms: number): void => {
+        const due = this.timer.now() + ms;
+        stopTimer = this.timer.after(ms, () => {
+          if (this.timer.now() - due > SUSPENDED_MS) startTimer(ms);
+          else abort(new Fault('no-answer', `Nothing came for ${ms} ms`));
+        });
+      };
+      this.pending.add(abort);
+      if (timeoutMs !== null) startTimer(timeoutMs);
+      work.then((result) => {
+        finish();
+        resolve(result);
+      }, abort);
+    });
+  }
+}
