@@ -1,0 +1,58 @@
+import type { Dive, DiveSource } from '@/models/dive';
+import type { Profile, Series } from '@/models/profile';
+import type { DiveMode } from '@/models/sample';
+import { decoModelText, densityText } from './decoSettings';
+import { decimal, HUNDREDTHS } from './quantities';
+
+const MODE_WORDS: Record<DiveMode, string | null> = {
+  oc: 'open circuit',
+  ccr: 'closed circuit',
+  scr: 'semi-closed circuit',
+  gauge: 'gauge',
+  freedive: 'freedive',
+  unknown: null,
+};
+
+/** With the brand, since Subsurface shows the model and nothing else. */
+export function fullModelName({ brand, model }: DiveSource): string {
+  return `${brand} ${model}`;
+}
+
+/** What UDDF has no field for, or importers do not read. It is part of the format, so in English. */
+export function noteText(dive: Dive, profile: Profile): string {
+  const water = [dive.salinity, withUnit(densityText(dive), 'kg/m³')].filter(Boolean).join(', ');
+  const ttsMin = Math.ceil(greatest(profile.ttsSec) / 60);
+  // Without stops the ceiling is in the waypoints.
+  const ceilingM = profile.stopDepthM ? greatest(profile.ceilingM) : 0;
+  const facts = [
+    ['Computer', computerText(dive.source)],
+    ['Mode', MODE_WORDS[dive.mode]],
+    ['Deco model', decoModelText(dive)],
+    ['Water', water],
+    ['Highest temperature', withUnit(decimal(dive.maxTempC, HUNDREDTHS), '°C')],
+    ['Longest time to surface', withUnit(decimal(ttsMin || null, HUNDREDTHS), 'min')],
+    ['Deepest ceiling', withUnit(decimal(ceilingM || null, HUNDREDTHS), 'm')],
+  ];
+  return facts
+    .filter(([, value]) => value)
+    .map(([label, value]) => `${label}: ${value}.`)
+    .join(' ');
+}
+
+function computerText(source: DiveSource): string {
+  const serial = source.serial && `, serial ${source.serial}`;
+  return `${fullModelName(source)} (${source.name})${serial}`;
+}
+
+function withUnit(number: string | null, unit: string): string | null {
+  return number && `${number} ${unit}`;
+}
+
+function greatest(series: Series = []): number {
+  let most = 0;
+  for (let at = 0; at < series.length; at++) {
+    const value = series[at];
+    if (value !== null && value > most) most = value;
+  }
+  return most;
+}

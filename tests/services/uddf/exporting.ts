@@ -1,0 +1,80 @@
+import { completeDive } from '@/models/completeDive';
+import type { Dive, DiveSource, RecordedDive } from '@/models/dive';
+import { packProfile, toProfile, unpackProfile } from '@/models/profile';
+import { newSample, type Sample } from '@/models/sample';
+import { writeUddf, type UddfJob, type UddfVariant } from '@/services/uddf/writeUddf';
+import { readUddf } from '../../support/uddf';
+
+export type Draft = Partial<RecordedDive> & { source?: Partial<DiveSource>; fingerprint?: string };
+
+export const AIR = { o2Pct: 21, hePct: 0 };
+export const EAN50 = { o2Pct: 50, hePct: 0 };
+export const TRIMIX = { o2Pct: 21, hePct: 35 };
+
+/** Ten seconds apart and 10 m deep, unless they say otherwise. */
+export function samples(...parts: Partial<Sample>[]): Sample[] {
+  return parts.map((part, at) => ({ ...newSample(at * 10, 10), ...part }));
+}
+
+export function jobFor(drafts: Draft[], variant: UddfVariant = 'standard') {
+  const packed = new Map<Dive, string>();
+  const dives = drafts.map(({ source, fingerprint, ...draft }, at) => {
+    const recorded: RecordedDive = {
+      startTime: '2025-03-14T09:30:00',
+      mode: 'oc',
+      rawDurationSec: 600,
+      samples: samples({}),
+      ...draft,
+    };
+    const dive: Dive = {
+      ...completeDive(recorded),
+      id: `${at}`,
+      deviceId: null,
+      fingerprint: fingerprint ?? `0${at}`,
+      source: {
+        key: 'shearwater/11/A1',
+        name: 'Main',
+        brand: 'Shearwater',
+        model: 'Perdix 2',
+        serial: 'A1',
+        firmware: '98',
+        ...source,
+      },
+      parserVersion: 1,
+      downloadedAt: '2025-03-20T16:00:00Z',
+    };
+    packed.set(dive, packProfile(toProfile(recorded.samples)));
+    return dive;
+  });
+  const writes: { text: string; divesWritten: number }[] = [];
+  const job: UddfJob = {
+    variant,
+    generator: { name: 'Exporter', version: '1.2.3', createdAt: '2025-03-20T18:00:00+02:00' },
+    async *pages() {
+      for (let at = 0; at < dives.length; at += 2) yield dives.slice(at, at + 2);
+    },
+    profileOf: async (dive) => unpackProfile(packed.get(dive)!),
+    write: async (text, divesWritten) => void writes.push({ text, divesWritten }),
+  };
+  return { job, writes };
+}
+
+export async function textOf(drafts: Draft[], variant?: UddfVariant) {
+  const { job, writes } = jobFor(drafts, variant);
+  await writeUddf(job);
+  return writes.map(({ text }) => text).join('');
+}
+
+export async function exported(...drafts: Draft[]) {
+  return readUddf(await textOf(drafts));
+}
+
+/** For each waypoint, what its elements of that name say: attributes, then text. */
+export async function column(name: string, draft: Draft) {
+  return (await exported(draft)).all('waypoint').map((waypoint) =>
+    waypoint
+      .all(name)
+      .map(({ attributes, text }) => [...Object.values(attributes), text].join(' ').trim())
+      .join(', '),
+  );
+}

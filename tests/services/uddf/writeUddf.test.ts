@@ -1,0 +1,66 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { cancelled } from '@/models/fault';
+import { writeUddf } from '@/services/uddf/writeUddf';
+import { readUddf } from '../../support/uddf';
+import { exported, jobFor, samples, textOf } from './exporting';
+
+describe('writeUddf', () => {
+  it('names its generator', async () => {
+    const { children } = (await exported({})).one('generator');
+    expect(children.map(({ text }) => text)).toEqual([
+      'Exporter',
+      'converter',
+      '1.2.3',
+      '2025-03-20T18:00:00+02:00',
+    ]);
+  });
+
+  it('writes dive by dive, reading each profile once', async () => {
+    const { job, writes } = jobFor([{}, {}, {}]);
+    const profileOf = jest.fn(job.profileOf);
+    await writeUddf({ ...job, profileOf });
+    expect(writes.map(({ divesWritten }) => divesWritten)).toEqual([0, 1, 2, 3, 3]);
+    expect(writes.map(({ text }) => text.split('<dive ').length - 1)).toEqual([0, 1, 1, 1, 0]);
+    expect(profileOf).toHaveBeenCalledTimes(3);
+  });
+
+  it('stops when a write throws', async () => {
+    const { job } = jobFor([{}, {}, {}]);
+    const write = jest.fn(async (_: string, divesWritten: number) => {
+      if (divesWritten === 1) throw cancelled();
+    });
+    await expect(writeUddf({ ...job, write })).rejects.toMatchObject({ kind: 'cancelled' });
+    expect(write).toHaveBeenCalledTimes(2);
+  });
+
+  it('refuses to write a file of no dives', async () => {
+    const { job, writes } = jobFor([]);
+    await expect(writeUddf(job)).rejects.toMatchObject({ kind: 'export-failed' });
+    expect(writes).toEqual([]);
+  });
+
+  it('puts each waypoint on one line', async () => {
+    const text = await textOf([{ samples: samples({ events: ['two\nlines'] }, {}) }]);
+    expect(text.match(/^ +<waypoint>.*<\/waypoint>$/gm)).toHaveLength(2);
+  });
+
+  it('keeps text as text, less what XML forbids', async () => {
+    const name = '<a>&amp; "b" ]]>\t\r\n🐙\u0000\u001f\ud800x\udc00\ufffe\uffff';
+    const file = await exported({ source: { name } });
+    expect(file.one('divecomputer/name').text).toBe('<a>&amp; "b" ]]>\t\r\n🐙x');
+  });
+
+  it('differs for Subsurface only in the namespace and the place of alarms', async () => {
+    const drafts = [{ samples: samples({ events: ['ascent'], ndlSec: 60 }) }];
+    const standard = await textOf(drafts);
+    expect(readUddf(standard).attributes).toEqual({
+      xmlns: 'http://www.streit.cc/uddf/3.2/',
+      version: '3.2.3',
+    });
+    const expected = standard
+      .replace(/ xmlns="[^"]*"/, '')
+      .replace(/(<alarm>ascent<\/alarm>)(.+)(<\/waypoint>)/, '$2$1$3');
+    expect(expected).toContain('</nodecotime><alarm>');
+    expect(await textOf(drafts, 'subsurface')).toBe(expected);
+  });
+});
