@@ -92,7 +92,8 @@ export interface DiveVisitor {
   decide(entry: DiveEntry): Verdict;
   /**
    * Runs the transfer of a wanted dive and keeps the record. The transfer does its own retries.
-   * If it throws `dive-gone` or `dive-damaged`, the dive is counted and the walk goes on.
+   * If it throws `dive-gone` or `dive-damaged`, the dive is counted and the walk goes on. The walk
+   * can also go on after a transfer that ran out of retries, so the next must get back in step.
    */
   take(entry: DiveEntry, transfer: () => Promise<Uint8Array>): Promise<void>;
   /** Counts a listed dive that cannot even be asked for. */

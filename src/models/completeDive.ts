@@ -107,6 +107,7 @@ function listTanks({ tanks = [], samples }: RecordedDive, gasCount: number): Tan
       return {
         index,
         gasIndex: gasIndex !== null && gasIndex < gasCount ? gasIndex : null,
+        role: listed?.role ?? null,
         volumeL: listed?.volumeL ?? null,
         startBar: listed?.startBar ?? span?.firstBar ?? null,
         endBar: listed?.endBar ?? span?.lastBar ?? null,

@@ -3,6 +3,8 @@ import type { WallClock } from './wallClock';
 
 export type Salinity = 'fresh' | 'salt' | 'custom';
 
+export type TankRole = 'oxygen' | 'diluent' | 'sidemount';
+
 export interface RecordedGas {
   o2Pct: number;
   hePct: number;
@@ -13,6 +15,7 @@ export interface RecordedTank {
   /** What `TankReading.tankIndex` refers to. It need not be the position in the list. */
   index: number;
   gasIndex?: number | null;
+  role?: TankRole | null;
   volumeL?: number | null;
   startBar?: number | null;
   endBar?: number | null;
@@ -59,6 +62,7 @@ export interface GasMix {
 export interface Tank {
   index: number;
   gasIndex: number | null;
+  role: TankRole | null;
   volumeL: number | null;
   startBar: number | null;
   endBar: number | null;

@@ -1,0 +1,108 @@
+import { Fault } from '@/models/fault';
+import { ByteReader } from '@/wire/byteReader';
+import { bigEndian, hex, sameBytes } from '@/wire/bytes';
+import type { PacketQueue } from '@/wire/packetQueue';
+import type { Wire } from '@/wire/wire';
+
+import { FRAMINGS, readBody, toPackets, type Framing } from './framing';
+
+export const REPLY_TIMEOUT_MS = 5000;
+const QUIET_MS = 300;
+const MOST_STALE_REPLIES = 16;
+
+const READ = 0x22;
+const WRITE = 0x2e;
+const OPEN = 0x35;
+const BLOCK = 0x36;
+const CLOSE = 0x37;
+const ACCEPTED = 0x40;
+const REFUSED = 0x7f;
+const FOUR_BYTE_ADDRESS_THREE_BYTE_SIZE = 0x34;
+const LEAVE_BLUETOOTH_MODE = [WRITE, 0x90, 0x20, 0x00];
+
+export const PLAIN = 0x00;
+export const COMPRESSED = 0x10;
+
+/** Requests and their replies, one at a time. A refusal throws `refused`. */
+export class Channel {
+  readonly wire: Wire;
+  readonly framing: Framing;
+  /** Whether the computer may still hold a transfer that we opened. */
+  isTransferOpen = false;
+  private readonly input: PacketQueue;
+
+  private constructor(wire: Wire, framing: Framing, input: PacketQueue) {
+    this.wire = wire;
+    this.framing = framing;
+    this.input = input;
+  }
+
+  static async open(wire: Wire): Promise<Channel> {
+    const framing = wire.pickService(...FRAMINGS);
+    return new Channel(wire, framing, await wire.listen(framing.replies));
+  }
+
+  read(identifier: number, timeoutMs = REPLY_TIMEOUT_MS): Promise<ByteReader> {
+    return this.ask(`read ${hex(identifier)}`, [READ, ...bigEndian(identifier, 2)], 2, timeoutMs);
+  }
+
+  async write(identifier: number, value: number): Promise<void> {
+    const request = [WRITE, ...bigEndian(identifier, 2), ...bigEndian(value, 4)];
+    await this.ask(`write ${hex(identifier)}`, request, 2);
+  }
+
+  async openTransfer(method: number, address: number, size: number): Promise<void> {
+    const place = [...bigEndian(address, 4), ...bigEndian(size, 3)];
+    const request = [OPEN, method, FOUR_BYTE_ADDRESS_THREE_BYTE_SIZE, ...place];
+    await this.ask(`open ${hex(address)}`, request, 0);
+    this.isTransferOpen = true;
+  }
+
+  /** Blocks count from 1 in each transfer. */
+  async block(number: number): Promise<Uint8Array> {
+    const request = [BLOCK, number & 0xff, ...(this.framing.isWide ? [0] : [])];
+    const { bytes } = await this.ask(`block ${number}`, request, 1);
+    if (bytes.length === 0) throw new Fault('bad-reply', `Block ${number} is empty`);
+    return bytes;
+  }
+
+  async closeTransfer(timeoutMs = REPLY_TIMEOUT_MS): Promise<void> {
+    await this.ask('close', [CLOSE], 0, timeoutMs);
+    this.isTransferOpen = false;
+  }
+
+  waitForQuiet(): Promise<void> {
+    return this.input.waitForQuiet(QUIET_MS);
+  }
+
+  /** It gets no reply. */
+  leaveBluetoothMode(): Promise<void> {
+    return this.send('goodbye', LEAVE_BLUETOOTH_MODE);
+  }
+
+  private send(label: string, request: number[]): Promise<void> {
+    this.input.discard();
+    return this.wire.send(this.framing.commands, label, ...toPackets(this.framing, request));
+  }
+
+  /** Gives what follows the echo. A reply with another echo is a late one, and is dropped. */
+  private async ask(
+    label: string,
+    request: number[],
+    echoLength: number,
+    timeoutMs = REPLY_TIMEOUT_MS,
+  ): Promise<ByteReader> {
+    const echo = [request[0] + ACCEPTED, ...request.slice(1, 1 + echoLength)];
+    await this.send(label, request);
+    for (let stale = 0; stale < MOST_STALE_REPLIES; stale++) {
+      const body = await readBody(this.framing, this.input, timeoutMs);
+      if (sameBytes(body.subarray(0, echo.length), echo)) {
+        return new ByteReader(body.subarray(echo.length), 'reply');
+      }
+      if (body[0] === REFUSED && body[1] === request[0]) {
+        throw new Fault('refused', `The computer refuses "${label}", reason ${hex(body[2] ?? 0)}`);
+      }
+    }
+    throw new Fault('bad-reply', `No reply fits "${label}"`);
+  }
+}

@@ -1,0 +1,81 @@
+import { Fault, isFault } from '@/models/fault';
+import { bytesToHex, sameBytes } from '@/wire/bytes';
+import { HICCUPS, nullOn, retry } from '@/wire/retry';
+
+import { COMPRESSED, type Channel } from './channel';
+import type { Slot } from './diveIndex';
+import { Expander } from './expander';
+import { checkByteHolds, expectedLength, startTimeBytes } from './layout';
+
+const TRIES = 3;
+const WHOLE_DIVE = 0xffffff;
+const SETBACKS = [...HICCUPS, 'refused'] as const;
+
+/** Fetches whole records. A dive is retried, never a block: asking twice for one is untried. */
+export class DiveReader {
+  private readonly channel: Channel;
+  private readonly baseAddress: number;
+  private wasLastDiveGone = false;
+
+  constructor(channel: Channel, baseAddress: number) {
+    this.channel = channel;
+    this.baseAddress = baseAddress;
+  }
+
+  async read(slot: Slot, report: (fraction: number) => void): Promise<Uint8Array> {
+    const isListedDive = (record: Uint8Array): boolean =>
+      bytesToHex(startTimeBytes(record)) === slot.fingerprint;
+    let doubted: Uint8Array | null = null;
+    return retry({ tries: TRIES, on: SETBACKS, recover: () => this.reset() }, async () => {
+      const record = await this.transfer(slot, report);
+      if (isListedDive(record) && checkByteHolds(record)) return record;
+      // The same bytes twice are what the computer holds, whatever their check byte says.
+      if (doubted && sameBytes(doubted, record)) {
+        if (isListedDive(record)) return record;
+        throw new Fault('dive-gone', 'Another dive has taken its place');
+      }
+      doubted = record;
+      throw new Fault('bad-reply', 'The record fails its checks');
+    });
+  }
+
+  private async transfer(slot: Slot, report: (fraction: number) => void): Promise<Uint8Array> {
+    await this.open(slot);
+    const expander = new Expander();
+    for (let number = 1; !expander.isComplete; number++) {
+      expander.add(await this.channel.block(number));
+      const { record } = expander;
+      report(record.length / expectedLength(record, slot.durationSec));
+    }
+    // The record is whole by now. If this is lost, the next Open is refused and closes again.
+    await nullOn(SETBACKS, this.channel.closeTransfer());
+    return expander.record;
+  }
+
+  /** A refusal means an overwritten dive, unless it is only that a transfer was left open. */
+  private async open(slot: Slot): Promise<void> {
+    const tries = this.wasLastDiveGone ? 1 : 2;
+    this.wasLastDiveGone = false;
+    try {
+      await retry({ tries, on: ['refused'], recover: () => this.reset() }, () =>
+        this.channel.openTransfer(COMPRESSED, this.baseAddress + slot.address, WHOLE_DIVE),
+      );
+    } catch (error) {
+      if (!isFault(error, 'refused')) throw error;
+      if (this.channel.isTransferOpen) throw new Fault('bad-reply', 'A transfer will not close');
+      this.wasLastDiveGone = true;
+      throw new Fault('dive-gone', 'The computer no longer holds this dive');
+    }
+  }
+
+  /** Only an answer to Close, even a refusal, proves that no transfer is open. */
+  private async reset(): Promise<void> {
+    await this.channel.waitForQuiet();
+    try {
+      await this.channel.closeTransfer();
+    } catch (error) {
+      if (!isFault(error, ...SETBACKS)) throw error;
+      this.channel.isTransferOpen = !isFault(error, 'refused');
+    }
+  }
+}

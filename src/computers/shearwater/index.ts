@@ -1,0 +1,16 @@
+import type { Family } from '../family';
+import { openDriver } from './driver';
+import { FRAMINGS } from './framing';
+import { FAMILY } from './identify';
+import { BRAND, MODELS, recognise } from './models';
+import { parse } from './parser';
+
+export const shearwater: Family = {
+  id: FAMILY,
+  products: MODELS.map(({ product }) => ({ brand: BRAND, model: product, supportsClockSet: true })),
+  services: FRAMINGS.map(({ service }) => service),
+  worksAtSmallestMtu: () => true,
+  recognise,
+  open: openDriver,
+  parse,
+};

@@ -1,0 +1,145 @@
+import { Fault } from '@/models/fault';
+import { ByteReader } from '@/wire/byteReader';
+import { hex, isFilledWith } from '@/wire/bytes';
+import { byteSum } from '@/wire/checksums';
+
+export const ROW_SIZE = 32;
+export const ROW = { scuba: 0x01, freedive: 0x02, avelo: 0x03, event: 0x30, pressures: 0xe1 };
+export const DEFAULT_INTERVAL_MS = 10_000;
+
+const FINAL_ROW = 0xff;
+const REQUIRED_ROWS = [0x10, 0x11, 0x12, 0x13, 0x14, 0x20, 0x21, 0x22, 0x23, 0x24];
+const LEGACY_BLOCK = 128;
+const LEGACY_MARK = { opening: 0xffff, closing: 0xfffe, final: 0xfffd };
+
+/** The row and offset in a native record, then the offset in a legacy block if it has the field. */
+type Place = readonly [row: number, offset: number, legacyOffset?: number];
+
+const FIELDS = {
+  number: [0x10, 2, 2],
+  gfLow: [0x10, 4, 4],
+  gfHigh: [0x10, 5, 5],
+  units: [0x10, 8, 8],
+  startTime: [0x10, 12, 12],
+  oxygen: [0x10, 20, 20],
+  firstHelium: [0x10, 30, 30],
+  moreHelium: [0x11, 1, 32],
+  surfacePressure: [0x11, 16, 47],
+  decoModel: [0x12, 18, 67],
+  vpmConservatism: [0x12, 19, 68],
+  density: [0x13, 3, 83],
+  vpmSurfacingGf: [0x13, 5, 85],
+  calibratedCells: [0x13, 6, 86],
+  cellFactors: [0x13, 7, 87],
+  mode: [0x14, 1, 112],
+  logVersion: [0x14, 16, 127],
+  gasesOn: [0x14, 17],
+  pressureMode: [0x14, 28],
+  gasTimeTanks: [0x14, 29],
+  interval: [0x15, 23],
+  zoneMinutes: [0x15, 26],
+  summerHours: [0x15, 30],
+  tankName1: [0x16, 20],
+  tankName2: [0x16, 23],
+  tankName3: [0x17, 2],
+  tankName4: [0x17, 12],
+  maxDepth: [0x20, 4, 4],
+  duration: [0x20, 6, 6],
+  checkByte: [FINAL_ROW, 9],
+  model: [FINAL_ROW, 13, 13],
+} as const satisfies Record<string, Place>;
+
+export type Field = keyof typeof FIELDS;
+
+/** Finds the fields and the sample rows of a record, in either layout. */
+export class Layout {
+  readonly bytes: ByteReader;
+  readonly isLegacy: boolean;
+  /** Where each row of the profile starts. A legacy sample starts one early, for its lack of a type. */
+  readonly profileRows: number[] = [];
+  private readonly rows = new Map<number, number>();
+
+  constructor(record: Uint8Array) {
+    this.bytes = new ByteReader(record, 'record');
+    this.isLegacy = this.bytes.u16be(0) === LEGACY_MARK.opening;
+    if (record.length % ROW_SIZE !== 0) {
+      throw new Fault('bad-record', 'The record is cut short in the middle of a row');
+    }
+    if (this.isLegacy) this.findLegacyParts();
+    else this.findNativeRows();
+  }
+
+  has(field: Field): boolean {
+    const [row, , legacyOffset]: Place = FIELDS[field];
+    return this.isLegacy ? legacyOffset !== undefined : this.rows.has(row);
+  }
+
+  at(field: Field): number {
+    const [row, offset, legacyOffset]: Place = FIELDS[field];
+    if (!this.isLegacy) return (this.rows.get(row) ?? NaN) + offset;
+    const blocksFromEnd = row === FINAL_ROW ? 1 : 2;
+    const block = row < 0x20 ? 0 : this.bytes.length - blocksFromEnd * LEGACY_BLOCK;
+    return block + (legacyOffset ?? NaN);
+  }
+
+  u8(field: Field, skip = 0): number {
+    return this.bytes.u8(this.at(field) + skip);
+  }
+
+  u16(field: Field, skip = 0): number {
+    return this.bytes.u16be(this.at(field) + skip);
+  }
+
+  typeOf(row: number): number {
+    return this.isLegacy ? ROW.scuba : this.bytes.u8(row);
+  }
+
+  private findNativeRows(): void {
+    const profileTypes = Object.values(ROW);
+    for (let row = 0; row < this.bytes.length; row += ROW_SIZE) {
+      const type = this.bytes.u8(row);
+      if (profileTypes.includes(type)) this.profileRows.push(row);
+      else this.rows.set(type, row);
+    }
+    const missing = REQUIRED_ROWS.find((type) => !this.rows.has(type));
+    if (missing !== undefined) {
+      throw new Fault('bad-record', `The record is incomplete: it lacks row ${hex(missing)}`);
+    }
+  }
+
+  private findLegacyParts(): void {
+    const closing = this.bytes.length - 2 * LEGACY_BLOCK;
+    const isWhole =
+      closing >= LEGACY_BLOCK &&
+      this.bytes.u16be(closing) === LEGACY_MARK.closing &&
+      this.bytes.u16be(closing + LEGACY_BLOCK) === LEGACY_MARK.final;
+    if (!isWhole) throw new Fault('bad-record', 'The record lacks its closing blocks');
+    for (let row = LEGACY_BLOCK; row < closing; row += ROW_SIZE) {
+      if (!isFilledWith(this.bytes.slice(row, ROW_SIZE), 0)) this.profileRows.push(row - 1);
+    }
+  }
+}
+
+// The rest serves the download, which sees a record before it is known to parse.
+
+export function startTimeBytes(record: Uint8Array): Uint8Array {
+  const [, offset] = FIELDS.startTime;
+  return record.subarray(offset, offset + 4);
+}
+
+/** True too where there is none: it is only known to be real in a native record's final row. */
+export function checkByteHolds(record: Uint8Array): boolean {
+  const [type, offset] = FIELDS.checkByte;
+  const row = record.length - 4 * ROW_SIZE;
+  if (record[0] === 0xff || record[row] !== type) return true;
+  return (byteSum(record.subarray(0, row)) & 0xff) === record[row + offset];
+}
+
+/** Roughly how long a record will be, from as much of it as has come. */
+export function expectedLength(start: Uint8Array, durationSec: number): number {
+  const [type, offset] = FIELDS.interval;
+  const row = (type - 0x10) * ROW_SIZE;
+  const interval = start[row] === type && (start[row + offset] << 8) | start[row + offset + 1];
+  const rowsBesideSamples = 40;
+  return ((durationSec * 1000) / (interval || DEFAULT_INTERVAL_MS) + rowsBesideSamples) * ROW_SIZE;
+}
