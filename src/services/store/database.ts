@@ -1,0 +1,80 @@
+import { Fault, toStorageFault } from '@/models/fault';
+import type { SqlConnection, SqlValue } from '@/models/sql';
+import { createSerialQueue } from '@/wire/serialQueue';
+
+import { MIGRATIONS } from './migrations';
+
+/**
+ * One connection, used by one caller at a time. expo-sqlite's own transactions either let other
+ * statements in or open a second connection without foreign keys, so we issue ours by hand.
+ */
+export class Database {
+  private readonly sql: SqlConnection;
+  private readonly inTurn = createSerialQueue();
+
+  private constructor(sql: SqlConnection) {
+    this.sql = sql;
+  }
+
+  /** A database that cannot be opened is closed again and left exactly as it was. */
+  static async open(connect: () => Promise<SqlConnection>): Promise<Database> {
+    let sql: SqlConnection | undefined;
+    try {
+      sql = await connect();
+      const database = new Database(sql);
+      await database.migrate();
+      return database;
+    } catch (error) {
+      await sql?.close().catch(() => undefined);
+      throw toStorageFault(error, 'storage-failed');
+    }
+  }
+
+  all<Row>(query: string, values?: SqlValue[]): Promise<Row[]> {
+    return this.alone((sql) => sql.all<Row>(query, values));
+  }
+
+  run(statement: string, values?: SqlValue[]): Promise<number> {
+    return this.alone((sql) => sql.run(statement, values));
+  }
+
+  transaction<Result>(job: (sql: SqlConnection) => Promise<Result>): Promise<Result> {
+    return this.alone(async (sql) => {
+      await sql.exec('BEGIN IMMEDIATE');
+      try {
+        const result = await job(sql);
+        await sql.exec('COMMIT');
+        return result;
+      } catch (error) {
+        // On a full disk SQLite has rolled back already, and refuses to do so again.
+        await sql.exec('ROLLBACK').catch(() => undefined);
+        throw error;
+      }
+    });
+  }
+
+  close(): Promise<void> {
+    return this.alone((sql) => sql.close());
+  }
+
+  private alone<Result>(job: (sql: SqlConnection) => Promise<Result>): Promise<Result> {
+    return this.inTurn(() => job(this.sql)).catch((error: unknown) => {
+      throw toStorageFault(error, 'storage-failed');
+    });
+  }
+
+  private async migrate(): Promise<void> {
+    const [{ user_version: version }] = await this.all<{ user_version: number }>(
+      'PRAGMA user_version',
+    );
+    if (version > MIGRATIONS.length) {
+      throw new Fault('database-too-new', `The database has format ${version}`);
+    }
+    await this.sql.exec('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL');
+    for (let done = version; done < MIGRATIONS.length; done++) {
+      await this.transaction((sql) =>
+        sql.exec(`${MIGRATIONS[done]}; PRAGMA user_version = ${done + 1}`),
+      );
+    }
+  }
+}
