@@ -1,0 +1,179 @@
+import { describe, expect, it } from '@jest/globals';
+
+import { Expander } from '@/computers/shearwater/expander';
+import { readDeviceStatus } from '@/services/deviceStatus';
+import { SimulatedShearwater } from '@/standin/shearwater/computer';
+import { bytesToHex, hexToBytes } from '@/wire/bytes';
+
+import { describeFamily } from '../../support/familySuite';
+import { fixture } from '../../support/parserSuite';
+import { asSortedHex, createRig, faultOf } from '../../support/rig';
+
+const SHORT = { durationSec: 60 };
+const perdix = (count = 0) => new SimulatedShearwater().logDives(count, SHORT);
+const teric = () => new SimulatedShearwater({ modelNumber: 8, advertisedName: 'Teric' });
+const toComputer = ({ direction }) => direction === 'to-computer';
+
+describeFamily('Shearwater Perdix 2', () => new SimulatedShearwater());
+describeFamily(
+  'Shearwater Perdix 3',
+  () => new SimulatedShearwater({ modelNumber: 14, advertisedName: 'Perdix 3' }),
+);
+
+describe('shearwater: protocol', () => {
+  it('frames a request as a real Perdix 2 was sent it', async () => {
+    const rig = await createRig(perdix(1));
+    const writes = [];
+    rig.radio.interfere = (packet) => void (toComputer(packet) && writes.push(packet.bytes));
+    await rig.download();
+    expect(writes.map(bytesToHex)).toContain('0100ff010400228021c0');
+  });
+
+  it('expands the start of a real dive', () => {
+    const expander = new Expander();
+    expander.add(hexToBytes('887fc0319945568ffd'));
+    expect(bytesToHex(expander.record)).toBe('10ff0019285547fd');
+  });
+
+  it('refuses a dive that expands without end', () => {
+    const zeroRuns = hexToBytes('7fbfdfeff7fbfdfeff'.repeat(16));
+    const expander = new Expander();
+    expect(() => {
+      for (let block = 0; block < 1000; block++) expander.add(zeroRuns);
+    }).toThrow(/runs past/);
+  });
+
+  it('identifies the computer, with firmware of three digits', async () => {
+    expect(await (await createRig(perdix())).pair()).toMatchObject({
+      brand: 'Shearwater',
+      model: 'Perdix 2',
+      serial: 'A51F07C3',
+      firmware: 'v102',
+    });
+  });
+
+  it.each([
+    ['the hardware code', [0x8060], 'Perdix 2'],
+    ['the name', [0x8060, 0x8050], 'Peregrine'],
+  ])('falls back on %s for the model', async (_source, refused, model) => {
+    const computer = new SimulatedShearwater({ advertisedName: 'Peregrine' });
+    refused.forEach((identifier) => computer.refusedIds.add(identifier));
+    expect(await (await createRig(computer)).pair()).toMatchObject({ model });
+  });
+
+  it('downloads a model that it does not know, under its advertised name', async () => {
+    const options = { modelNumber: 40, advertisedName: 'Petrel 4' };
+    const rig = await createRig(new SimulatedShearwater(options).logDives(1));
+    expect(await rig.download()).toMatchObject({ newCount: 1 });
+    expect(rig.device.model).toBe('Petrel 4');
+  });
+
+  it('notices a firmware update when there is a dive to fetch', async () => {
+    const rig = await createRig(perdix(1));
+    await rig.download();
+    rig.computer.firmware = 'V103 Classic';
+    rig.goDiving(1);
+    await rig.download('smart');
+    const dives = await rig.store.dives.get((await rig.store.dives.list()).map(({ id }) => id));
+    expect(dives.map((dive) => dive.source.firmware)).toEqual(['v102', 'v103']);
+  });
+
+  it('downloads legacy records', async () => {
+    const computer = new SimulatedShearwater({ modelNumber: 3, advertisedName: 'Petrel' });
+    computer.dives = [fixture('shearwater', 'legacy-v8-vpm-ice').bytes];
+    const rig = await createRig(computer);
+    await rig.download();
+    expect(await rig.storedRecords()).toEqual(asSortedHex(computer.dives));
+  });
+
+  it('wraps and escapes the block number of a long dive', async () => {
+    const rig = await createRig(perdix().logDives(1, { durationSec: 60 * 3600 }));
+    expect(await rig.download()).toMatchObject({ newCount: 1 });
+    expect(rig.link.connectionLog()).toContain('block 300');
+  });
+
+  it('reads a dive with a wrong check byte twice, and then keeps it', async () => {
+    const rig = await createRig(perdix(1));
+    rig.computer.dives[0][rig.computer.dives[0].length - 128 + 9] ^= 1;
+    expect(await rig.download()).toMatchObject({ newCount: 1 });
+    expect(rig.computer.sentDives).toHaveLength(2);
+  });
+
+  it('D7: loses no dive to the deleted slots before it', async () => {
+    const rig = await createRig(perdix(60));
+    const deleted = [59, 57, 30, 12, 11].map((at) => rig.computer.dives[at]);
+    deleted.forEach((dive) => rig.computer.deleted.add(dive));
+    expect(await rig.download()).toMatchObject({ newCount: 55, goneCount: 0 });
+  });
+
+  it.each([true, false])(
+    'D7: ends an index of exactly one page (refusing more: %s)',
+    async (refuses) => {
+      const rig = await createRig(perdix(48));
+      rig.computer.refusesEmptyPage = refuses;
+      expect(await rig.download()).toMatchObject({ state: 'done', newCount: 48 });
+    },
+  );
+
+  it('never asks again for an index page that failed', async () => {
+    const rig = await createRig(perdix(100));
+    await rig.pair();
+    rig.atPacket(16, 'drop', toComputer);
+    expect(await rig.download()).toMatchObject({ state: 'failed', error: { kind: 'no-answer' } });
+    expect(rig.computer).toMatchObject({ nextSlot: 96, isAwake: false });
+    expect(await rig.download()).toMatchObject({ newCount: 100 });
+  });
+
+  it('strands no dive if the index is not rewound for the retry', async () => {
+    const rig = await createRig(perdix(10));
+    await rig.download();
+    rig.goDiving(20, SHORT);
+    rig.loseLinkAfterDives(5);
+    await rig.download('smart');
+    rig.computer.keepsIndexPlace = true;
+    expect(await rig.download('smart')).toMatchObject({ newCount: 5, isUnfinished: true });
+    rig.computer.keepsIndexPlace = false;
+    rig.radio.dropLinks();
+    expect(await rig.download('smart')).toMatchObject({ newCount: 15, isUnfinished: false });
+  });
+});
+
+describe('shearwater: clock', () => {
+  it.each([0, 345, -210, 780])('T3: sets a Teric in a zone of %i minutes', async (utcOffsetMin) => {
+    const rig = await createRig(teric(), { utcOffsetMin });
+    const device = await rig.pair();
+    await rig.link.writeClock(device);
+    expect(Math.abs(rig.computer.clockShiftMs - utcOffsetMin * 60_000)).toBeLessThan(2000);
+    const { clockDriftSec } = await readDeviceStatus(rig.context, device);
+    expect(Math.abs(clockDriftSec)).toBeLessThanOrEqual(2);
+  });
+
+  it("T3: calls the result unknown if the link falls between the Teric's writes", async () => {
+    const rig = await createRig(teric());
+    const device = await rig.pair();
+    rig.atPacket(1, 'lose-link', toComputer);
+    expect(await faultOf(rig.link.writeClock(device))).toMatchObject({ kind: 'clock-unknown' });
+  });
+
+  it('T4: measures the drift of a clock that ticks', async () => {
+    const rig = await createRig(perdix(), { utcOffsetMin: 60 });
+    rig.computer.clockShiftMs = 3_600_000 - 95_000;
+    const status = await readDeviceStatus(rig.context, await rig.pair());
+    expect(status).toEqual({ batteryVolts: null, clockDriftSec: -95 });
+  });
+
+  it('T4: reports no drift when the read is refused, unanswered, early or stuck', async () => {
+    const driftAfter = async (prepare) => {
+      const rig = await createRig(perdix());
+      const device = await rig.pair();
+      prepare(rig);
+      return (await readDeviceStatus(rig.context, device)).clockDriftSec;
+    };
+    const stick = (rig) =>
+      rig.atPacket(1, () => void (rig.computer.clockShiftMs = -1000), toComputer);
+    expect(await driftAfter((rig) => rig.computer.refusedIds.add(0x9030))).toBeNull();
+    expect(await driftAfter((rig) => rig.atPacket(0, 'drop'))).toBeNull();
+    expect(await driftAfter((rig) => (rig.computer.clockShiftMs = -1.5e12))).toBeNull();
+    expect(await driftAfter(stick)).toBeNull();
+  });
+});
