@@ -1,0 +1,112 @@
+import type { BleManager, Device } from 'react-native-ble-plx';
+
+import type { Fault } from '@/models/fault';
+import type { Advertisement, ConnectOptions, Gatt, Radio, RadioState } from '@/wire/gatt';
+import type { Cancel, Timer } from '@/wire/timer';
+
+import { RADIO_STATES, toBleFault } from './bleFaults';
+import { BleGatt } from './bleGatt';
+
+const LOW_LATENCY = 2;
+// iOS stays at `Unknown` for as long as its permission prompt is up.
+const STATE_TIMEOUT_MS = 60_000;
+
+/** Android's run-time permissions. iOS asks by itself, and reports a refusal as a state. */
+export interface Permission {
+  isGranted(): Promise<boolean>;
+  /** Shows the prompt, and gives whether the diver agreed. */
+  request(): Promise<boolean>;
+}
+
+export interface BleRadioParts {
+  /** Called only when Bluetooth is needed: creating the manager raises the iOS prompt. */
+  manager(): BleManager;
+  permission: Permission;
+  timer: Timer;
+}
+
+function toAdvertisement({ id, localName, name, rssi }: Device): Advertisement {
+  return { bleId: id, localName, cachedName: name, rssi };
+}
+
+/** The phone's Bluetooth, through react-native-ble-plx. */
+export class BleRadio implements Radio {
+  private readonly parts: BleRadioParts;
+  private asking: Promise<boolean> | null = null;
+  private stopScan: Cancel | null = null;
+
+  constructor(parts: BleRadioParts) {
+    this.parts = parts;
+  }
+
+  async prepare(): Promise<RadioState> {
+    // Android refuses a second request outright while the first one's prompt is up.
+    this.asking ??= this.askPermission().finally(() => (this.asking = null));
+    if (!(await this.asking)) return 'permission-denied';
+    return new Promise((resolve) => {
+      const finish = (state: RadioState): void => {
+        stopWatching();
+        stopTimer();
+        resolve(state);
+      };
+      const stopWatching = this.watchState(finish, true);
+      const stopTimer = this.parts.timer.after(STATE_TIMEOUT_MS, () => finish('bluetooth-off'));
+    });
+  }
+
+  onStateChange(listener: (state: RadioState) => void): Cancel {
+    return this.watchState(listener, false);
+  }
+
+  scan(onAdvertisement: (seen: Advertisement) => void, onFault: (fault: Fault) => void): Cancel {
+    // The library remembers one listener only, and would leak the earlier one.
+    this.stopScan?.();
+    const manager = this.parts.manager();
+    const stop = (): void => {
+      if (this.stopScan !== stop) return;
+      this.stopScan = null;
+      manager.stopDeviceScan().catch(() => undefined);
+    };
+    const fail = (error: unknown): void => {
+      if (this.stopScan !== stop) return;
+      stop();
+      onFault(toBleFault(error, 'scan-failed'));
+    };
+    this.stopScan = stop;
+    manager
+      .startDeviceScan(null, { scanMode: LOW_LATENCY, allowDuplicates: true }, (error, device) => {
+        if (error) fail(error);
+        else if (device) onAdvertisement(toAdvertisement(device));
+      })
+      .catch(fail);
+    return stop;
+  }
+
+  /** It is only a hint, so a failure gives none and leaves the connect to name the cause. */
+  connectedDevices(services: readonly string[]): Promise<Advertisement[]> {
+    return this.parts
+      .manager()
+      .connectedDevices([...services])
+      .then(
+        (devices) => devices.map(toAdvertisement),
+        () => [],
+      );
+  }
+
+  connect(bleId: string, options: ConnectOptions): Promise<Gatt> {
+    return new BleGatt(this.parts.manager(), this.parts.timer, bleId).open(options);
+  }
+
+  private async askPermission(): Promise<boolean> {
+    const { permission } = this.parts;
+    return (await permission.isGranted()) || permission.request();
+  }
+
+  private watchState(listener: (state: RadioState) => void, startsWithCurrent: boolean): Cancel {
+    const subscription = this.parts.manager().onStateChange((state) => {
+      const radioState = RADIO_STATES[state];
+      if (radioState) listener(radioState);
+    }, startsWithCurrent);
+    return () => subscription.remove();
+  }
+}
