@@ -1,4 +1,4 @@
-import { cancelled, Fault } from '@/models/fault';
+import { cancelled, Fault, stopIfCancelled } from '@/models/fault';
 
 import type { Cancel, Timer } from './timer';
 
@@ -44,7 +44,6 @@ export class Waits {
     return new Promise((resolve, reject) => {
       this.stopIfCancelled();
       if (this.loss) throw this.loss;
-      const work = start();
       let stopTimer: Cancel | undefined;
       const finish = (): void => {
         stopTimer?.();
@@ -61,12 +60,35 @@ export class Waits {
           else abort(new Fault('no-answer', `Nothing came for ${ms} ms`));
         });
       };
+      // Before the work starts, since its very first step can lose the link.
       this.pending.add(abort);
       if (timeoutMs !== null) startTimer(timeoutMs);
-      work.then((result) => {
-        finish();
-        resolve(result);
-      }, abort);
+      try {
+        start().then((result) => {
+          finish();
+          resolve(result);
+        }, abort);
+      } catch (error) {
+        abort(error);
+      }
     });
+  }
+}
+
+/** Runs a job whose waits end as soon as the signal aborts. */
+export async function cancellable<Result>(
+  waits: Waits,
+  signal: AbortSignal | undefined,
+  job: () => Promise<Result>,
+): Promise<Result> {
+  stopIfCancelled(signal);
+  const cancel = (): void => waits.cancel();
+  signal?.addEventListener('abort', cancel);
+  try {
+    const result = await job();
+    stopIfCancelled(signal);
+    return result;
+  } finally {
+    signal?.removeEventListener('abort', cancel);
   }
 }

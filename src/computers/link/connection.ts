@@ -1,9 +1,8 @@
 import type { Address } from '@/models/device';
-import { stopIfCancelled } from '@/models/fault';
 import type { Gatt, Radio } from '@/wire/gatt';
 import type { Timer } from '@/wire/timer';
 import type { Trace } from '@/wire/trace';
-import { Waits } from '@/wire/waits';
+import { cancellable, Waits } from '@/wire/waits';
 import { Wire } from '@/wire/wire';
 
 import type { Recognition } from '../catalog';
@@ -74,6 +73,7 @@ export class Connection {
       trace.note(`${brand} ${model}, firmware ${firmware ?? 'unknown'}`);
       return new Connection(parts, address, gatt, waits, driver);
     } catch (error) {
+      waits.cancel();
       await gatt.disconnect();
       throw error;
     }
@@ -106,23 +106,6 @@ export class Connection {
     this.waits.cancel();
     await this.gatt.disconnect();
     trace.note('disconnected');
-  }
-}
-
-async function cancellable<Result>(
-  waits: Waits,
-  signal: AbortSignal | undefined,
-  job: () => Promise<Result>,
-): Promise<Result> {
-  stopIfCancelled(signal);
-  const cancel = (): void => waits.cancel();
-  signal?.addEventListener('abort', cancel);
-  try {
-    const result = await job();
-    stopIfCancelled(signal);
-    return result;
-  } finally {
-    signal?.removeEventListener('abort', cancel);
   }
 }
 

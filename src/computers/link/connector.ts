@@ -1,6 +1,7 @@
 import type { Address } from '@/models/device';
 import { Fault, isFault, stopIfCancelled, toFault, type FaultKind } from '@/models/fault';
 import { retry } from '@/wire/retry';
+import { cancellable, Waits } from '@/wire/waits';
 
 import { recognise, type Recognition } from '../catalog';
 import type { Target } from '../diveComputerLink';
@@ -10,6 +11,8 @@ import type { Scanner } from './scanner';
 
 const PAUSES_MS = [1000, 2500];
 const WORTH_RECONNECTING: FaultKind[] = ['connect-failed', 'service-missing', 'link-lost'];
+// The next address would fare no better, and an earlier one's fault must not hide these.
+const ENDS_THE_SEARCH: FaultKind[] = ['cancelled', 'bluetooth-off', 'permission-denied'];
 const FAILURES_BEFORE_SMALL_MTU = 2;
 
 /** Finds a computer and connects to it, with the retries that phones need. */
@@ -27,9 +30,8 @@ export class Connector {
     if (!recognition?.isSupported) {
       throw new Fault('unsupported-model', `"${target.advertisedName}" is not supported`);
     }
-    const state = await this.parts.radio.prepare();
+    const state = await this.unlessCancelled(signal, () => this.parts.radio.prepare());
     if (state !== 'ready') throw new Fault(state, 'Bluetooth is not ready');
-    this.parts.scanner.stop();
 
     const { bleId, advertisedName } = target;
     const { addresses, isSeen, scanFault }: Whereabouts = target.key
@@ -38,12 +40,15 @@ export class Connector {
     let failure: unknown;
     for (const address of addresses) {
       try {
-        const connection = await this.open(address, recognition, isSeen, signal);
+        const connection = await this.parts.scanner.pauseDuring(() =>
+          this.open(address, recognition, isSeen, signal),
+        );
         if (!target.key || connection.computer.key === target.key) return connection;
         await connection.close();
         throw new Fault('wrong-computer', 'The computer that answered has another serial');
       } catch (error) {
         stopIfCancelled(signal);
+        if (isFault(error, ...ENDS_THE_SEARCH)) throw error;
         failure ??= error;
       }
     }
@@ -66,6 +71,14 @@ export class Connector {
     return (this.failures.get(advertisedName) ?? 0) >= FAILURES_BEFORE_SMALL_MTU;
   }
 
+  private unlessCancelled<Result>(
+    signal: AbortSignal | undefined,
+    work: () => Promise<Result>,
+  ): Promise<Result> {
+    const waits = new Waits(this.parts.timer);
+    return cancellable(waits, signal, () => waits.within(null, work));
+  }
+
   private open(
     address: Address,
     recognition: Recognition,
@@ -76,7 +89,7 @@ export class Connector {
     // A computer that nobody has heard from is most likely asleep: one long wait is enough.
     const tries = isSeen ? PAUSES_MS.length + 1 : 1;
     const recover = (failed: number): Promise<void> =>
-      this.parts.timer.pause(PAUSES_MS[failed - 1]);
+      this.unlessCancelled(signal, () => this.parts.timer.pause(PAUSES_MS[failed - 1]));
     return retry({ tries, on: WORTH_RECONNECTING, recover }, async (failed) => {
       stopIfCancelled(signal);
       const keepsMtuSmall =

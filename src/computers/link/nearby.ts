@@ -52,25 +52,31 @@ export function watchNearby(parts: NearbyParts, listener: (scan: Scan) => void):
   }
 
   function refresh(): void {
+    stopRefresh = timer.whenIdle(REFRESH_MS, refresh);
     const held = parts.connected();
     if (held) onSighting({ bleId: held.bleId, name: held.advertisedName, rssi: null });
     rows.forEach(({ seenAt }, bleId) => timer.now() - seenAt > SILENT_ROW_MS && rows.delete(bleId));
-    stopRefresh = timer.whenIdle(REFRESH_MS, refresh);
     enter(timer.now() - lastFindAt >= SCAN_TIMEOUT_MS ? 'timed-out' : 'scanning');
   }
 
   function onRadioState(radioState: RadioState): void {
     if (radioState !== 'ready') return enter(radioState);
     if (state === 'scanning' || state === 'stopped') return;
-    enter('scanning');
     stopScan = scanner.start({
       onStart() {
         lastFindAt = timer.now();
+        rows.forEach((row) => (row.seenAt = lastFindAt));
         refresh();
       },
+      // Nothing can be heard while a connection is being made, so the list stands still.
+      onPause: () => stopRefresh?.(),
       onSighting,
-      onFault: (fault) => enter('failed', fault),
+      onFault: (fault) =>
+        fault.kind === 'bluetooth-off' || fault.kind === 'permission-denied'
+          ? enter(fault.kind)
+          : enter('failed', fault),
     });
+    enter('scanning');
   }
 
   // Asking again on each change keeps a refused permission from passing for a ready radio.

@@ -181,11 +181,14 @@ export class RadioLink implements DiveComputerLink {
     if (!keepAlive) return;
     const send = async (): Promise<void> => {
       if (this.connection !== connection || this.jobCount > 0) return;
-      await keepAlive.send().then(
-        () => this.planKeepAlive(connection),
-        () => this.close(),
-      );
+      try {
+        await keepAlive.send();
+        this.planKeepAlive(connection);
+      } catch {
+        await this.close();
+      }
     };
+    this.stopKeepAlive?.();
     this.stopKeepAlive = this.timer.whenIdle(keepAlive.everyMs, () => void this.inTurn(send));
   }
 

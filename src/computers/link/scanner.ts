@@ -14,46 +14,88 @@ export interface Sighting {
 }
 
 export interface ScanHandlers {
-  /** The scan can start late, to keep within Android's limit. */
+  /** The scan can start late, to keep within Android's limit. It starts again after a pause. */
   onStart(): void;
+  onPause?(): void;
   onSighting(sighting: Sighting): void;
+  /** It ends the scan. */
   onFault(fault: Fault): void;
 }
 
-/** Runs one scan at a time, and pieces each device's name together from its packets. */
+/** Shares one scan between all who want it, and pieces each device's name together. */
 export class Scanner {
   private readonly radio: Radio;
   private readonly timer: Timer;
+  /** With whether each has been told of the start. */
+  private readonly watchers = new Map<ScanHandlers, boolean>();
   private starts: number[] = [];
-  private stopCurrent: Cancel | null = null;
+  private isPaused = false;
+  private stopWaiting: Cancel | undefined;
+  private stopRadio: Cancel | null = null;
 
   constructor(radio: Radio, timer: Timer) {
     this.radio = radio;
     this.timer = timer;
   }
 
-  start({ onStart, onSighting, onFault }: ScanHandlers): Cancel {
-    this.stop();
-    const names = new Map<string, string>();
-    let stopStep: Cancel = this.timer.after(this.msUntilAllowed(), () => {
-      this.starts = [...this.starts, this.timer.now()].slice(-MOST_STARTS);
-      onStart();
-      stopStep = this.radio.scan(({ bleId, localName, cachedName, rssi }) => {
-        const name = localName?.trim() || names.get(bleId) || cachedName?.trim() || null;
-        if (name) names.set(bleId, name);
-        onSighting({ bleId, name, rssi });
-      }, onFault);
-    });
-    const stop = (): void => stopStep();
-    this.stopCurrent = stop;
-    return () => {
-      if (this.stopCurrent === stop) this.stop();
-    };
+  /** No handler is called before this returns. */
+  start(handlers: ScanHandlers): Cancel {
+    this.watchers.set(handlers, false);
+    this.plan();
+    return () => void (this.watchers.delete(handlers) && this.plan());
   }
 
-  stop(): void {
-    this.stopCurrent?.();
-    this.stopCurrent = null;
+  /** Android connects badly while it scans. */
+  async pauseDuring<Result>(work: () => Promise<Result>): Promise<Result> {
+    this.isPaused = true;
+    this.plan();
+    this.watchers.forEach((_isTold, watcher) => {
+      this.watchers.set(watcher, false);
+      watcher.onPause?.();
+    });
+    try {
+      return await work();
+    } finally {
+      this.isPaused = false;
+      this.plan();
+    }
+  }
+
+  private plan(): void {
+    this.stopWaiting?.();
+    if (this.isPaused || this.watchers.size === 0) return this.endScan();
+    this.stopWaiting = this.timer.after(this.stopRadio ? 0 : this.msUntilAllowed(), () => {
+      this.stopRadio ??= this.beginScan();
+      this.watchers.forEach((isTold, watcher) => {
+        this.watchers.set(watcher, true);
+        if (!isTold) watcher.onStart();
+      });
+    });
+  }
+
+  private beginScan(): Cancel {
+    this.starts = [...this.starts, this.timer.now()].slice(-MOST_STARTS);
+    const names = new Map<string, string>();
+    return this.radio.scan(
+      ({ bleId, localName, cachedName, rssi }) => {
+        const name = localName?.trim() || names.get(bleId) || cachedName?.trim() || null;
+        if (name) names.set(bleId, name);
+        this.watchers.forEach(
+          (isTold, watcher) => isTold && watcher.onSighting({ bleId, name, rssi }),
+        );
+      },
+      (fault) => {
+        const watchers = [...this.watchers.keys()];
+        this.watchers.clear();
+        this.plan();
+        watchers.forEach((watcher) => watcher.onFault(fault));
+      },
+    );
+  }
+
+  private endScan(): void {
+    this.stopRadio?.();
+    this.stopRadio = null;
   }
 
   private msUntilAllowed(): number {

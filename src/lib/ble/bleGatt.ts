@@ -1,12 +1,12 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { BleManager, Subscription } from 'react-native-ble-plx';
 
-import { Fault, isFault, stopIfCancelled } from '@/models/fault';
+import { Fault, isFault } from '@/models/fault';
 import type { Characteristic, ConnectOptions, Gatt, PacketSource, WriteTarget } from '@/wire/gatt';
 import { nullOn } from '@/wire/retry';
 import { createSerialQueue } from '@/wire/serialQueue';
 import type { Timer } from '@/wire/timer';
-import { Waits } from '@/wire/waits';
+import { cancellable, Waits } from '@/wire/waits';
 
 import { codesOf, isOperationFailure, RADIO_STATES, toBleFault } from './bleFaults';
 
@@ -45,21 +45,18 @@ export class BleGatt implements Gatt {
   }
 
   async open({ requestLargeMtu, refreshServices, onLost, signal }: ConnectOptions): Promise<Gatt> {
-    stopIfCancelled(signal);
-    const cancel = (): void => this.waits.cancel();
-    signal?.addEventListener('abort', cancel);
     try {
-      await this.connect(refreshServices);
-      await this.discover();
-      await this.speedUp(requestLargeMtu);
+      await cancellable(this.waits, signal, async () => {
+        await this.connect(refreshServices);
+        await this.discover();
+        await this.speedUp(requestLargeMtu);
+      });
       if (this.loss) throw await this.loss;
       this.onLost = onLost;
       return this;
     } catch (error) {
       await this.disconnect();
       throw error;
-    } finally {
-      signal?.removeEventListener('abort', cancel);
     }
   }
 

@@ -1,0 +1,59 @@
+import { describe, expect, it } from '@jest/globals';
+import * as fc from 'fast-check';
+
+import { ByteReader } from '@/wire/byteReader';
+import { asciiBytes, joinBytes, splitBytes } from '@/wire/bytes';
+import { byteSum, crc16, crc16Ccitt, crc8 } from '@/wire/checksums';
+import { Ring } from '@/wire/ring';
+
+const READS = {
+  u8: 'readUInt8',
+  s8: 'readInt8',
+  u16le: 'readUInt16LE',
+  u16be: 'readUInt16BE',
+  s16le: 'readInt16LE',
+  s16be: 'readInt16BE',
+  u32le: 'readUInt32LE',
+  u32be: 'readUInt32BE',
+  s32le: 'readInt32LE',
+  s32be: 'readInt32BE',
+};
+
+describe('bytes', () => {
+  it.each(Object.entries(READS))(
+    'reads %s as Node does, or names a short record',
+    (ours, nodes) => {
+      const size = Number(/\d+/.exec(ours)[0]) / 8;
+      const places = fc.integer({ min: -2, max: 8 });
+      const property = fc.property(fc.uint8Array({ maxLength: 8 }), places, (bytes, at) => {
+        const read = () => new ByteReader(bytes, 'record')[ours](at);
+        if (at >= 0 && at + size <= bytes.length)
+          expect(read()).toBe(Buffer.from(bytes)[nodes](at));
+        else expect(read).toThrow(/The record is cut short/);
+      });
+      fc.assert(property, { seed: 3, numRuns: 60 });
+    },
+  );
+
+  it('joins what it has split, also into 200,000 parts', () => {
+    const bytes = Uint8Array.from({ length: 400_001 }, (_, at) => at % 251);
+    expect(Buffer.compare(joinBytes(splitBytes(bytes, 2)), bytes)).toBe(0);
+  });
+
+  it('gives the published check values of its checksums', () => {
+    const checksums = [crc16Ccitt, crc16(0x1021, 0), crc8(0x07), byteSum];
+    expect(checksums.map((of) => of(asciiBytes('123456789')))).toEqual([0x29b1, 0x31c3, 0xf4, 477]);
+  });
+
+  it('D7: reads a dive that wraps in the middle, with no read across the seam', async () => {
+    const memory = Uint8Array.from({ length: 40 }, (_, at) => at);
+    const ring = new Ring(10, 20);
+    const bytes = await ring.read(ring.move(12, -5), 5, async (at, n) => memory.slice(at, at + n));
+    expect([...bytes]).toEqual([17, 18, 19, 10, 11]);
+    expect([ring.distance(17, 12), ring.contains(20), ring.containsOrEndsAt(20)]).toEqual([
+      5,
+      false,
+      true,
+    ]);
+  });
+});
