@@ -82,6 +82,8 @@ export async function readDives({ link, store }: Context, job: ReadingJob): Prom
   history.staged.forEach(countFetched);
   report();
   await store.devices.refresh(await link.readMemory(device, visitor, signal));
+  // A second walk on this link would be shown the same short list, and would have to trust it.
+  if (plan.isListSuspect) await link.disconnect();
   // Finishing now would put the stopping point past a dive that has had only one chance.
   if (failureToRetry) throw failureToRetry;
   if (counts.goneCount > 1 && !plan.hasAnyDive) {

@@ -23,7 +23,7 @@ export class WalkPlan {
   private readonly staged: Set<string>;
   private readonly failed: Map<string, FailedTransfer>;
   private readonly setAside: Map<string, DiveEntry>;
-  /** Read by an earlier attempt, but not yet shown by this walk. */
+  /** Read or begun by an earlier attempt, but not yet shown by this walk. */
   private readonly awaited: Set<string>;
   private hasMetHeldDive = false;
 
@@ -34,7 +34,8 @@ export class WalkPlan {
     this.staged = new Set(history.staged.map(entryKey));
     this.failed = byEntryKey(history.failed);
     this.setAside = byEntryKey(mode === 'smart' ? history.failed.filter(isGivenUp) : []);
-    this.awaited = new Set([...this.staged].filter((key) => !this.saved.has(key)));
+    const begun = [...history.staged, ...history.failed.filter((entry) => !isGivenUp(entry))];
+    this.awaited = new Set(begun.map(entryKey).filter((key) => !this.saved.has(key)));
   }
 
   decide(entry: DiveEntry): Verdict {
@@ -77,7 +78,7 @@ export class WalkPlan {
   }
 
   /**
-   * A dive that an earlier attempt read is missing from the list. A Shearwater that was not woken
+   * A dive that an earlier attempt met is missing from the list. A Shearwater that was not woken
    * afresh shows only the rest of its index, and the dives between would be stranded.
    */
   get isListSuspect(): boolean {
