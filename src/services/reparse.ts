@@ -1,4 +1,4 @@
-import { Fault } from '@/models/fault';
+import { Fault, isFault } from '@/models/fault';
 
 import type { Context } from './context';
 import { parseForStore } from './decode';
@@ -22,12 +22,19 @@ export async function reparseIfDue(
     onProgress(done, refs.length);
     const results = [];
     for (const ref of refs.slice(done, done + DIVES_PER_TRANSACTION)) {
-      const record = await store.records.get(ref);
+      await pace();
+      const record = await store.records.get(ref).catch(passOverDamagedRow);
+      if (!record) continue;
       const parsed = parseForStore(record, context);
       if (!(parsed instanceof Fault)) results.push({ ref, origin: record.origin, parsed });
-      await pace();
     }
     await store.records.apply(results);
   }
   await store.settings.set('appliedParserVersion', parserVersion);
+}
+
+/** A row that is damaged, or deleted meanwhile, must not hold up the rest at every launch. */
+function passOverDamagedRow(error: unknown): null {
+  if (isFault(error, 'storage-failed', 'storage-full')) throw error;
+  return null;
 }
