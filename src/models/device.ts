@@ -28,6 +28,10 @@ export interface Device extends Identity, Address {
   diveCount: number;
 }
 
+export function fullModelName({ brand, model }: Pick<Identity, 'brand' | 'model'>): string {
+  return `${brand} ${model}`;
+}
+
 export const MAX_NAME_LENGTH = 40;
 
 export function isValidDeviceName(name: string): boolean {

@@ -79,3 +79,8 @@ export function dateOf(time: WallClock): string {
 export function timeOf(time: WallClock): string {
   return time.slice(11, 16);
 }
+
+/** `+02:00`, or null if the offset is unknown. */
+export function offsetOf(time: WallClock): string | null {
+  return time.slice(19) || null;
+}

@@ -2,7 +2,7 @@ import { nanoid } from 'nanoid';
 
 import type { AskPin } from '@/computers/diveComputerLink';
 import { RadioLink } from '@/computers/link/radioLink';
-import { PARSER_VERSION } from '@/config/parserVersion';
+import { parserVersion } from '@/config/parserVersion.json';
 import type { SqlConnection } from '@/models/sql';
 import type { Context } from '@/services/context';
 import { openDiveStore } from '@/services/store/diveStore';
@@ -23,7 +23,7 @@ export async function createNodeContext({ connect, ...parts }: NodeParts): Promi
     store,
     link: new RadioLink({ ...parts, memory: store.devices }),
     timer: parts.timer,
-    parserVersion: PARSER_VERSION,
+    parserVersion,
     keepAwake: (work) => work(),
   };
 }

@@ -59,6 +59,14 @@ export class DiveTable {
     return rows.map(toDive);
   }
 
+  async computerCount(ids: readonly string[]): Promise<number> {
+    const [{ count }] = await this.database.all<{ count: number }>(
+      `SELECT count(DISTINCT computer_key) AS count FROM dives WHERE ${IS_CHOSEN}`,
+      [JSON.stringify(ids)],
+    );
+    return count;
+  }
+
   async profile(id: string): Promise<Profile> {
     const [row] = await this.database.all<{ packed: string }>(
       'SELECT packed FROM dive_samples WHERE dive_id = ?',

@@ -41,7 +41,9 @@ export function planCylinders({ gases, tanks }: Dive): CylinderPlan {
 
   const pairings: Pairing[] = tanks.map((tank) => ({
     tank,
-    gas: gases.find((gas) => gas.index === tank.gasIndex) ?? soleGas,
+    // A rebreather's oxygen is never the diluent that the dive lists.
+    gas:
+      gases.find((gas) => gas.index === tank.gasIndex) ?? (tank.role === 'oxygen' ? null : soleGas),
   }));
   for (const gas of breathed) {
     if (!pairings.some((other) => isSameMix(other.gas, gas))) pairings.push({ tank: null, gas });

@@ -1,3 +1,4 @@
+import { fullModelName } from '@/models/device';
 import type { Dive, DiveSource } from '@/models/dive';
 import type { Profile, Series } from '@/models/profile';
 import type { DiveMode } from '@/models/sample';
@@ -12,11 +13,6 @@ const MODE_WORDS: Record<DiveMode, string | null> = {
   freedive: 'freedive',
   unknown: null,
 };
-
-/** With the brand, since Subsurface shows the model and nothing else. */
-export function fullModelName({ brand, model }: DiveSource): string {
-  return `${brand} ${model}`;
-}
 
 /** What UDDF has no field for, or importers do not read. It is part of the format, so in English. */
 export function noteText(dive: Dive, profile: Profile): string {

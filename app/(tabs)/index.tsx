@@ -1,0 +1,1 @@
+export { DivesScreen as default } from '@/screens/dives/DivesScreen';

@@ -1,0 +1,1 @@
+export { DiveDetailScreen as default } from '@/screens/dives/DiveDetailScreen';

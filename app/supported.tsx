@@ -1,0 +1,1 @@
+export { SupportedScreen as default } from '@/screens/settings/SupportedScreen';

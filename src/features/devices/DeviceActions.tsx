@@ -1,0 +1,80 @@
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import Info from 'lucide-react-native/icons/info';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Group } from '@/components/Card';
+import { goBack } from '@/components/Header';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import type { Device } from '@/models/device';
+import type { DownloadMode } from '@/models/download';
+import { confirm } from '@/stores/confirmation';
+import { startDownload } from '@/stores/download';
+import { removeDevice } from '@/stores/library';
+
+import { DeviceInfoSheet } from '../deviceInfo/DeviceInfoSheet';
+import { toastFault } from '../faults/faultText';
+
+export function DeviceActions({ device }: { device: Device }): ReactElement {
+  const { t } = useTranslation();
+  const [showsInfo, setShowsInfo] = useState(false);
+  const download = (mode: DownloadMode): void =>
+    void startDownload(device.id, mode).catch(toastFault);
+
+  async function remove(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('device.removeTitle', { name: device.customName }),
+      message: t('device.removeMessage'),
+      action: t('device.removeAction'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removeDevice(device.id).then(goBack, toastFault);
+  }
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        onPress={() => download('smart')}
+        className="flex-row items-center gap-4 rounded-card bg-accent px-5 py-4 active:opacity-80"
+      >
+        <Icon of={RefreshCw} tone="onFill" size={26} />
+        <View className="flex-1">
+          <Text look="strong" tone="onFill">
+            {t('device.smart')}
+          </Text>
+          <Text look="small" tone="onFill">
+            {t('device.smartHint')}
+          </Text>
+        </View>
+      </Pressable>
+      <Group>
+        <Row
+          icon={HardDriveDownload}
+          title={t('device.full')}
+          subtitle={t('device.fullHint')}
+          onPress={() => download('full')}
+        />
+        <Row
+          icon={Info}
+          title={t('device.info')}
+          subtitle={t('device.infoHint')}
+          onPress={() => setShowsInfo(true)}
+        />
+        <Row
+          icon={Unlink}
+          tone="dangerInk"
+          title={t('device.remove')}
+          subtitle={t('device.removeHint')}
+          onPress={remove}
+        />
+      </Group>
+      {showsInfo && <DeviceInfoSheet device={device} onClose={() => setShowsInfo(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PageTitle } from '@/components/Page';
+import type { DiveListItem } from '@/models/dive';
+import { useLibrary } from '@/stores/library';
+
+import { DeviceChips } from './DeviceChips';
+import { DiveMenu } from './DiveMenu';
+import { DiveRow } from './DiveRow';
+
+function openDive({ id }: DiveListItem): void {
+  router.navigate({ pathname: '/dive/[id]', params: { id } });
+}
+
+export function DiveList(): ReactElement {
+  const shown = useLibrary((library) => library.shown);
+  const [menuDive, setMenuDive] = useState<DiveListItem | null>(null);
+  return (
+    <>
+      <FlashList
+        data={shown}
+        keyExtractor={(dive) => dive.id}
+        renderItem={({ item }) => <DiveRow dive={item} onOpen={openDive} onMenu={setMenuDive} />}
+        ListHeaderComponent={ListHeading}
+        // New dives arrive at the top, and should not be scrolled out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ padding: 20 }}
+      />
+      {menuDive && <DiveMenu dive={menuDive} onClose={() => setMenuDive(null)} />}
+    </>
+  );
+}
+
+function ListHeading(): ReactElement {
+  const { t } = useTranslation();
+  const { dives, shown } = useLibrary();
+  const key = shown.length === dives.length ? 'dives.subtitle' : 'dives.filtered';
+  return (
+    <View className="gap-2.5 pb-2.5">
+      <PageTitle
+        title={t('dives.title')}
+        subtitle={t(key, { count: dives.length, shown: shown.length })}
+      />
+      <DeviceChips />
+    </View>
+  );
+}

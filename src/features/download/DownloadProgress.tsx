@@ -1,0 +1,44 @@
+import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ProgressBar, Spinner } from '@/components/Progress';
+import { Text } from '@/components/Text';
+import type { DownloadSession } from '@/models/download';
+
+const STAGES = ['connecting', 'reading', 'parsing', 'saving'] as const;
+
+export function DownloadProgress({ session }: { session: DownloadSession }): ReactElement {
+  const { t } = useTranslation();
+  const { newCount, skippedCount, progressPct } = session;
+  const current = STAGES.findIndex((stage) => stage === session.state);
+  return (
+    <>
+      <Card>
+        <View className="gap-3 py-4">
+          {STAGES.map((stage, position) => (
+            <View key={stage} className="flex-row items-center gap-3">
+              <View className="h-6 w-6 items-center justify-center">
+                {position < current && <Icon of={Check} tone="goodInk" />}
+                {position === current && <Spinner />}
+                {position > current && <Icon of={Circle} tone="edge" size={16} />}
+              </View>
+              <Text
+                look={position === current ? 'control' : 'body'}
+                tone={position > current ? 'muted' : 'ink'}
+                aria-selected={position === current}
+              >
+                {t(`download.stages.${stage}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </Card>
+      <ProgressBar label={t('download.counts', { newCount, skippedCount })} percent={progressPct} />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { isRunning } from '@/models/download';
+import { cancelDownload, dismissDownload, startDownload, useDownload } from '@/stores/download';
+import { filterDives, useLibrary } from '@/stores/library';
+
+import { FaultNotice } from '../faults/FaultNotice';
+import { toastFault } from '../faults/faultText';
+import { ShareLogButton } from '../faults/ShareLogButton';
+import { DownloadOutcome } from './DownloadOutcome';
+import { DownloadProgress } from './DownloadProgress';
+
+function viewDives(deviceId: string): void {
+  dismissDownload();
+  filterDives({ deviceId });
+  router.dismissTo('/');
+}
+
+export function DownloadSheet(): ReactElement | null {
+  const { t } = useTranslation();
+  const { session } = useDownload();
+  const device = useLibrary(({ devices }) => devices.find(({ id }) => id === session?.deviceId));
+  if (!session || !device) return null;
+  const { deviceId, mode, state, error } = session;
+
+  if (isRunning(session)) {
+    return (
+      <Sheet title={t(`device.${mode}`)} subtitle={device.customName}>
+        <DownloadProgress session={session} />
+        <Button
+          label={t('common.cancel')}
+          kind="bordered"
+          isDisabled={state === 'saving'}
+          onPress={cancelDownload}
+        />
+      </Sheet>
+    );
+  }
+
+  if (state === 'done') {
+    const title = t('download.done', { count: session.newCount });
+    return (
+      <Sheet title={title} subtitle={device.customName} onClose={dismissDownload}>
+        <DownloadOutcome session={session} />
+        {device.diveCount > 0 && (
+          <Button label={t('download.viewDives')} onPress={() => viewDives(deviceId)} />
+        )}
+      </Sheet>
+    );
+  }
+
+  const title = t(error ? 'download.failed' : 'download.cancelled');
+  return (
+    <Sheet title={title} subtitle={device.customName} onClose={dismissDownload}>
+      {error && <FaultNotice kind={error.kind} family={device.family} />}
+      <Text tone="muted">{t('download.kept')}</Text>
+      <Button
+        label={t('common.retry')}
+        onPress={() => startDownload(deviceId, mode).catch(toastFault)}
+      />
+      {error && <ShareLogButton />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,119 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg';
+
+import { useFormat } from '@/hooks/useFormat';
+import { usePalette } from '@/hooks/usePalette';
+import type { Profile } from '@/models/profile';
+
+import { outlineOf, rangeOf, scale, ticksUpTo, type Range, type Scale } from './geometry';
+import type { Trace } from './traces';
+import { colourOf, useTraceText } from './useTraceText';
+
+export const PLOT = { height: 250, left: 30, right: 4, top: 20, bottom: 22 };
+const LONGEST_IN_SECONDS = 240;
+const LABEL = { fontSize: 11, fontFamily: 'Inter_400Regular' };
+const STROKE = { fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
+
+interface Props {
+  profile: Profile;
+  /** Those switched on. The last with a scale of its own has its range written on the right. */
+  traces: Trace[];
+  width: number;
+}
+
+export const ProfilePlot = memo(function ProfilePlot({
+  profile,
+  traces,
+  width,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const format = useFormat();
+  const traceText = useTraceText();
+  const [right, bottom] = [width - PLOT.right, PLOT.height - PLOT.bottom];
+  const endSec = profile.tSec[profile.tSec.length - 1];
+  const x = scale([0, endSec], [PLOT.left, right]);
+  const xs = profile.tSec.map(x);
+  const plot = { xs, columns: xs.map(Math.floor) };
+
+  const deepest = Math.max(1, rangeOf(profile.depthM)[1]) * 1.06;
+  const depthY = scale([0, deepest], [PLOT.top, bottom]);
+  const depth = outlineOf(plot, profile.depthM, 1, depthY);
+  const unitsPerMetre = format.convert('depth', 1);
+  const secondsPerTick = endSec > LONGEST_IN_SECONDS ? 60 : 1;
+
+  // The tanks share one scale, and the ceiling and stops share the depth's.
+  const rangeFor = ({ overlay }: Trace): Range =>
+    rangeOf(...traces.filter((other) => other.overlay === overlay).map(({ values }) => values));
+  const yFor = (trace: Trace): Scale =>
+    trace.overlay === 'deco' ? depthY : scale(rangeFor(trace), [bottom - 18, PLOT.top + 18]);
+  const labelled = traces.findLast(({ overlay }) => overlay !== 'deco');
+  const label = { ...LABEL, fill: palette.muted };
+
+  return (
+    <Svg width={width} height={PLOT.height}>
+      <SvgText {...label} x={PLOT.left - 6} y={9} textAnchor="end">
+        {format.symbol('depth')}
+      </SvgText>
+      {ticksUpTo(deepest * unitsPerMetre, 6).map((tick) => {
+        const y = depthY(tick / unitsPerMetre);
+        return (
+          <G key={tick}>
+            <Line x1={PLOT.left} x2={right} y1={y} y2={y} stroke={palette.line} />
+            <SvgText {...label} x={PLOT.left - 6} y={y + 4} textAnchor="end">
+              {String(tick)}
+            </SvgText>
+          </G>
+        );
+      })}
+      {ticksUpTo(endSec / secondsPerTick, 6)
+        .filter((tick) => x(tick * secondsPerTick) < right - 32)
+        .map((tick) => (
+          <SvgText
+            key={tick}
+            {...label}
+            x={x(tick * secondsPerTick)}
+            y={PLOT.height - 5}
+            textAnchor="middle"
+          >
+            {String(tick)}
+          </SvgText>
+        ))}
+      <SvgText {...label} x={right} y={PLOT.height - 5} textAnchor="end">
+        {t(secondsPerTick === 1 ? 'units.secondAxis' : 'units.minuteAxis')}
+      </SvgText>
+
+      <Path d={depth.area} fill={palette.link} fillOpacity={0.14} />
+      <Path testID="trace-depth" {...STROKE} d={depth.line} stroke={palette.link} strokeWidth={2} />
+      {traces.map((trace) => {
+        const { line, area } = outlineOf(plot, trace.values, trace.stride, yFor(trace));
+        const colour = palette[colourOf(trace.overlay)];
+        return (
+          <G key={`${trace.kind}${trace.tankIndex}`} testID={`trace-${trace.kind}`}>
+            {trace.overlay === 'deco' && <Path d={area} fill={colour} fillOpacity={0.14} />}
+            <Path
+              {...STROKE}
+              d={line}
+              stroke={colour}
+              strokeWidth={trace.kind === 'stop' ? 0.8 : 1.6}
+            />
+          </G>
+        );
+      })}
+      {labelled &&
+        [...new Set(rangeFor(labelled))].map((value, end) => (
+          <SvgText
+            key={end}
+            {...LABEL}
+            fill={palette[colourOf(labelled.overlay)]}
+            x={right}
+            y={yFor(labelled)(value) + (end === 0 ? 13 : -5)}
+            textAnchor="end"
+          >
+            {traceText(labelled.kind, value)}
+          </SvgText>
+        ))}
+    </Svg>
+  );
+});

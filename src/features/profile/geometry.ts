@@ -1,0 +1,89 @@
+import type { Series } from '@/models/profile';
+
+export type Scale = (value: number) => number;
+export type Range = readonly [low: number, high: number];
+
+export function scale([low, high]: Range, [from, to]: Range): Scale {
+  const factor = (to - from) / (high - low || 1);
+  return (value) => from + (value - low) * factor;
+}
+
+export function rangeOf(...serieses: Series[]): Range {
+  let [low, high] = [Infinity, -Infinity];
+  for (const series of serieses) {
+    for (let at = 0; at < series.length; at++) {
+      const value = series[at];
+      if (value === null) continue;
+      if (value < low) low = value;
+      if (value > high) high = value;
+    }
+  }
+  return [low, high];
+}
+
+/** Round values from 0 up to the limit, in at most that many steps. */
+export function ticksUpTo(limit: number, mostSteps: number): number[] {
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max(1, limit / mostSteps)));
+  const step =
+    magnitude * ([1, 2, 5].find((size) => limit / (size * magnitude) <= mostSteps) ?? 10);
+  return Array.from({ length: Math.floor(limit / step) + 1 }, (_, tick) => tick * step);
+}
+
+/**
+ * The unbroken runs of a series, as sample positions. Of the samples in one pixel column only the
+ * lowest and the highest stay, so a long dive draws quickly and keeps its peaks.
+ */
+export function runsOf(columns: readonly number[], values: Series, stride: number): number[][] {
+  const runs: number[][] = [];
+  let [last, lowest, highest] = [-1, -1, -1];
+
+  function closeColumn(): void {
+    if (last < 0) return;
+    const run = runs[runs.length - 1];
+    run.push(Math.min(lowest, highest));
+    if (lowest !== highest) run.push(Math.max(lowest, highest));
+  }
+
+  for (let at = 0; at < values.length; at++) {
+    const value = values[at];
+    if (value === null) continue;
+    const isAfterGap = last < 0 || at - last > stride * 1.5;
+    if (isAfterGap || columns[at] !== columns[last]) {
+      closeColumn();
+      if (isAfterGap) runs.push([]);
+      lowest = highest = at;
+    } else if (value < (values[lowest] as number)) lowest = at;
+    else if (value > (values[highest] as number)) highest = at;
+    last = at;
+  }
+  closeColumn();
+  return runs;
+}
+
+export interface Plot {
+  /** Of each sample. */
+  xs: readonly number[];
+  columns: readonly number[];
+}
+
+export interface Outline {
+  line: string;
+  /** The same, closed against the baseline. */
+  area: string;
+}
+
+export function outlineOf(
+  { xs, columns }: Plot,
+  values: Series,
+  stride: number,
+  y: Scale,
+): Outline {
+  const outline = { line: '', area: '' };
+  for (const run of runsOf(columns, values, stride)) {
+    const points = run.map((at) => `${xs[at].toFixed(1)} ${y(values[at] as number).toFixed(1)}`);
+    // The closing stub gives a lone reading a dot.
+    outline.line += `M${points.join('L')}h0`;
+    outline.area += `M${xs[run[0]].toFixed(1)} ${y(0)}L${points.join('L')}V${y(0)}Z`;
+  }
+  return outline;
+}

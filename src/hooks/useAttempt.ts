@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { toFault, type Fault } from '@/models/fault';
+
+interface Outcome<Result> {
+  result?: Result;
+  fault?: Fault;
+}
+
+/**
+ * Runs the job when the caller mounts, and aborts it when the caller goes. While it runs there is
+ * neither result nor fault.
+ */
+export function useAttempt<Result>(
+  job: (signal: AbortSignal) => Promise<Result>,
+): Outcome<Result> & { again(): void } {
+  const [outcome, setOutcome] = useState<Outcome<Result>>({});
+  const [round, setRound] = useState(0);
+  const run = useEffectEvent(job);
+
+  useEffect(() => {
+    const leaving = new AbortController();
+    void run(leaving.signal)
+      .then(
+        (result) => ({ result }),
+        (error: unknown) => ({ fault: toFault(error) }),
+      )
+      .then((ended) => leaving.signal.aborted || setOutcome(ended));
+    return () => leaving.abort();
+  }, [round]);
+
+  function again(): void {
+    setOutcome({});
+    setRound((last) => last + 1);
+  }
+
+  return { ...outcome, again };
+}

@@ -1,0 +1,47 @@
+import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Group } from '@/components/Card';
+import { BackHeader } from '@/components/Header';
+import { HeaderButton } from '@/components/HeaderButton';
+import { PageTitle, ScrollPage } from '@/components/Page';
+import { Fact } from '@/components/Row';
+import { DeviceActions } from '@/features/devices/DeviceActions';
+import { lastDownloadText } from '@/features/devices/DeviceCard';
+import { NameSheet } from '@/features/devices/NameSheet';
+import { fullModelName } from '@/models/device';
+import { useLibrary } from '@/stores/library';
+
+export function DeviceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const device = useLibrary(({ devices }) => devices.find((saved) => saved.id === id));
+  const [isRenaming, setIsRenaming] = useState(false);
+  const header = (
+    <BackHeader title={t('device.title')}>
+      {device && (
+        <HeaderButton
+          label={t('device.rename')}
+          icon={Pencil}
+          onPress={() => setIsRenaming(true)}
+        />
+      )}
+    </BackHeader>
+  );
+  if (!device) return <ScrollPage header={header}>{null}</ScrollPage>;
+  const dives = t('dives.count', { count: device.diveCount });
+  return (
+    <ScrollPage header={header}>
+      <PageTitle title={device.customName} subtitle={`${dives} · ${lastDownloadText(device)}`} />
+      <Group>
+        <Fact label={t('device.model')} value={fullModelName(device)} />
+        <Fact label={t('device.serial')} value={device.serial} />
+        <Fact label={t('device.firmware')} value={device.firmware ?? t('common.notReported')} />
+      </Group>
+      <DeviceActions device={device} />
+      {isRenaming && <NameSheet device={device} onClose={() => setIsRenaming(false)} />}
+    </ScrollPage>
+  );
+}
