@@ -21,8 +21,13 @@ const MISHAPS = [
 /**
  * What every family must do, on its real driver over its stand-in. `create` gives an empty computer.
  * Options: `mtus` to download at, the last being used for the rest, and `sweepDives`.
+ * `sweepStep` thins the sweep to every nth packet, for a computer whose packets no MTU enlarges.
  */
-export function describeFamily(title, create, { mtus = [23, 185, 517], sweepDives = 2 } = {}) {
+export function describeFamily(
+  title,
+  create,
+  { mtus = [23, 185, 517], sweepDives = 2, sweepStep = 1 } = {},
+) {
   const mtu = mtus.at(-1);
   const rigWith = (count, options = {}) =>
     createRig(create().logDives(count, SHORT), { mtu, ...options });
@@ -139,7 +144,7 @@ export function describeFamily(title, create, { mtus = [23, 185, 517], sweepDive
     it.each(MISHAPS)('survives each packet being %s', async (_name, mishap, matches) => {
       const total = await countPackets(await pairedRig(), matches);
       expect(total).toBeGreaterThan(3);
-      for (let place = 0; place < total; place++) {
+      for (let place = 0; place < total; place += sweepStep) {
         const rig = await pairedRig();
         rig.atPacket(place, mishap, matches);
         await expectSameDivesOrCleanFailure(rig, place);
