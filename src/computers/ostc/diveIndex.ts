@@ -1,0 +1,107 @@
+import type { DiveEntry } from '@/models/fingerprint';
+import { ByteReader } from '@/wire/byteReader';
+import { bytesToHex, isFilledWith, sameBytes, splitBytes } from '@/wire/bytes';
+
+import { persist, type Channel, type Command, type Request } from './channel';
+import { HEADER, HEADER_SIZE, recordSize } from './layout';
+import type { Line } from './models';
+
+const SLOTS = 256;
+const TIME_SIZE = 5;
+const SUMMARY_SIZE = 10;
+const SHORTEST_LENGTH = 3;
+const LONGEST_LENGTH = 2 * 1024 * 1024;
+
+interface IndexLayout {
+  command: Command;
+  entrySize: number;
+  length: number;
+  summary: number;
+  counter: number;
+  /** How many bytes, from the summary on, an entry shares with the dive's header. */
+  sharedSize: number;
+}
+
+const COMPACT: IndexLayout = {
+  command: 'compact index',
+  entrySize: 16,
+  length: 0,
+  summary: 3,
+  counter: 13,
+  sharedSize: SUMMARY_SIZE,
+};
+
+const ALL_HEADERS: IndexLayout = {
+  command: 'all headers',
+  entrySize: HEADER_SIZE,
+  length: HEADER.length,
+  summary: HEADER.time,
+  counter: HEADER.counter,
+  sharedSize: HEADER_SIZE - HEADER.time,
+};
+
+export interface ListedDive extends DiveEntry {
+  /** Good for this connection only: an OSTC 4 or 5 moves its dives. */
+  slot: number;
+  size: number;
+  counter: number;
+  shared: Uint8Array;
+}
+
+/** A corrupt entry has an impossible length. Asking for its dive would stall the download. */
+export type Slot = ListedDive | 'corrupt' | 'unused';
+
+/** Every slot, newest first. `report` is told how much of the index is in, from 0 to 1. */
+export async function readIndex(
+  channel: Channel,
+  line: Line,
+  report: (fraction: number) => void,
+): Promise<Slot[]> {
+  const request = (layout: IndexLayout): Request<Slot[]> => ({
+    command: layout.command,
+    async answer(read) {
+      const size = SLOTS * layout.entrySize;
+      const index = await read(size, (received) => report(received / size));
+      return splitBytes(index, layout.entrySize).map((entry, at) => readSlot(entry, at, layout));
+    },
+  });
+  const slots =
+    (await persist(() => channel.exchange(request(COMPACT)))) ??
+    (await persist(() => channel.demand(request(ALL_HEADERS))));
+  const newest = line === 'classic' ? newestInRing(slots) : SLOTS - 1;
+  return slots.map((_, age) => slots[(newest - age + SLOTS) % SLOTS]);
+}
+
+export function isHeaderOf(dive: ListedDive, record: ByteReader): boolean {
+  return (
+    record.u16le(HEADER.counter) === dive.counter &&
+    sameBytes(record.slice(HEADER.time, dive.shared.length), dive.shared)
+  );
+}
+
+function readSlot(bytes: Uint8Array, slot: number, layout: IndexLayout): Slot {
+  if (isFilledWith(bytes, 0xff)) return 'unused';
+  const entry = new ByteReader(bytes, 'reply');
+  const length = entry.u24le(layout.length);
+  if (length < SHORTEST_LENGTH || length > LONGEST_LENGTH) return 'corrupt';
+  const shared = entry.slice(layout.summary, layout.sharedSize);
+  const counter = entry.u16le(layout.counter);
+  return {
+    fingerprint: bytesToHex(shared.subarray(0, TIME_SIZE)),
+    // Not the length, which changes in the header once the profile is overwritten.
+    facts: `${bytesToHex(shared.subarray(TIME_SIZE, SUMMARY_SIZE))}:${counter}`,
+    slot,
+    size: recordSize(length),
+    counter,
+    shared,
+  };
+}
+
+function newestInRing(slots: Slot[]): number {
+  const counters = slots.map((slot) => (typeof slot === 'object' ? slot.counter : -1));
+  const highest = counters.indexOf(Math.max(...counters));
+  // A corrupt entry just past it may be a newer dive, which a walk that stops early must count too.
+  let ahead = 0;
+  while (ahead < SLOTS - 1 && slots[(highest + ahead + 1) % SLOTS] === 'corrupt') ahead++;
+  return (highest + ahead) % SLOTS;
+}

@@ -1,0 +1,95 @@
+import { Fault, isFault } from '@/models/fault';
+import { ByteReader } from '@/wire/byteReader';
+import { isFilledWith, joinBytes, sameBytes } from '@/wire/bytes';
+
+import { persist, type Channel, type ReadBytes } from './channel';
+import { isHeaderOf, type ListedDive } from './diveIndex';
+import {
+  BARE_RECORD_SIZE,
+  hasEndMark,
+  HEADER,
+  HEADER_SIZE,
+  PROFILE,
+  recordSize,
+  STUB_RECORD_SIZE,
+} from './layout';
+import { lineOf } from './models';
+import { parse } from './parser';
+
+interface Finding {
+  kept: Uint8Array;
+  /** False if a fault in transit could have made the record look like this. */
+  isCertain: boolean;
+}
+
+/** A doubtful record is read again: the same bytes twice are what the computer holds. */
+export function readDive(
+  channel: Channel,
+  dive: ListedDive,
+  modelNumber: number,
+  report: (fraction: number) => void,
+): Promise<Uint8Array> {
+  const doubted: Uint8Array[] = [];
+  return persist(async () => {
+    const bytes = await channel.demand({
+      command: 'dive',
+      argument: () => Uint8Array.of(dive.slot),
+      answer: (read) => readRecord(read, dive.size, report),
+    });
+    const record = new ByteReader(bytes, 'reply');
+    if (!isHeaderOf(dive, record)) throw new Fault('bad-reply', 'The dive is not the one listed');
+    const { kept, isCertain } = examine(record, modelNumber);
+    const isSound = isCertain && hasHeaderMarks(record) && parses(kept, modelNumber);
+    if (isSound || doubted.some((earlier) => sameBytes(earlier, bytes))) return kept;
+    doubted.push(bytes);
+    throw new Fault('bad-reply', 'The record fails its checks');
+  });
+}
+
+async function readRecord(
+  read: ReadBytes,
+  listedSize: number,
+  report: (fraction: number) => void,
+): Promise<Uint8Array> {
+  const header = await read(HEADER_SIZE);
+  const size = announcesStub(new ByteReader(header, 'reply')) ? STUB_RECORD_SIZE : listedSize;
+  const profile = await read(size - HEADER_SIZE, (count) => report((HEADER_SIZE + count) / size));
+  return joinBytes([header, profile]);
+}
+
+/** Newer classic firmware sends a stub for an overwritten profile, but lists the old length. */
+function announcesStub(header: ByteReader): boolean {
+  return (
+    isFilledWith(header.slice(HEADER.addresses, HEADER.format - HEADER.addresses), 0) &&
+    recordSize(header.u24le(HEADER.length)) === STUB_RECORD_SIZE
+  );
+}
+
+/** Other firmware sends whatever lies where the profile was. Then the header is kept alone. */
+function examine(record: ByteReader, modelNumber: number): Finding {
+  const isEnded = hasEndMark(record);
+  if (isEnded && record.length === BARE_RECORD_SIZE) return { kept: record.bytes, isCertain: true };
+  const shortfall = lineOf(modelNumber) === '4-5' ? 3 : 0;
+  const lengthsAgree =
+    record.length >= STUB_RECORD_SIZE &&
+    record.u24le(PROFILE.length) + shortfall === record.u24le(HEADER.length);
+  return {
+    kept: isEnded && lengthsAgree ? record.bytes : record.bytes.slice(0, HEADER_SIZE),
+    // One garbled byte can spoil either end of a good profile, but not both.
+    isCertain: isEnded === lengthsAgree,
+  };
+}
+
+function hasHeaderMarks(record: ByteReader): boolean {
+  return record.u16le(HEADER.openingMark) === 0xfafa && record.u16le(HEADER.closingMark) === 0xfbfb;
+}
+
+function parses(record: Uint8Array, modelNumber: number): boolean {
+  try {
+    parse(record, { modelNumber });
+    return true;
+  } catch (error) {
+    if (isFault(error, 'bad-record')) return false;
+    throw error;
+  }
+}

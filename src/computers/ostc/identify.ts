@@ -1,0 +1,63 @@
+import type { Identity } from '@/models/device';
+import { ByteReader } from '@/wire/byteReader';
+
+import type { DriverContext } from '../family';
+import { persist, type Channel, type Command } from './channel';
+import { firmwareText, readFirmware } from './firmware';
+import { BRAND, lineOf, modelNumberOf, productOf, type Hardware } from './models';
+
+export const FAMILY = 'ostc';
+
+const IDENTITY = { serial: 0, firmware: 2, customText: 4, size: 64 } as const;
+const HARDWARE = { code: 1, model: 4, size: 5 } as const;
+
+/** The serial and the firmware. The owner's text behind them, often a phone number, is dropped. */
+async function readIdentity(channel: Channel): Promise<ByteReader> {
+  const answer = await persist(() =>
+    channel.demand({ command: 'identity', answer: (read) => read(IDENTITY.size) }),
+  );
+  return new ByteReader(answer.slice(0, IDENTITY.customText), 'reply');
+}
+
+function serialOf(answer: ByteReader): string {
+  return String(answer.u16le(IDENTITY.serial));
+}
+
+export async function readSerial(channel: Channel): Promise<string> {
+  return serialOf(await readIdentity(channel));
+}
+
+async function readHardware(channel: Channel): Promise<Hardware> {
+  const ask = (command: Command, size: number): Promise<Uint8Array | null> =>
+    persist(() => channel.exchange({ command, answer: (read) => read(size) }));
+  const whole = await ask('hardware and model', HARDWARE.size);
+  if (whole) return { code: whole[HARDWARE.code], statedModel: whole[HARDWARE.model] };
+  return { code: (await ask('hardware', 1))?.[0] ?? 0, statedModel: 0 };
+}
+
+/** A computer met before costs one request, unless an update may have changed its model number. */
+export async function identify(channel: Channel, context: DriverContext): Promise<Identity> {
+  const answer = await readIdentity(channel);
+  const serial = serialOf(answer);
+  const remembered = context.remembered.find(
+    (known) =>
+      known.serial === serial &&
+      known.firmware ===
+        firmwareText(readFirmware(answer, IDENTITY.firmware, lineOf(known.modelNumber))),
+  );
+  if (remembered) return remembered;
+
+  const hardware = await readHardware(channel);
+  const modelNumber = modelNumberOf(hardware);
+  const firmware = readFirmware(answer, IDENTITY.firmware, lineOf(modelNumber));
+  return {
+    key: `${FAMILY}:${firmware.line}:${serial}`,
+    family: FAMILY,
+    modelNumber,
+    brand: BRAND,
+    model: productOf(hardware, context.advertisedName, firmware.major),
+    serial,
+    firmware: firmwareText(firmware),
+    supportsClockSet: true,
+  };
+}
