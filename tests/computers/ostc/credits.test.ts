@@ -1,0 +1,82 @@
+import { describe, expect, it } from '@jest/globals';
+
+import { Fault } from '@/models/fault';
+
+import { createRig } from '../../support/rig';
+import { faultless, isData, isGrant, isWrite, ostc, outcome, watch } from './ostcRig';
+
+describe.each(['telit', 'ublox'])('ostc: L4 credits on %s', (radioModule) => {
+  const rigWith = (durationSec) =>
+    createRig(ostc(0, { radioModule }).logDives(1, { durationSec }), { mtu: 23 });
+
+  it('carries 5,000 packets back to back, never granting 255', async () => {
+    const rig = await rigWith(11 * 3600);
+    const packets = watch(rig, isData);
+    const grants = watch(rig, isGrant);
+    expect(await outcome(rig)).toEqual(faultless(rig));
+    expect(packets.length).toBeGreaterThan(5000);
+    expect(grants[0]).toBe('fe');
+    expect(grants).not.toContain('ff');
+    expect(rig.timer.now()).toBeLessThan(1000);
+  });
+
+  it.each([0, 1, 3])('repeats credit write %i if it fails, and no command', async (place) => {
+    const rig = await rigWith(3600);
+    rig.atPacket(place, 'drop', isGrant);
+    const writes = watch(rig, isWrite);
+    expect(await outcome(rig)).toEqual(faultless(rig));
+    expect(writes).toEqual(['bb', '69', '60', '6d', '66', '00']);
+  });
+
+  it('grants nothing more while a grant is unconfirmed', async () => {
+    const rig = await rigWith(3600);
+    rig.atPacket(2, { delayMs: 3000 }, isGrant);
+    expect(await outcome(rig)).toEqual(faultless(rig));
+    expect(rig.computer.sentDives).toHaveLength(1);
+  });
+
+  it('fails while no top-up gets through, and finishes on Retry', async () => {
+    const rig = await rigWith(3600);
+    await rig.pair();
+    rig.radio.interfere = (packet) => (isGrant(packet) ? 'drop' : undefined);
+    expect(await rig.download()).toMatchObject({ state: 'failed', error: { kind: 'no-answer' } });
+    rig.radio.interfere = null;
+    expect(await outcome(rig)).toEqual(faultless(rig));
+  });
+});
+
+describe('ostc: credits', () => {
+  it('tops up when a whole balance arrives in the tick of the echo', async () => {
+    const rig = await createRig(ostc(1, { radioModule: 'telit' }));
+    rig.computer.lackedCommands.add(0x6d);
+    const connect = rig.radio.connect.bind(rig.radio);
+    rig.radio.connect = async (...request) => {
+      const link = await connect(...request);
+      link.notify = (uuid, bytes) => link.listeners.get(uuid)(bytes);
+      return link;
+    };
+    expect(await outcome(rig)).toEqual(faultless(rig));
+    expect(rig.timer.now()).toBeLessThan(1000);
+  });
+
+  it('never lets a slow grant come between a command and its argument', async () => {
+    const rig = await createRig(ostc(0, { radioModule: 'telit' }));
+    // Over dives of many lengths, the balance runs low on one echo or another.
+    for (let dive = 0; dive < 120; dive++) rig.computer.logDives(1, { durationSec: 60 + 8 * dive });
+    rig.radio.interfere = (packet) => (isGrant(packet) ? { delayMs: 900 } : undefined);
+    const writes = watch(rig, isWrite);
+    expect(await outcome(rig)).toEqual(faultless(rig));
+    expect(writes).toHaveLength(4 + 2 * 120);
+  });
+
+  it('does without them on u-blox if they cannot be set up, but not on Telit', async () => {
+    const rigs = await Promise.all(
+      ['ublox', 'telit'].map((radioModule) => createRig(ostc(0, { radioModule }))),
+    );
+    for (const rig of rigs)
+      rig.radio.interfere = (packet) => (isGrant(packet) ? 'drop' : undefined);
+    expect(await rigs[0].pair()).toMatchObject({ serial: '15342' });
+    await expect(rigs[1].pair()).rejects.toBeInstanceOf(Fault);
+    expect(rigs.flatMap((rig) => rig.radio.violations)).toEqual([]);
+  });
+});
