@@ -1,0 +1,67 @@
+import type { Identity } from '@/models/device';
+import { Fault } from '@/models/fault';
+import { hex } from '@/wire/bytes';
+
+import type { NameMatch, Product } from '../family';
+
+export interface AtomModel {
+  /** Its two bytes, as ASCII, begin the advertised name. */
+  number: number;
+  brand: string;
+  product: string;
+}
+
+/** Two letters and the six-digit serial. Other makers use this shape too. */
+export function splitName(name: string): { modelNumber: number; serial: string } | null {
+  if (!/^[A-Z]{2}\d{6}$/i.test(name)) return null;
+  const letters = name.toUpperCase();
+  const modelNumber = (letters.charCodeAt(0) << 8) | letters.charCodeAt(1);
+  return { modelNumber, serial: name.slice(2) };
+}
+
+export function matchName(
+  models: readonly AtomModel[],
+  name: string,
+  isSupported = true,
+): NameMatch | null {
+  const modelNumber = splitName(name)?.modelNumber;
+  const model = models.find(({ number }) => number === modelNumber);
+  if (!model) return null;
+  return { label: `${model.brand} ${model.product}`, isSupported, matchedLength: name.length };
+}
+
+/** There is no fallback: another model's layout would give believable nonsense. */
+export function requireModel<Model extends AtomModel>(
+  models: readonly Model[],
+  modelNumber: number,
+  otherwise: 'unsupported-model' | 'bad-record',
+): Model {
+  const model = models.find(({ number }) => number === modelNumber);
+  if (!model) throw new Fault(otherwise, `The layout of model ${hex(modelNumber)} is unknown`);
+  return model;
+}
+
+/** Editions that share a name make one row. No clock command is known for any. */
+export function listProducts(models: readonly AtomModel[]): Product[] {
+  return models
+    .filter(({ product }, at) => models.findIndex((other) => other.product === product) === at)
+    .map(({ brand, product }) => ({ brand, model: product, supportsClockSet: false }));
+}
+
+export function identityOf(
+  family: string,
+  { number, brand, product }: AtomModel,
+  serial: string,
+  firmware: string | null,
+): Identity {
+  return {
+    key: `${family}:${number}:${serial}`,
+    family,
+    modelNumber: number,
+    brand,
+    model: product,
+    serial,
+    firmware,
+    supportsClockSet: false,
+  };
+}
