@@ -1,0 +1,232 @@
+import { describe, expect, it } from '@jest/globals';
+
+import { cancelled } from '@/models/fault';
+import { SimulatedPelagic } from '@/standin/pelagic/computer';
+import { bytesToHex, hexToBytes, littleEndian } from '@/wire/bytes';
+import { Ring } from '@/wire/ring';
+
+import { describeFamily } from '../../support/familySuite';
+import { asSortedHex, createRig, faultOf } from '../../support/rig';
+
+const SHORT = { durationSec: 120 };
+const make = (product, options = {}) => new SimulatedPelagic({ product, ...options });
+const toPhone = ({ direction }) => direction === 'to-phone';
+const command = (code) => (packet) => packet.bytes[2] === code;
+
+describeFamily('Aqualung i330R', () => new SimulatedPelagic(), { mtus: [24, 185, 517] });
+describeFamily('Apeks DSX', () => make('DSX'), { mtus: [517], sweepDives: 1 });
+
+/** The diver gives these answers in turn, and then the digits on the screen. */
+async function rigWithDiver(...answers) {
+  const rig = await createRig(new SimulatedPelagic().logDives(1, SHORT));
+  rig.prompts = [];
+  rig.askPin = async (request) => {
+    const shown = rig.computer.pin;
+    rig.prompts.push({ ...request, shown });
+    return answers.shift()?.(rig) ?? shown;
+  };
+  rig.storedCode = () => rig.store.devices.accessCode(rig.computer.advertisedName);
+  return rig;
+}
+
+const mistype = () => '111111';
+
+describe('pelagic: C1 pairing', () => {
+  it('opens as a real i330R did, asks for the PIN once, and keeps the access code', async () => {
+    const rig = await rigWithDiver();
+    const recorded = ['cdc0fa600201a1', 'cdc0faae020200'];
+    const writes = [];
+    rig.radio.interfere = (packet) => {
+      if (!toPhone(packet)) return void writes.push(bytesToHex(packet.bytes));
+      return recorded.length > 0 ? { bytes: hexToBytes(recorded.shift()) } : undefined;
+    };
+    expect(rig.computer.pin).toBeNull();
+    expect(await rig.pair()).toMatchObject({ model: 'i330R', serial: '014736', firmware: null });
+    expect(writes.slice(0, 2)).toEqual([
+      `cd40faf609${'00'.repeat(9)}`,
+      `cd80fa9210${'00'.repeat(16)}`,
+    ]);
+    await rig.restart();
+    expect(await rig.download()).toMatchObject({ state: 'done', newCount: 1 });
+    expect(rig.prompts).toMatchObject([
+      { label: 'Aqualung i330R', lastWasWrong: false, shown: '482913' },
+    ]);
+    expect(rig.computer.pin).toBeNull();
+  });
+
+  it.each(['111111', '12a456', '4829130'])(
+    'asks again after %s, and takes the right PIN',
+    async (typed) => {
+      const rig = await rigWithDiver(() => typed);
+      expect(await rig.download()).toMatchObject({ state: 'done', newCount: 1 });
+      expect(rig.prompts.map(({ lastWasWrong }) => lastWasWrong)).toEqual([false, true]);
+      expect(rig.radio.violations).toEqual([]);
+    },
+  );
+
+  it('takes the third PIN, but asks for no fourth', async () => {
+    expect(await (await rigWithDiver(mistype, mistype)).pair()).toMatchObject({ model: 'i330R' });
+    const rig = await rigWithDiver(mistype, mistype, mistype);
+    expect(await faultOf(rig.pair())).toMatchObject({ kind: 'pin-rejected' });
+    expect([rig.prompts.length, await rig.storedCode(), rig.radio.openLinks]).toEqual([
+      3,
+      null,
+      [],
+    ]);
+  });
+
+  it('pads a PIN that was typed without its leading zero', async () => {
+    const rig = await rigWithDiver(() => '42917');
+    rig.computer.nextPin = 42_917;
+    await rig.pair();
+    expect(rig.prompts).toMatchObject([{ shown: '042917' }]);
+  });
+
+  it('replaces an access code that the computer has forgotten', async () => {
+    const rig = await rigWithDiver();
+    await rig.pair();
+    await rig.restart();
+    rig.computer.resetCount++;
+    expect(await rig.download()).toMatchObject({ state: 'done', newCount: 1 });
+    expect(rig.prompts.map(({ lastWasWrong }) => lastWasWrong)).toEqual([false, false]);
+    expect(await rig.storedCode()).toEqual(rig.computer.accessCode);
+  });
+
+  it('keeps a new access code even if the computer then falls silent', async () => {
+    const rig = await rigWithDiver();
+    rig.radio.interfere = (packet) => (command(0x22)(packet) ? 'drop' : undefined);
+    expect(await faultOf(rig.pair())).toMatchObject({ kind: 'no-answer' });
+    expect(await rig.storedCode()).toEqual(rig.computer.accessCode);
+  });
+
+  it('ends on Cancel at the prompt, with no link open and nothing saved', async () => {
+    const rig = await rigWithDiver(() => Promise.reject(cancelled()));
+    expect(await faultOf(rig.pair())).toMatchObject({ kind: 'cancelled' });
+    expect([rig.prompts.length, await rig.storedCode(), rig.radio.openLinks]).toEqual([
+      1,
+      null,
+      [],
+    ]);
+  });
+
+  it('runs no timer while the diver types', async () => {
+    const rig = await rigWithDiver(({ timer, computer }) =>
+      timer.advance(3_600_000).then(() => computer.pin),
+    );
+    await rig.pair();
+    expect(rig.prompts).toHaveLength(1);
+    expect(rig.timer.now()).toBe(3_600_000);
+  });
+
+  it('closes the prompt and starts over if the link falls meanwhile', async () => {
+    const rig = await rigWithDiver(
+      ({ radio, timer }) => new Promise(() => timer.after(5000, () => radio.dropLinks())),
+    );
+    await rig.pair();
+    expect(rig.prompts.map(({ signal }) => signal.aborted)).toEqual([true, true]);
+  });
+
+  it.each(['drop', 'repeat', { delayMs: 9000 }, 'lose-link'])(
+    'pairs despite %j at any packet',
+    async (mishap) => {
+      for (let place = 0; place < 13; place++) {
+        const rig = await rigWithDiver();
+        rig.atPacket(place, mishap, mishap === 'repeat' ? toPhone : undefined);
+        await rig.pair();
+        expect([place, await rig.storedCode(), rig.radio.violations]).toEqual([
+          place,
+          rig.computer.accessCode,
+          [],
+        ]);
+        await rig.close();
+      }
+    },
+  );
+
+  it('keeps the access code and every PIN out of the connection log', async () => {
+    const rig = await rigWithDiver(mistype);
+    await rig.download();
+    const log = rig.link.connectionLog();
+    const squeezed = log.replace(/[\s,]/g, '').toLowerCase();
+    const pins = [mistype(), ...rig.prompts.map(({ shown }) => shown)];
+    const code = rig.computer.accessCode.subarray(0, 4);
+    const secrets = [
+      ...pins,
+      ...pins.map((pin) => pin.replace(/./g, '0$&')),
+      bytesToHex(code),
+      code.join(''),
+    ];
+    expect(log).toContain('> PIN');
+    expect(secrets.filter((secret) => squeezed.includes(secret))).toEqual([]);
+  });
+});
+
+describe('pelagic: download', () => {
+  /** Gives how many reads it took. */
+  async function downloadAll(computer, counts = {}, records = computer.dives) {
+    const rig = await createRig(computer);
+    expect(await rig.download()).toMatchObject({ state: 'done', ...counts });
+    expect(await rig.storedRecords()).toEqual(asSortedHex(records));
+    expect(rig.radio.violations).toEqual([]);
+    return rig.link.connectionLog().match(/> read/g).length;
+  }
+
+  it('C4: refuses an MTU that cannot carry the access code', async () => {
+    const rig = await createRig(make('i330R'), { mtu: 23 });
+    expect(await faultOf(rig.pair())).toMatchObject({ kind: 'mtu-too-small' });
+  });
+
+  it.each([
+    ['model', { modelNumber: 0x4758 }],
+    ['flash map', { index: new Ring(0x102000, 0x108000) }],
+  ])('stops at an unknown %s', async (_what, changes) => {
+    const rig = await createRig(make('i330R').logDives(1, SHORT));
+    await rig.pair();
+    await rig.restart();
+    Object.assign(rig.computer, changes);
+    expect(await rig.download()).toMatchObject({ error: { kind: 'unsupported-model' } });
+  });
+
+  it.each(['i330R Console', 'DSX'])(
+    'D7: reads unaligned profiles across the seam on a %s',
+    async (product) => {
+      const computer = make(product, { firstSlot: -3, profileOffset: -5003, payloadSize: 64 });
+      computer.logDives(5).profileOffset += 0x1231;
+      await downloadAll(computer.logDives(6), { newCount: 11 });
+    },
+  );
+
+  it('D7: reads a full i330R index, sharing reads between neighbours', async () => {
+    const computer = make('i330R').logDives(258, { durationSec: 30 });
+    expect(await downloadAll(computer, { newCount: 256 }, computer.dives.slice(2))).toBe(4 + 10);
+  });
+
+  it.each(['i330R', 'DSX'])('D7: knows an empty %s after one read', async (product) => {
+    expect(await downloadAll(make(product), { newCount: 0 })).toBe(1);
+  });
+
+  it.each([
+    ['outside the ring', 0x10],
+    ['beyond the greatest length', 0x1f00000],
+  ])('D7: steps over an entry that ends %s', async (_where, end) => {
+    const computer = make('DSX').logDives(3, SHORT);
+    const [oldest, damaged, newest] = computer.dives;
+    damaged.set(littleEndian(end, 4), 12);
+    await downloadAll(computer, { unreadableCount: 1 }, [oldest, newest]);
+  });
+
+  it.each([9000, 14_000, 19_000, 30_000])(
+    'L3: takes no read that is %i ms late for the next',
+    async (delayMs) => {
+      const rig = await createRig(make('DSX').logDives(3));
+      await rig.pair();
+      // Spaced out, so that stale replies are still arriving when the next read is sent.
+      let seen = 0;
+      rig.radio.interfere = (packet) =>
+        toPhone(packet) ? { delayMs: seen++ === 22 ? delayMs : 5 } : undefined;
+      await rig.download();
+      await rig.download('smart');
+      expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
+    },
+  );
+});
