@@ -1,0 +1,38 @@
+import { describe, expect, it } from '@jest/globals';
+
+import { oceanic } from '@/computers/oceanic';
+import { pelagic } from '@/computers/pelagic';
+
+const matches = (name) =>
+  [oceanic, pelagic].flatMap((family) => {
+    const match = family.recognise(name);
+    return match ? [[family.id, match.label, match.isSupported]] : [];
+  });
+
+describe('S2: names of two letters and a serial', () => {
+  it.each([
+    ['FH025918', 'oceanic', 'Aqualung i300C', true],
+    ['fq001124', 'oceanic', 'Aqualung i770R', true],
+    ['FI046908', 'oceanic', 'Aqualung i200C', true],
+    ['GI029026', 'oceanic', 'Aqualung i200C', true],
+    ['ER004578', 'oceanic', 'Oceanic Pro Plus X', true],
+    ['FU012270', 'oceanic', 'Sherwood Wisdom 4', true],
+    ['EW001234', 'oceanic', 'Oceanic VTX', false],
+    ['EL001234', 'oceanic', 'Aeris A300CS', false],
+    ['GZ001234', 'oceanic', 'Oceanic or Aqualung', false],
+    ['GD014736', 'pelagic', 'Aqualung i330R', true],
+    ['gm079839', 'pelagic', 'Aqualung i330R Console', true],
+    ['GA025337', 'pelagic', 'Apeks DSX', true],
+  ])('%s is claimed by %s alone', (name, ...expected) => {
+    expect(matches(name)).toEqual([expected]);
+  });
+
+  it.each(['DS012345', 'FH02591', 'FH0259188', 'FH02591A', 'FH 025918', 'GD', 'Galaxy Buds', ''])(
+    '"%s" is a stranger',
+    (name) => expect(matches(name)).toEqual([]),
+  );
+
+  it('lists each product once', () => {
+    expect([oceanic.products.length, pelagic.products.length]).toEqual([14, 3]);
+  });
+});
