@@ -1,0 +1,222 @@
+import { describe, expect, it } from '@jest/globals';
+import * as fc from 'fast-check';
+
+import { recognise } from '@/computers/catalog';
+import { scriptDive } from '@/standin/diveScript';
+import { SimulatedSeac } from '@/standin/seac/computer';
+import { bytesToHex } from '@/wire/bytes';
+
+import { describeFamily } from '../../support/familySuite';
+import { asSortedHex, createRig, faultOf } from '../../support/rig';
+
+const RING_END = 0x200000;
+const NUMBERS = 0x1850;
+const ADDRESS = 0x1851;
+const MEMORY = 0x1852;
+const SHORT = { durationSec: 120 };
+const tablet = (count = 0, options = {}) => new SimulatedSeac(options).logDives(count, SHORT);
+
+async function expectDives(rig, dives = rig.computer.dives) {
+  expect(await rig.storedRecords()).toEqual(asSortedHex(dives));
+  expect(rig.radio.violations).toEqual([]);
+}
+
+/** The codes that the computer is sent during a download on a new connection. */
+async function commandsOf(rig, mode) {
+  if (!rig.device) await rig.pair();
+  await rig.restart();
+  rig.computer.commands.length = 0;
+  expect(await rig.download(mode)).toMatchObject({ state: 'done' });
+  return rig.computer.commands;
+}
+
+describeFamily('Seac Tablet', () => new SimulatedSeac(), { mtus: [23, 131, 517] });
+
+describe('seac: names', () => {
+  it.each(['Tablet002009', 'TABLET002009', 'Seac Tablet 2009', 'Tablet E-2009'])(
+    'S2: takes %s',
+    (name) => {
+      expect(recognise(name)).toMatchObject({ label: 'Seac Tablet', isSupported: true });
+    },
+  );
+
+  it.each(['Tablet', 'Tablet de Ana', 'Seac Tablet', 'My Tablet 2', 'Galaxy Tab S9'])(
+    'S2: leaves %s',
+    (name) => expect(recognise(name)).toBeNull(),
+  );
+});
+
+describe('seac: protocol', () => {
+  it('wakes the computer, then frames a request as a real Tablet was sent it', async () => {
+    const rig = await createRig(tablet(0, { serial: 2009 }));
+    const writes = [];
+    rig.radio.interfere = ({ direction, bytes }) =>
+      void (direction === 'to-computer' && writes.push(bytesToHex(bytes)));
+    expect(await rig.pair()).toMatchObject({
+      key: 'seac:16:002009',
+      model: 'Tablet',
+      serial: '002009',
+      firmware: '1.02.014',
+      supportsClockSet: false,
+    });
+    expect(writes.slice(0, 2)).toEqual(['61', '55000618331923']);
+  });
+
+  it('refuses the models that have other commands', async () => {
+    const rig = await createRig(tablet(0, { modelNumber: 1 }));
+    expect(await faultOf(rig.pair())).toMatchObject({ kind: 'unsupported-model' });
+  });
+
+  it('tells of a low battery at once', async () => {
+    const rig = await createRig(tablet(1));
+    rig.computer.refuse = (command) => (command === MEMORY ? 0x05 : undefined);
+    expect(await rig.download()).toMatchObject({ error: { kind: 'battery-low' } });
+    expect(rig.computer.commands.filter((command) => command === MEMORY)).toHaveLength(1);
+  });
+
+  it('asks again while the computer is busy', async () => {
+    const rig = await createRig(tablet(3));
+    rig.computer.refuse = () => (rig.computer.commands.length % 3 ? 0x06 : undefined);
+    await rig.download();
+    await expectDives(rig);
+  });
+
+  it.each([5600, 20_000])('L3: waits out reads of %i ms, and repeats nothing', async (ms) => {
+    const slow = await createRig(tablet(2, { thinkingMs: ms }));
+    const usual = await createRig(tablet(2));
+    expect(await commandsOf(slow, 'full')).toEqual(await commandsOf(usual, 'full'));
+    await expectDives(slow);
+  });
+
+  it('gives the link up rather than start a second read', async () => {
+    const rig = await createRig(tablet(1));
+    await rig.pair();
+    rig.computer.thinkingMs = 100_000;
+    expect(await rig.download()).toMatchObject({ error: { kind: 'link-lost' } });
+    expect(rig.radio.violations).toEqual([]);
+  });
+
+  it('L3: never takes a late reply for the next one of the same size', async () => {
+    const create = () => new SimulatedSeac().logDives(2, { durationSec: 600 });
+    const { length } = await commandsOf(await createRig(create()), 'full');
+    for (let late = 1; late <= length; late++) {
+      const rig = await createRig(create());
+      const { computer } = rig;
+      computer.readsEmptyWhileThinking = true;
+      computer.refuse = () =>
+        void (computer.thinkingMs = computer.commands.length === late ? 9000 : 200);
+      expect(await rig.download()).toMatchObject({ state: 'done' });
+      await expectDives(rig);
+    }
+  });
+
+  it('gets back in step for the next dive after one has run out of tries', async () => {
+    const rig = await createRig(new SimulatedSeac().logDives(2, { durationSec: 600 }));
+    const { computer } = rig;
+    computer.readsEmptyWhileThinking = true;
+    computer.refuse = () => void (computer.thinkingMs = computer.commands.length === 6 ? 45e3 : 0);
+    expect(await rig.download()).toMatchObject({ error: { kind: 'no-answer' }, newCount: 1 });
+    await rig.download('smart');
+    await expectDives(rig);
+  });
+
+  it('C5: fails when reads give back the command, as a cache does', async () => {
+    const rig = await createRig(tablet());
+    let written;
+    rig.radio.interfere = ({ direction, bytes }) =>
+      direction === 'to-computer' ? void (written = bytes) : { bytes: written };
+    expect(await faultOf(rig.pair())).toMatchObject({ kind: 'bad-reply' });
+  });
+
+  it('reads only the newest header when nothing is new', async () => {
+    const rig = await createRig(tablet(3));
+    await rig.download();
+    expect(await commandsOf(rig, 'smart')).toEqual([0x1833, 0x1834, NUMBERS, ADDRESS, MEMORY]);
+  });
+
+  it('fills its reads across dives on a long download', async () => {
+    const rig = await createRig(new SimulatedSeac().logDives(20, { durationSec: 330 }));
+    const reads = (await commandsOf(rig, 'full')).filter((command) => command === MEMORY);
+    const size = rig.computer.dives.reduce((sum, dive) => sum + dive.length, 0);
+    expect(reads.length).toBeLessThanOrEqual(Math.ceil(size / 2048) + 3);
+    await expectDives(rig);
+  });
+});
+
+describe('seac: the ring', () => {
+  it('D7: reads the same dives wherever the seam and the padding fall', async () => {
+    const layouts = fc.record({
+      rowsBeforeSeam: fc.integer({ min: 1, max: 300 }),
+      paddingRows: fc.constantFrom(0, 1, 7, 42),
+      minutes: fc.array(fc.integer({ min: 1, max: 7 }), { minLength: 1, maxLength: 7 }),
+    });
+    const property = fc.asyncProperty(layouts, async ({ rowsBeforeSeam, paddingRows, minutes }) => {
+      const firstAddress = RING_END - 64 * rowsBeforeSeam;
+      const computer = new SimulatedSeac({ firstAddress, paddingSize: 64 * paddingRows });
+      minutes.forEach((length) => computer.logDives(1, { durationSec: 60 * length }));
+      const rig = await createRig(computer);
+      await rig.download();
+      await expectDives(rig);
+      await rig.close();
+    });
+    const straddlingHeader = { rowsBeforeSeam: 1, paddingRows: 0, minutes: [2] };
+    await fc.assert(property, { seed: 5, numRuns: 40, examples: [[straddlingHeader]] });
+  });
+
+  /** Four of these fill the ring exactly. */
+  const quarters = (count) => tablet(count, { paddingSize: 0x160000 / 4 - 1728 });
+
+  it('D7: counts the dives that newer ones have overwritten', async () => {
+    const rig = await createRig(quarters(7));
+    expect(await rig.download()).toMatchObject({ newCount: 4, goneCount: 3, unreadableCount: 0 });
+    await expectDives(rig, rig.computer.dives.slice(3));
+  });
+
+  it('D7: knows an overwritten dive by its rows when the newest length is unknown', async () => {
+    const rig = await createRig(quarters(6));
+    rig.computer.dives[5][64 + 5] ^= 1;
+    expect(await rig.download()).toMatchObject({ newCount: 3, goneCount: 2, unreadableCount: 1 });
+  });
+
+  it('D7: steps over a number whose address is refused', async () => {
+    const rig = await createRig(tablet(3));
+    rig.computer.dives.splice(1, 1);
+    expect(await rig.download()).toMatchObject({ newCount: 2, goneCount: 1 });
+    await expectDives(rig);
+  });
+
+  it.each([0, 1, 2])('D8: goes on past the damaged header of dive %i', async (damaged) => {
+    const rig = await createRig(tablet(3));
+    const { dives } = rig.computer;
+    dives[damaged][0x44] ^= 0x40;
+    expect(await rig.download()).toMatchObject({ newCount: 2, unreadableCount: 1 });
+    await expectDives(rig, dives.toSpliced(damaged, 1));
+  });
+
+  it('D8: calls a dive damaged whose count runs into the next', async () => {
+    const rig = await createRig(tablet(3));
+    rig.computer.dives[1] = rig.computer.dives[1].slice(0, -64);
+    expect(await rig.download()).toMatchObject({ newCount: 2, unreadableCount: 1 });
+  });
+
+  it.each([
+    [9, 2],
+    [1, 4_000_000_000],
+  ])('refuses a list from %i to %i', async (...numbers) => {
+    const computer = tablet();
+    computer.dives = numbers.map((number) => computer.encode(scriptDive(1, { ...SHORT, number })));
+    const rig = await createRig(computer);
+    expect(await rig.download()).toMatchObject({ error: { kind: 'bad-reply' } });
+  });
+
+  it.each([2, 3, 5])('D5: keeps all when the counter restarts and climbs to %i', async (count) => {
+    const rig = await createRig(tablet(3));
+    await rig.download();
+    const earlier = rig.computer.dives;
+    rig.computer.dives = [];
+    for (let number = 1; number <= count; number++) rig.goDiving(1, { ...SHORT, number });
+    expect(await rig.download('smart')).toMatchObject({ newCount: count });
+    expect(await rig.download('full')).toMatchObject({ newCount: 0, skippedCount: count });
+    await expectDives(rig, [...earlier, ...rig.computer.dives]);
+  });
+});
