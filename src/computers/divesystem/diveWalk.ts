@@ -1,0 +1,71 @@
+import { Fault } from '@/models/fault';
+import type { DiveEntry } from '@/models/fingerprint';
+import type { ByteReader } from '@/wire/byteReader';
+import { bytesToHex, joinBytes } from '@/wire/bytes';
+
+import type { DiveVisitor } from '../family';
+import type { Channel } from './channel';
+import { isApos3, LONG_RECORD_SIZE, SHORT_RECORD_SIZE, SUMMARY, SUMMARY_SIZE } from './layout';
+
+interface Batch {
+  recordSize: number;
+  recordCount: number;
+}
+
+const APOS3_BATCH: Batch = { recordSize: SHORT_RECORD_SIZE, recordCount: 1 };
+const APOS4_BATCH: Batch = { recordSize: LONG_RECORD_SIZE, recordCount: 3 };
+
+/** The computer's present firmware fixes the size of the records, whichever one recorded them. */
+export async function walkDives(
+  channel: Channel,
+  firmwareNumber: number,
+  visitor: DiveVisitor,
+): Promise<void> {
+  const numbers = await channel.diveNumbers();
+  if (!numbers) return;
+  const { oldest, newest } = numbers;
+  if (oldest > newest) {
+    throw new Fault('bad-reply', `The computer lists dives ${oldest} to ${newest}`);
+  }
+  const batch = isApos3(firmwareNumber) ? APOS3_BATCH : APOS4_BATCH;
+  for (let number = newest; number >= oldest; number--) {
+    // Learning the sizes first would take every summary twice, so each dive has an equal share.
+    const report = (fraction: number): void =>
+      visitor.progress((newest - number + fraction) / (newest - oldest + 1));
+    const summary = await channel.summary(number);
+    if (summary) {
+      const entry = toEntry(summary);
+      const verdict = visitor.decide(entry);
+      if (verdict === 'stop') return;
+      if (verdict === 'fetch') {
+        await visitor.take(entry, () => readDive(channel, summary, batch, report));
+      }
+    } else {
+      visitor.miss('dive-damaged');
+    }
+    report(1);
+  }
+}
+
+function toEntry(summary: ByteReader): DiveEntry {
+  return {
+    fingerprint: bytesToHex(summary.slice(SUMMARY.start, 4)),
+    facts: `${summary.u16le(SUMMARY.recordCount)}:${summary.u16le(SUMMARY.maxDepth)}`,
+  };
+}
+
+async function readDive(
+  channel: Channel,
+  summary: ByteReader,
+  { recordSize, recordCount }: Batch,
+  report: (fraction: number) => void,
+): Promise<Uint8Array> {
+  const total = summary.u16le(SUMMARY.recordCount);
+  const parts = [summary.bytes];
+  for (let done = 0; done < total; done += recordCount) {
+    report(done / total);
+    parts.push(await channel.records(done + 1, recordCount * recordSize));
+  }
+  // The last reply runs on past the dive's end.
+  return joinBytes(parts).slice(0, SUMMARY_SIZE + total * recordSize);
+}

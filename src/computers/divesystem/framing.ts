@@ -1,0 +1,65 @@
+import { Fault } from '@/models/fault';
+import { bigEndian, joinBytes } from '@/wire/bytes';
+import { crc16Ccitt } from '@/wire/checksums';
+import type { PacketSource, WriteTarget } from '@/wire/gatt';
+import type { PacketQueue } from '@/wire/packetQueue';
+
+export const SERVICE = '49535343-fe7d-4ae5-8fa9-9fafd205e455';
+export const COMMANDS: WriteTarget = {
+  service: SERVICE,
+  uuid: '49535343-8841-43f4-a8d4-ecbe34729bb3',
+  withResponse: false,
+};
+export const REPLIES: PacketSource = {
+  service: SERVICE,
+  uuid: '49535343-1e4d-4bd9-ba61-23c647249616',
+  mode: 'notify',
+};
+
+export const REPLY_TIMEOUT_MS = 3000;
+const START = 0x55;
+const ACCEPTED = 0x06;
+const REFUSED = 0x15;
+const REFUSAL_BODY_SIZE = 3;
+// Room for a late reply to every try of the command before.
+const MOST_STALE_BYTES = 2500;
+
+export interface Reply {
+  /** Null if the command was accepted. */
+  refusal: number | null;
+  data: Uint8Array;
+}
+
+export function toFrame(body: number[]): Uint8Array {
+  const checked = [START, body.length, ...body];
+  return joinBytes([checked, bigEndian(crc16Ccitt(checked), 2)]);
+}
+
+/** Skips all that does not begin like a reply to this command, late replies to others included. */
+export async function readReply(
+  input: PacketQueue,
+  code: number,
+  dataSize: number,
+): Promise<Reply> {
+  let opening = await input.bytes(3, REPLY_TIMEOUT_MS);
+  for (let stale = 0; !opensReply(opening, code, dataSize); stale++) {
+    if (stale === MOST_STALE_BYTES) {
+      throw new Fault('bad-reply', 'Nothing that the computer sends fits the command');
+    }
+    opening = joinBytes([opening.subarray(1), await input.bytes(1, REPLY_TIMEOUT_MS)]);
+  }
+  const rest = await input.bytes(opening[1] + 1, REPLY_TIMEOUT_MS);
+  if (crc16Ccitt(joinBytes([opening, rest])) !== 0) {
+    throw new Fault('bad-reply', 'The checksum is wrong');
+  }
+  const data = rest.subarray(0, -3);
+  const result = rest[data.length];
+  if (result === ACCEPTED && data.length === dataSize) return { refusal: null, data };
+  if (result === REFUSED && data.length === 1) return { refusal: data[0], data };
+  throw new Fault('bad-reply', 'The reply is neither an acceptance nor a refusal');
+}
+
+function opensReply([start, bodySize, echo]: Uint8Array, code: number, dataSize: number): boolean {
+  const isExpectedSize = bodySize === dataSize + 2 || bodySize === REFUSAL_BODY_SIZE;
+  return start === START && isExpectedSize && echo === code;
+}

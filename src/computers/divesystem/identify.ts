@@ -1,0 +1,40 @@
+import type { Identity } from '@/models/device';
+import { Fault } from '@/models/fault';
+
+import type { Channel } from './channel';
+import { FIRST_MODEL, productOf } from './models';
+
+export const FAMILY = 'divesystem';
+
+const IDENTIFY = { model: 0, firmware: 2, serial: 6 };
+
+export interface Identification {
+  identity: Identity;
+  firmwareNumber: number;
+}
+
+export async function identify(channel: Channel, tries?: number): Promise<Identification> {
+  const data = await channel.identify(tries);
+  const modelNumber = data.u16le(IDENTIFY.model);
+  if (modelNumber < FIRST_MODEL) {
+    throw new Fault('unsupported-model', `DiveSystem model ${modelNumber} has other commands`);
+  }
+  const firmwareNumber = data.u32le(IDENTIFY.firmware);
+  const serial = String(data.u32le(IDENTIFY.serial)).padStart(6, '0');
+  const identity = {
+    key: `${FAMILY}:${modelNumber}:${serial}`,
+    family: FAMILY,
+    modelNumber,
+    ...productOf(modelNumber),
+    serial,
+    firmware: firmwareText(firmwareNumber),
+    supportsClockSet: true,
+  };
+  return { identity, firmwareNumber };
+}
+
+/** 40126016 is 4.1.26/016. */
+function firmwareText(number: number): string {
+  const version = [1e7, 1e5, 1e3].map((unit) => Math.floor(number / unit) % 100).join('.');
+  return `${version}/${String(number % 1000).padStart(3, '0')}`;
+}

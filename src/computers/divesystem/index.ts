@@ -1,0 +1,16 @@
+import type { Family } from '../family';
+import { openDriver } from './driver';
+import { SERVICE } from './framing';
+import { FAMILY } from './identify';
+import { PRODUCTS, recognise } from './models';
+import { parse } from './parser';
+
+export const divesystem: Family = {
+  id: FAMILY,
+  products: PRODUCTS,
+  services: [SERVICE],
+  worksAtSmallestMtu: () => true,
+  recognise,
+  open: openDriver,
+  parse,
+};

@@ -1,0 +1,79 @@
+import type { RecordedDive } from '@/models/dive';
+import { wallClockAtOffset, type WallClock } from '@/models/wallClock';
+import { ByteReader } from '@/wire/byteReader';
+
+import type { ParseContext } from '../family';
+import { offsetOfZone } from '../zoneTable';
+import {
+  EPOCH_SEC,
+  isApos3,
+  LONG_RECORD_SIZE,
+  RECORD,
+  SHORT_RECORD_SIZE,
+  SUMMARY,
+  SUMMARY_SIZE,
+} from './layout';
+import { SampleLog } from './samples';
+
+const BUHLMANN = 'Bühlmann';
+const VPM = 'VPM';
+/** By algorithm code. Which Bühlmann variant a code means is disputed, so none is named. */
+const NEWER_ALGORITHMS = [BUHLMANN, BUHLMANN, BUHLMANN, VPM];
+const OLDER_ALGORITHMS = [BUHLMANN, VPM, BUHLMANN];
+const NEWER_MODELS = { first: 0x60, last: 0xfff };
+const TRAILER_MARK = 0x33cccc33;
+
+export function parse(record: Uint8Array, context: ParseContext): RecordedDive {
+  const bytes = new ByteReader(record, 'record');
+  const summary = bytes.part(0, SUMMARY_SIZE);
+  const isOld = isApos3(summary.u32le(SUMMARY.firmware));
+  // A computer that was updated after the dive sends its old records at the new size.
+  const longSize = SUMMARY_SIZE + LONG_RECORD_SIZE * summary.u16le(SUMMARY.recordCount);
+  const recordSize = isOld && bytes.length !== longSize ? SHORT_RECORD_SIZE : LONG_RECORD_SIZE;
+  const { samples, gases, mode, firstRecord } = new SampleLog(bytes, recordSize, isOld);
+  // Samples are 10 s apart and can miss the deepest point.
+  const maxDepthM = samples.reduce(
+    (deepest, { depthM }) => Math.max(deepest, depthM),
+    isOld ? 0 : summary.u16le(SUMMARY.maxDepth) / 100,
+  );
+  return {
+    number: firstRecord && readDiveNumber(firstRecord),
+    startTime: readStartTime(summary, isOld, context),
+    mode,
+    rawDurationSec: samples.at(-1)?.tSec ?? 0,
+    maxDepthM,
+    avgDepthM: isOld ? null : summary.u16le(SUMMARY.avgDepth) / 100 || null,
+    surfacePressureBar: summary.u16le(SUMMARY.airPressure) / 10_000 || null,
+    salinity: summary.u8(SUMMARY.water) === 0 ? 'salt' : 'fresh',
+    ...(firstRecord && readDecoSettings(firstRecord, context.modelNumber)),
+    gases,
+    samples,
+  };
+}
+
+function readStartTime(summary: ByteReader, isOld: boolean, context: ParseContext): WallClock {
+  const utcSec = EPOCH_SEC + summary.u32le(SUMMARY.start);
+  const recordedOffsetMin = isOld ? null : offsetOfZone(summary.u8(SUMMARY.doubledZone) / 2);
+  return wallClockAtOffset(utcSec, recordedOffsetMin ?? context.assumeOffsetMin(utcSec));
+}
+
+/** The trailer is known from one firmware only, so its mark must vouch for the number. */
+function readDiveNumber(record: ByteReader): number | null {
+  const hasTrailer =
+    record.length === LONG_RECORD_SIZE && record.u32le(RECORD.trailerMark) === TRAILER_MARK;
+  return hasTrailer ? record.u16le(RECORD.diveNumber) : null;
+}
+
+function readDecoSettings(
+  record: ByteReader,
+  modelNumber: number,
+): Pick<RecordedDive, 'decoModel' | 'gfLow' | 'gfHigh'> {
+  const isNewer = modelNumber >= NEWER_MODELS.first && modelNumber <= NEWER_MODELS.last;
+  const decoModel = (isNewer ? NEWER_ALGORITHMS : OLDER_ALGORITHMS)[record.u8(RECORD.algorithm)];
+  if (decoModel !== BUHLMANN) return { decoModel };
+  return {
+    decoModel,
+    gfLow: record.u8(RECORD.gfLow) || null,
+    gfHigh: record.u8(RECORD.gfHigh) || null,
+  };
+}

@@ -1,0 +1,106 @@
+import type { RecordedGas } from '@/models/dive';
+import { addEvent, newSample, type DiveMode, type Sample } from '@/models/sample';
+import type { ByteReader } from '@/wire/byteReader';
+
+import { LONG_RECORD_SIZE, RECORD, SUMMARY_SIZE } from './layout';
+
+const MODES: readonly DiveMode[] = ['oc', 'scr', 'ccr', 'gauge', 'freedive'];
+const NO_LIMIT_MARKS = [0x7fff, 0xffff];
+
+// Any other kind is a profile record: since firmware 5.2.11 the word can hold transmitter data.
+const POSITION_KIND = 1;
+const KIND_VALID_WITH_NINTH_BIT = 0x8020;
+const TRANSMITTER = { absent: 0x80, contactLost: 0x40, halvesPressure: 0x20, id: 0x0f };
+
+function isLoop(mode: DiveMode): boolean {
+  return mode === 'ccr' || mode === 'scr';
+}
+
+/** The samples of a dive, with the gases and tanks that only they name. */
+export class SampleLog {
+  readonly samples: Sample[] = [];
+  readonly gases: RecordedGas[] = [];
+  mode: DiveMode = 'unknown';
+  /** The profile record that speaks for the dive's settings. */
+  firstRecord: ByteReader | null = null;
+  private readonly bytes: ByteReader;
+  private readonly isApos3: boolean;
+  private readonly gasIndexes = new Map<number, number>();
+  private readonly transmitterIds: number[] = [];
+  private currentGas = -1;
+  private currentMode: DiveMode = 'unknown';
+
+  constructor(bytes: ByteReader, recordSize: number, isApos3: boolean) {
+    this.bytes = bytes;
+    this.isApos3 = isApos3;
+    let previousSec = -1;
+    for (let at = SUMMARY_SIZE; at + recordSize <= bytes.length; at += recordSize) {
+      const tSec = bytes.u32le(at + RECORD.time);
+      if (bytes.u16le(at + RECORD.kind) === POSITION_KIND || tSec <= previousSec) continue;
+      previousSec = tSec;
+      const sample = newSample(tSec, bytes.u16le(at + RECORD.depth) / 10);
+      sample.tempC = bytes.s16le(at + RECORD.temp) / 10;
+      sample.cnsPct = bytes.u16le(at + RECORD.cns);
+      this.readBreathing(sample, at);
+      this.readDeco(sample, at);
+      if (recordSize === LONG_RECORD_SIZE) this.readTank(sample, at);
+      this.firstRecord ??= bytes.part(at, recordSize);
+      this.samples.push(sample);
+    }
+  }
+
+  private readBreathing(sample: Sample, at: number): void {
+    const { bytes, gases } = this;
+    const mode = MODES[bytes.u8(at + RECORD.mode)] ?? 'unknown';
+    if (this.samples.length === 0) this.mode = mode;
+    else if (mode !== this.currentMode && (isLoop(mode) || isLoop(this.currentMode))) {
+      sample.modeChange = mode;
+    }
+    this.currentMode = mode;
+
+    const o2Pct = bytes.u8(at + RECORD.oxygen);
+    const hePct = bytes.u8(at + RECORD.helium);
+    const mix = o2Pct * 256 + hePct;
+    let gasIndex = this.gasIndexes.get(mix);
+    if (gasIndex === undefined) {
+      gasIndex = gases.push({ o2Pct, hePct }) - 1;
+      this.gasIndexes.set(mix, gasIndex);
+    }
+    if (gasIndex !== this.currentGas) sample.gasIndex = this.currentGas = gasIndex;
+
+    // Off the loop this field holds the diver's ppO2 limit.
+    if (!isLoop(mode)) return;
+    sample.setpointBar = bytes.u16le(at + RECORD.setpoint) / 1000;
+    gases[gasIndex].isDiluent = true;
+  }
+
+  private readDeco(sample: Sample, at: number): void {
+    const { bytes, isApos3 } = this;
+    const stopDepthM = bytes.u16le(at + RECORD.stopDepth) / 10;
+    const countdownSec = bytes.u16le(at + (isApos3 ? RECORD.apos3Countdown : RECORD.countdown));
+    if (stopDepthM === 0) {
+      sample.ndlSec = countdownSec;
+      return;
+    }
+    sample.stopKind = 'deco';
+    sample.stopDepthM = sample.ceilingM = stopDepthM;
+    sample.stopTimeSec = isApos3 ? 0 : bytes.u16le(at + RECORD.stopTime);
+    if (countdownSec > 0 && !NO_LIMIT_MARKS.includes(countdownSec)) sample.ttsSec = countdownSec;
+  }
+
+  /** A record has room for one reading, from whichever transmitter is active. */
+  private readTank(sample: Sample, at: number): void {
+    const { bytes, transmitterIds } = this;
+    const status = bytes.u8(at + RECORD.transmitter);
+    if (status & TRANSMITTER.absent) return;
+    if (status & TRANSMITTER.contactLost) return addEvent(sample, 'transmitter');
+    const kind = bytes.u16le(at + RECORD.kind);
+    let bar = bytes.u8(at + RECORD.pressure);
+    if (status & TRANSMITTER.halvesPressure) bar *= 2;
+    else if ((kind & KIND_VALID_WITH_NINTH_BIT) === KIND_VALID_WITH_NINTH_BIT) bar += 256;
+    if (bar === 0) return;
+    const id = status & TRANSMITTER.id;
+    if (!transmitterIds.includes(id)) transmitterIds.push(id);
+    sample.tankPressures = [{ tankIndex: transmitterIds.indexOf(id), bar }];
+  }
+}
