@@ -1,0 +1,93 @@
+import { Fault, isFault } from '@/models/fault';
+import type { ByteReader } from '@/wire/byteReader';
+import { sameBytes } from '@/wire/bytes';
+import type { PacketQueue } from '@/wire/packetQueue';
+import { retry } from '@/wire/retry';
+import type { Wire } from '@/wire/wire';
+
+import { COMMANDS, REPLIES } from './gatt';
+import { readIdentity, readSerialAndModel } from './identify';
+import { receiveTransfer, SILENCE_MS } from './transfer';
+
+// Most transfers fail without a pause, and no shorter one is known to work.
+const PAUSE_MS = 2000;
+const TRIES = 3;
+const MOST_UNANSWERED = 2;
+
+interface Request {
+  label: string;
+  command: number[];
+  /** Whether a whole payload is the one that was asked for. */
+  accepts?(payload: Uint8Array): boolean;
+  report?(fraction: number): void;
+}
+
+/** The Bluetooth interface, and through it whichever computer the diver has laid on it. */
+export class Channel {
+  /** Of the computer that lay there when the link was made. */
+  readonly identity: ByteReader;
+  private readonly wire: Wire;
+  private readonly replies: PacketQueue;
+  private idleSince: number;
+  private isInStep = true;
+
+  private constructor(wire: Wire, replies: PacketQueue, identity: ByteReader) {
+    this.wire = wire;
+    this.replies = replies;
+    this.identity = identity;
+    this.idleSince = wire.timer.now();
+  }
+
+  static async open(wire: Wire): Promise<Channel> {
+    const replies = await wire.listen(wire.pickService(REPLIES));
+    return new Channel(wire, replies, await readIdentity(wire));
+  }
+
+  async holdsSameComputer(): Promise<boolean> {
+    const value = await readSerialAndModel(this.wire);
+    this.idleSince = this.wire.timer.now();
+    return sameBytes(value, this.identity.slice(0, value.length));
+  }
+
+  async requireSameComputer(): Promise<void> {
+    if (await this.holdsSameComputer()) return;
+    throw new Fault('wrong-computer', 'Another computer now lies on the interface');
+  }
+
+  fetch(request: Request): Promise<Uint8Array> {
+    let unanswered = 0;
+    const recover = async (): Promise<void> => {
+      if (unanswered < MOST_UNANSWERED) return;
+      throw new Fault('no-answer', 'The computer has left PC mode, or is off the interface');
+    };
+    return retry({ tries: TRIES, recover }, () =>
+      this.fetchOnce(request).catch((error: unknown) => {
+        if (isFault(error, 'no-answer')) unanswered++;
+        throw error;
+      }),
+    );
+  }
+
+  private async fetchOnce({ label, command, accepts, report }: Request): Promise<Uint8Array> {
+    await this.rest();
+    this.isInStep = false;
+    await this.wire.send(COMMANDS, label, Uint8Array.from(command));
+    const payload = await receiveTransfer(this.replies, report);
+    if (accepts && !accepts(payload)) throw new Fault('bad-reply', `The reply is not ${label}`);
+    this.isInStep = true;
+    this.idleSince = this.wire.timer.now();
+    return payload;
+  }
+
+  /** The pause runs from the last traffic, so the time spent on storing a dive counts. */
+  private async rest(): Promise<void> {
+    if (!this.isInStep) {
+      await this.replies.waitForQuiet(SILENCE_MS);
+      // Lifting one computer off for another shows first as a failed transfer.
+      await this.requireSameComputer();
+    }
+    const restedMs = Math.max(0, this.wire.timer.now() - this.idleSince);
+    if (restedMs < PAUSE_MS) await this.wire.pause(PAUSE_MS - restedMs);
+    if (this.replies.waitingBytes > 0) await this.replies.waitForQuiet(PAUSE_MS);
+  }
+}

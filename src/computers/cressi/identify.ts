@@ -1,0 +1,50 @@
+import type { Identity } from '@/models/device';
+import { Fault } from '@/models/fault';
+import { ByteReader } from '@/wire/byteReader';
+import { joinBytes } from '@/wire/bytes';
+import type { Characteristic } from '@/wire/gatt';
+import { retry } from '@/wire/retry';
+import type { Wire } from '@/wire/wire';
+
+import { IDENTITY } from './formats';
+import { FIRMWARE, IDENTITY_TAIL, SERIAL_AND_MODEL } from './gatt';
+import { BRAND, FAMILY, MODELS } from './models';
+
+function readValue(wire: Wire, characteristic: Characteristic, size: number): Promise<Uint8Array> {
+  return retry({ tries: 3, on: ['bad-reply'] }, async () => {
+    const value = await wire.read(characteristic);
+    if (value.length === size) return value;
+    throw new Fault('bad-reply', `A part of the identity has ${value.length} bytes, not ${size}`);
+  });
+}
+
+export function readSerialAndModel(wire: Wire): Promise<Uint8Array> {
+  return readValue(wire, SERIAL_AND_MODEL, 5);
+}
+
+/** All of it is read even for a computer met before: an update can change the log's format. */
+export async function readIdentity(wire: Wire): Promise<ByteReader> {
+  const values = [
+    await readSerialAndModel(wire),
+    await readValue(wire, FIRMWARE, 2),
+    await readValue(wire, IDENTITY_TAIL, 2),
+  ];
+  return new ByteReader(joinBytes(values), 'reply');
+}
+
+export function toIdentity(values: ByteReader): Identity {
+  const modelNumber = values.u8(IDENTITY.model);
+  const model = MODELS.get(modelNumber);
+  if (!model) throw new Fault('unsupported-model', `${BRAND} model ${modelNumber} is unknown`);
+  const serial = String(values.u32le(IDENTITY.serial));
+  return {
+    key: `${FAMILY}:${modelNumber}:${serial}`,
+    family: FAMILY,
+    modelNumber,
+    brand: BRAND,
+    model,
+    serial,
+    firmware: (values.u16le(IDENTITY.firmware) / 100).toFixed(2),
+    supportsClockSet: false,
+  };
+}

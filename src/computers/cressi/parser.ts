@@ -1,0 +1,69 @@
+import type { RecordedDive, RecordedGas } from '@/models/dive';
+import { Fault } from '@/models/fault';
+import { secondsOf, wallClock, type WallClock } from '@/models/wallClock';
+import { ByteReader } from '@/wire/byteReader';
+
+import { ENTRY, formatOf, IDENTITY, indexLayoutOf, START_SIZE, type Format } from './formats';
+import { readSamples } from './samples';
+import { findSummary, FREEDIVE_SESSION, type Summary } from './summary';
+
+const SECONDS_BY_RATE: Partial<Record<number, number>> = { 1: 0.5, 2: 1, 3: 2, 4: 5 };
+const SESSION_INTERVAL_SEC = 2;
+const USUAL_INTERVAL_SEC = 5;
+
+export function parse(record: Uint8Array): RecordedDive {
+  const { format, modeCode, body } = unwrap(new ByteReader(record, 'record'));
+  const summary = findSummary(body.bytes, format, modeCode);
+  const { meanDepth, airPressure, rate } = summary;
+  const gases = listGases(body, summary);
+  const intervalSec =
+    SECONDS_BY_RATE[rate === undefined ? 0 : body.u8(rate)] ??
+    (modeCode === FREEDIVE_SESSION ? SESSION_INTERVAL_SEC : USUAL_INTERVAL_SEC);
+  const wordBytes = Math.min(2 * body.u16le(summary.wordCount), body.length - summary.size);
+  return {
+    number: body.u16le(ENTRY.number),
+    startTime: readStartTime(body.part(indexLayoutOf(format).startInBody, START_SIZE)),
+    mode: summary.mode,
+    rawDurationSec: body.u16le(summary.duration),
+    maxDepthM: body.u16le(summary.maxDepth) / 10,
+    avgDepthM: meanDepth === undefined ? null : body.u16le(meanDepth) / 10,
+    minTempC: body.s16le(summary.minTemp) / 10,
+    surfacePressureBar: airPressure === undefined ? null : body.u16le(airPressure) / 1000 || null,
+    gases,
+    samples: readSamples(
+      body.part(summary.size, wordBytes),
+      summary.format,
+      intervalSec,
+      gases.length,
+    ),
+  };
+}
+
+/** A record is two sizes, then the computer's identity, the dive's index entry and its body. */
+function unwrap(record: ByteReader): { format: Format; modeCode: number; body: ByteReader } {
+  const identity = record.part(2, record.u8(0));
+  const entry = record.part(2 + identity.length, record.u8(1));
+  // Over a cable, the identity can go on to name the format outright.
+  const format =
+    identity.length > IDENTITY.size
+      ? identity.u16le(IDENTITY.size)
+      : formatOf(identity.u16le(IDENTITY.firmware));
+  const { formats, entrySize } = indexLayoutOf(format);
+  if (!formats.includes(format) || entry.length !== entrySize) {
+    throw new Fault('bad-record', `Format ${format} has no index entry of ${entry.length} bytes`);
+  }
+  const body = record.part(2 + identity.length + entry.length);
+  return { format, modeCode: entry.u8(ENTRY.mode), body };
+}
+
+function readStartTime(start: ByteReader): WallClock {
+  const [month, day, hour, minute] = start.slice(2);
+  return wallClock(secondsOf({ year: start.u16le(0), month, day, hour, minute }));
+}
+
+/** A slot with no oxygen is switched off, and so are those after it. */
+function listGases(body: ByteReader, { oxygen = [] }: Summary): RecordedGas[] {
+  const slots = oxygen.map((at) => ({ o2Pct: body.u8(at), hePct: 0 }));
+  const firstOff = slots.findIndex(({ o2Pct }) => o2Pct === 0);
+  return firstOff < 0 ? slots : slots.slice(0, firstOff);
+}
