@@ -1,0 +1,87 @@
+import { Fault, isFault } from '@/models/fault';
+import type { PacketSource, WriteTarget } from '@/wire/gatt';
+import type { PacketQueue } from '@/wire/packetQueue';
+import { HICCUPS, retry } from '@/wire/retry';
+import type { Wire } from '@/wire/wire';
+
+import { commandFrame, readReply, type Command, type Reply } from './frames';
+
+export const SERVICE = '00000001-8c3b-4f2c-a59e-8c08224f3253';
+export const TRIES = 3;
+// An iPhone can hold a block back for more than 3 s.
+export const REPLY_TIMEOUT_MS = 5000;
+
+const QUIET_MS = 1000;
+
+// The two have the same properties. Swapped, every write succeeds and nothing answers.
+const COMMANDS: WriteTarget = {
+  service: SERVICE,
+  uuid: '00000101-8c3b-4f2c-a59e-8c08224f3253',
+  withResponse: true,
+};
+const REPLIES: PacketSource = {
+  service: SERVICE,
+  uuid: '00000201-8c3b-4f2c-a59e-8c08224f3253',
+  mode: 'indicate',
+};
+
+export class Channel {
+  readonly wire: Wire;
+  private readonly replies: PacketQueue;
+  private mayHaveStragglers = false;
+
+  private constructor(wire: Wire, replies: PacketQueue) {
+    this.wire = wire;
+    this.replies = replies;
+  }
+
+  static async open(wire: Wire): Promise<Channel> {
+    return new Channel(wire, await wire.listen(wire.pickService(REPLIES)));
+  }
+
+  /** One try. The argument is worked out at the last moment, as it can be the time. */
+  async ask(command: Command, argument: () => number[] = () => []): Promise<Reply> {
+    if (this.mayHaveStragglers) await this.replies.waitForQuiet(QUIET_MS);
+    this.mayHaveStragglers = false;
+    await this.send(command, argument());
+    return this.receive(command);
+  }
+
+  /** Every command that we send is harmless to repeat. */
+  persist<Result>(attempt: () => Promise<Result>, tries = TRIES): Promise<Result> {
+    return retry({ tries }, (failedTries) =>
+      attempt().then(
+        (result) => {
+          // The reply that was taken may be an earlier try's, with this one's still to come.
+          if (failedTries > 0) this.mayHaveStragglers = true;
+          return result;
+        },
+        (error: unknown) => {
+          this.mayHaveStragglers = true;
+          throw error;
+        },
+      ),
+    );
+  }
+
+  /** A frame cannot be split, so on a link with too small an MTU that explains any failure. */
+  async needingMtu<Result>(mtu: number, job: (tries?: number) => Promise<Result>): Promise<Result> {
+    const granted = this.wire.mtu;
+    if (granted >= mtu) return job();
+    try {
+      return await job(1);
+    } catch (error) {
+      if (!isFault(error, ...HICCUPS)) throw error;
+      throw new Fault('mtu-too-small', `The phone grants an MTU of ${granted}; ${mtu} is needed`);
+    }
+  }
+
+  send(command: Command, argument: number[] = []): Promise<void> {
+    this.replies.discard();
+    return this.wire.send(COMMANDS, command.label, commandFrame(command, argument));
+  }
+
+  async receive(command: Command): Promise<Reply> {
+    return readReply(command, await this.replies.next(REPLY_TIMEOUT_MS));
+  }
+}

@@ -1,0 +1,79 @@
+import type { RecordedDive } from '@/models/dive';
+import { Fault } from '@/models/fault';
+import type { DiveMode } from '@/models/sample';
+import { isRealOffset, wallClockAtOffset } from '@/models/wallClock';
+import { ByteReader } from '@/wire/byteReader';
+import { hex } from '@/wire/bytes';
+
+import type { ParseContext } from '../family';
+import { FOOTER, GRADIENT_FACTORS, HEADER, LEAST_SIZES, LOG_VERSION } from './items';
+import { SampleLog } from './samples';
+
+const START_OF_2021_SEC = 1_609_459_200;
+const FIRST_VERSION_WITH_ZONE = (1 << 8) | 9;
+const MODES: Partial<Record<number, DiveMode>> = {
+  0: 'oc',
+  1: 'ccr',
+  2: 'ccr',
+  3: 'oc',
+  4: 'gauge',
+};
+
+export function parse(bytes: Uint8Array, { assumeOffsetMin }: ParseContext): RecordedDive {
+  const record = new ByteReader(bytes, 'record');
+  const log = new SampleLog(record);
+  const firstAt = readItems(record, log);
+  const first = (item: { type: number; size: number }): ByteReader | null =>
+    firstAt[item.type] < 0 ? null : record.part(firstAt[item.type], item.size);
+
+  const header = first(HEADER);
+  if (!header) throw new Fault('bad-record', 'The record has no header');
+  const intervalSec = header.u8(HEADER.intervalSec);
+  const samples = log.timedSamples(intervalSec);
+  if (intervalSec === 0 && samples.length > 0) {
+    throw new Fault('bad-record', 'The header gives no sample interval');
+  }
+  const startStamp = header.u32le(HEADER.startStamp);
+  const endStamp = first(FOOTER)?.u32le(FOOTER.endStamp) ?? -1;
+  const utcSec = START_OF_2021_SEC + startStamp;
+  const offsetMin = recordedOffsetMin(header, first(LOG_VERSION)) ?? assumeOffsetMin(utcSec);
+  const factors = first(GRADIENT_FACTORS);
+  return {
+    number: header.u16le(HEADER.number),
+    startTime: wallClockAtOffset(utcSec, offsetMin),
+    mode: MODES[header.u8(HEADER.mode)] ?? 'unknown',
+    // Either figure includes the surface time-out, whose length the record does not give.
+    rawDurationSec: endStamp >= startStamp ? endStamp - startStamp : samples.length * intervalSec,
+    surfacePressureBar: header.u16le(HEADER.surfaceMbar) / 1000 || null,
+    decoModel: factors && 'Bühlmann',
+    gfLow: factors?.u8(GRADIENT_FACTORS.low),
+    gfHigh: factors?.u8(GRADIENT_FACTORS.high),
+    gases: log.gasList.gases,
+    tanks: log.tankList.tanks,
+    samples,
+  };
+}
+
+/** Gives, by type, where the first such item is; -1 for none. */
+function readItems({ bytes, length }: ByteReader, log: SampleLog): Int32Array {
+  const firstAt = new Int32Array(LEAST_SIZES.length).fill(-1);
+  for (let at = 0; at + 2 <= length; at += bytes[at + 1]) {
+    const type = bytes[at];
+    const size = bytes[at + 1];
+    const leastSize = LEAST_SIZES[type];
+    if (size < 2 || size < leastSize || at + size > length) {
+      throw new Fault('bad-record', `Item ${hex(type)} at byte ${at} cannot have ${size} bytes`);
+    }
+    if (leastSize === 0) continue;
+    if (firstAt[type] < 0) firstAt[type] = at;
+    log.add(type, at);
+  }
+  return firstAt;
+}
+
+function recordedOffsetMin(header: ByteReader, version: ByteReader | null): number | null {
+  if (!version) return null;
+  const number = (version.u8(LOG_VERSION.major) << 8) | version.u8(LOG_VERSION.minor);
+  const offsetMin = header.s8(HEADER.zoneHours) * 60;
+  return number >= FIRST_VERSION_WITH_ZONE && isRealOffset(offsetMin) ? offsetMin : null;
+}
