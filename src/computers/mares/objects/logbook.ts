@@ -1,0 +1,99 @@
+import { Fault } from '@/models/fault';
+import type { DiveEntry } from '@/models/fingerprint';
+import { ByteReader } from '@/wire/byteReader';
+import { bytesToHex, joinBytes } from '@/wire/bytes';
+
+import type { DiveVisitor } from '../../family';
+import { isProfileSound } from './blocks';
+import { COMMON, isWholeHeader, KIND, SCUBA, scubaFields, SESSION } from './header';
+import type { ObjectName, ObjectReader } from './reader';
+
+const MODEL_NUMBER = { index: 0x2000, part: 2 };
+const SERIAL = { index: 0x2000, part: 4 };
+const DIVE_COUNT = { index: 0x2008, part: 1 };
+const NEWEST_DIVE = 0x3000;
+const MOST_DIVES = 0x10000 - NEWEST_DIVE;
+const PART = { scubaHeader: 2, profile: 3, anyHeader: 4, dips: 5 };
+
+/** The dives of a computer with a radio of its own: a header and a profile each. */
+export class ObjectLogbook {
+  private readonly objects: ObjectReader;
+  private readonly hasFreediveSessions: boolean;
+
+  constructor(objects: ObjectReader, hasFreediveSessions: boolean) {
+    this.objects = objects;
+    this.hasFreediveSessions = hasFreediveSessions;
+  }
+
+  async readModelNumber(): Promise<number> {
+    return (await this.require(MODEL_NUMBER, 'model number')).u32le(0);
+  }
+
+  async readSerial(): Promise<string> {
+    const serial = (await this.require(SERIAL, 'serial')).ascii(0, 16);
+    if (!/^\d+$/.test(serial)) throw new Fault('bad-reply', 'The serial is not made of digits');
+    return serial;
+  }
+
+  async walk(visitor: DiveVisitor): Promise<void> {
+    const count = (await this.require(DIVE_COUNT, 'number of dives')).u16le(0);
+    if (count > MOST_DIVES) throw new Fault('bad-reply', `The computer announces ${count} dives`);
+    for (let done = 0; done < count; done++) {
+      const report = (fraction: number): void => visitor.progress((done + fraction) / count);
+      const index = NEWEST_DIVE + done;
+      const header = await this.readHeader(index);
+      if (header && isWholeHeader(header)) {
+        const entry = entryOf(header);
+        const verdict = visitor.decide(entry);
+        if (verdict === 'stop') return;
+        if (verdict === 'fetch') {
+          await visitor.take(entry, () => this.readRecord(index, header, report));
+        }
+      } else {
+        visitor.miss(header ? 'dive-damaged' : 'dive-gone');
+      }
+      report(1);
+    }
+  }
+
+  private async require(name: ObjectName, what: string): Promise<ByteReader> {
+    const value = await this.objects.read(name);
+    if (!value) throw new Fault('refused', `The computer does not give its ${what}`);
+    return value;
+  }
+
+  private async readHeader(index: number): Promise<ByteReader | null> {
+    const header = await this.objects.read({ index, part: PART.scubaHeader });
+    const isScuba = header && isWholeHeader(header) && header.u16le(COMMON.kind) === KIND.scuba;
+    if (isScuba || !this.hasFreediveSessions) return header;
+    return (await this.objects.read({ index, part: PART.anyHeader })) ?? header;
+  }
+
+  /** A profile that fails its checksums twice is kept as it is, for the parser to judge. */
+  private async readRecord(
+    index: number,
+    header: ByteReader,
+    report: (fraction: number) => void,
+  ): Promise<Uint8Array> {
+    const isSession = header.u16le(COMMON.kind) === KIND.session;
+    const read = async (): Promise<ByteReader> => {
+      const body = await this.objects.read(
+        { index, part: isSession ? PART.dips : PART.profile },
+        report,
+      );
+      if (!body) throw new Fault('dive-gone', 'The computer refuses the profile');
+      return new ByteReader(joinBytes([header.bytes, body.bytes]), 'record');
+    };
+    const record = await read();
+    return isProfileSound(record) ? record.bytes : (await read()).bytes;
+  }
+}
+
+/** A firmware update recomposes old headers, so the facts are only what the dive itself measured. */
+function entryOf(header: ByteReader): DiveEntry {
+  const facts =
+    header.u16le(COMMON.kind) === KIND.session
+      ? [SESSION.wetSeconds, SESSION.maxDepth].map((at) => header.u16le(at))
+      : [SCUBA.sampleCount, SCUBA.maxDepth].map((at) => scubaFields(header).u16le(at));
+  return { fingerprint: bytesToHex(header.slice(COMMON.startTime, 4)), facts: facts.join(':') };
+}
