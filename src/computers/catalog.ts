@@ -1,10 +1,28 @@
 import { Fault } from '@/models/fault';
 
 import type { Family, NameMatch } from './family';
+import { cressi } from './cressi';
+import { divesystem } from './divesystem';
+import { halcyon } from './halcyon';
+import { mares } from './mares';
+import { oceanic } from './oceanic';
+import { ostc } from './ostc';
+import { pelagic } from './pelagic';
+import { seac } from './seac';
 import { shearwater } from './shearwater';
 
 /** The one list behind the scan, the drivers, the parsers and Supported Devices. */
-export const FAMILIES: readonly Family[] = [shearwater];
+export const FAMILIES: readonly Family[] = [
+  cressi,
+  divesystem,
+  halcyon,
+  mares,
+  oceanic,
+  ostc,
+  pelagic,
+  seac,
+  shearwater,
+];
 
 export interface Recognition extends NameMatch {
   family: Family;

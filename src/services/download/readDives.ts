@@ -85,7 +85,10 @@ export async function readDives({ link, store }: Context, job: ReadingJob): Prom
   // A second walk on this link would be shown the same short list, and would have to trust it.
   if (plan.isListSuspect) await link.disconnect();
   // Finishing now would put the stopping point past a dive that has had only one chance.
-  if (failureToRetry) throw failureToRetry;
+  if (failureToRetry) {
+    await link.disconnect();
+    throw failureToRetry;
+  }
   if (counts.goneCount > 1 && !plan.hasAnyDive) {
     throw new Fault('all-dives-refused', `The computer refuses all ${counts.goneCount} dives`);
   }
