@@ -1,0 +1,58 @@
+import { readFileSync } from 'node:fs';
+
+import { expect } from '@playwright/test';
+
+export const button = (page, name) => page.getByRole('button', { name }).last();
+export const rows = (page) => page.getByTestId('dive-row');
+export const text = (page, words) => page.getByText(words).filter({ visible: true }).last();
+export const tab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** Opens the stand-in's controls, clicks one, and closes them. */
+export async function control(page, find) {
+  await button(page, 'Stand-in controls').click();
+  const sheet = page.getByRole('dialog', { name: 'Stand-in controls' });
+  await find(sheet).click();
+  await button(sheet, 'Close').click();
+}
+
+export const addDives = (page, count) =>
+  control(page, (sheet) =>
+    button(sheet.getByRole('group', { name: /Perdix/ }), `Add ${count} dives`),
+  );
+
+export async function choose(page, computer) {
+  await page.goto('/');
+  await tab(page, 'Devices');
+  await button(page, 'Add device').click();
+  await button(page, computer).click();
+}
+
+export async function pair(page, computer = /Perdix 2/) {
+  await choose(page, computer);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Main');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Full Download')).toBeVisible();
+}
+
+export async function download(page, mode, result) {
+  await button(page, `${mode} Download`).click();
+  await expect(page.getByRole('dialog', { name: result })).toBeVisible({ timeout: 70_000 });
+}
+
+/** Pairs the Perdix, downloads its five dives and any more, and ends on the list. */
+export async function fillList(page, more = 0) {
+  await pair(page);
+  if (more) await addDives(page, more);
+  await download(page, 'Full', `${5 + more} new dives`);
+  await button(page, 'View dives').click();
+  await expect(text(page, `${5 + more} dives on this phone`)).toBeVisible();
+}
+
+export const longPress = (row) => row.click({ delay: 900 });
+
+export async function exportUddf(page) {
+  const shared = page.waitForEvent('download');
+  await button(page, 'Export UDDF').click();
+  const file = await shared;
+  return { name: file.suggestedFilename(), xml: readFileSync(await file.path(), 'utf8') };
+}
