@@ -51,7 +51,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  experiments: { typedRoutes: true },
+  experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_URL },
   extra: { parserVersion },
 };
 

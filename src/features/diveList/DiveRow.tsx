@@ -58,6 +58,8 @@ export const DiveRow = memo(function DiveRow({ dive, onOpen, onMenu }: Props): R
 
   return (
     <Pressable
+      // In the browser another role is another element, to which the gestures must attach anew.
+      key={String(isSelecting)}
       testID="dive-row"
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelecting ? isTicked : undefined}

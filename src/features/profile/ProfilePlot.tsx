@@ -17,7 +17,7 @@ const STROKE = { fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'round' }
 
 interface Props {
   profile: Profile;
-  /** Those switched on. The last with a scale of its own has its range written on the right. */
+  /** Those switched on. The last with a scale of its own has its range written above. */
   traces: Trace[];
   width: number;
 }
@@ -47,7 +47,7 @@ export const ProfilePlot = memo(function ProfilePlot({
   const rangeFor = ({ overlay }: Trace): Range =>
     rangeOf(...traces.filter((other) => other.overlay === overlay).map(({ values }) => values));
   const yFor = (trace: Trace): Scale =>
-    trace.overlay === 'deco' ? depthY : scale(rangeFor(trace), [bottom - 18, PLOT.top + 18]);
+    trace.overlay === 'deco' ? depthY : scale(rangeFor(trace), [bottom - 6, PLOT.top + 6]);
   const labelled = traces.findLast(({ overlay }) => overlay !== 'deco');
   const label = { ...LABEL, fill: palette.muted };
 
@@ -101,19 +101,19 @@ export const ProfilePlot = memo(function ProfilePlot({
           </G>
         );
       })}
-      {labelled &&
-        [...new Set(rangeFor(labelled))].map((value, end) => (
-          <SvgText
-            key={end}
-            {...LABEL}
-            fill={palette[colourOf(labelled.overlay)]}
-            x={right}
-            y={yFor(labelled)(value) + (end === 0 ? 13 : -5)}
-            textAnchor="end"
-          >
-            {traceText(labelled.kind, value)}
-          </SvgText>
-        ))}
+      {labelled && (
+        <SvgText
+          {...LABEL}
+          fill={palette[colourOf(labelled.overlay)]}
+          x={right}
+          y={11}
+          textAnchor="end"
+        >
+          {rangeFor(labelled)
+            .map((value) => traceText(labelled.kind, value))
+            .join(' – ')}
+        </SvgText>
+      )}
     </Svg>
   );
 });
