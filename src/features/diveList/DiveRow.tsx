@@ -5,7 +5,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import Watch from 'lucide-react-native/icons/watch';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable as PlainPressable, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/Icon';
@@ -44,56 +44,64 @@ export const DiveRow = memo(function DiveRow({ dive, onOpen, onMenu }: Props): R
     device: deviceId ? deviceName : t('dives.removedDevice', { name: deviceName }),
   };
 
-  function press(): void {
-    if (!isSelecting) return onOpen(dive);
-    feelTick();
-    toggleTick(dive.id);
+  const common = {
+    testID: 'dive-row',
+    'aria-label': t('dives.rowLabel', shown),
+    style: { marginBottom: 10 },
+  };
+  const card = ({ pressed }: { pressed: boolean }): ReactElement => (
+    <View
+      className={`flex-row items-center gap-3 rounded-row border p-3.5 ${isTicked ? 'border-link' : 'border-line'} ${isTicked || pressed ? 'bg-tint' : 'bg-card'}`}
+    >
+      {isSelecting && <Tick isOn={isTicked} />}
+      <View className="flex-1 gap-1.5">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text look="strong">{shown.date}</Text>
+          <Text tone="muted">{shown.time}</Text>
+        </View>
+        <View className="flex-row flex-wrap gap-x-3.5 gap-y-1">
+          <Figure icon={ArrowDownToLine} value={shown.depth} />
+          <Figure icon={Timer} value={shown.duration} />
+          <Figure icon={deviceId ? Watch : Unlink} value={shown.device} />
+        </View>
+      </View>
+      {!isSelecting && <Icon of={ChevronRight} tone="muted" size={18} />}
+    </View>
+  );
+
+  // gesture-handler's Pressable takes no taps in the browser unless its role is that of a button.
+  if (isSelecting) {
+    const tick = (): void => {
+      feelTick();
+      toggleTick(dive.id);
+    };
+    return (
+      <PlainPressable {...common} role="checkbox" aria-checked={isTicked} onPress={tick}>
+        {card}
+      </PlainPressable>
+    );
   }
 
-  function longPress(): void {
-    if (isSelecting) return press();
+  const open = (): void => onOpen(dive);
+  const openMenu = (): void => {
     feelLongPress();
     onMenu(dive);
-  }
-
+  };
   return (
     <Pressable
-      // In the browser another role is another element, to which the gestures must attach anew.
-      key={String(isSelecting)}
-      testID="dive-row"
-      role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={isSelecting ? isTicked : undefined}
-      aria-label={t('dives.rowLabel', shown)}
+      {...common}
+      role="button"
       accessibilityActions={[
         { name: 'activate' },
         { name: 'longpress', label: t('dives.moreActions') },
       ]}
       onAccessibilityAction={({ nativeEvent }) =>
-        nativeEvent.actionName === 'activate' ? press() : longPress()
+        nativeEvent.actionName === 'activate' ? open() : openMenu()
       }
-      onPress={press}
-      onLongPress={longPress}
-      style={{ marginBottom: 10 }}
+      onPress={open}
+      onLongPress={openMenu}
     >
-      {({ pressed }) => (
-        <View
-          className={`flex-row items-center gap-3 rounded-row border p-3.5 ${isTicked ? 'border-link' : 'border-line'} ${isTicked || pressed ? 'bg-tint' : 'bg-card'}`}
-        >
-          {isSelecting && <Tick isOn={isTicked} />}
-          <View className="flex-1 gap-1.5">
-            <View className="flex-row flex-wrap items-baseline gap-x-2">
-              <Text look="strong">{shown.date}</Text>
-              <Text tone="muted">{shown.time}</Text>
-            </View>
-            <View className="flex-row flex-wrap gap-x-3.5 gap-y-1">
-              <Figure icon={ArrowDownToLine} value={shown.depth} />
-              <Figure icon={Timer} value={shown.duration} />
-              <Figure icon={deviceId ? Watch : Unlink} value={shown.device} />
-            </View>
-          </View>
-          {!isSelecting && <Icon of={ChevronRight} tone="muted" size={18} />}
-        </View>
-      )}
+      {card}
     </Pressable>
   );
 });

@@ -55,6 +55,7 @@ export const MIGRATIONS: readonly string[] = [
     saved_as TEXT NOT NULL,
     PRIMARY KEY (computer_key, fingerprint, facts)
   );
+  CREATE INDEX saved_entries_by_dive ON saved_entries (computer_key, saved_as);
   CREATE TABLE staged_records (
     id INTEGER PRIMARY KEY,
     computer_key TEXT NOT NULL REFERENCES computers,
