@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { PageTitle } from '@/components/Page';
 import type { DiveListItem } from '@/models/dive';
@@ -21,13 +20,13 @@ export function DiveList(): ReactElement {
   const [menuDive, setMenuDive] = useState<DiveListItem | null>(null);
   return (
     <>
-      <FlashList
+      {/* Not FlashList: filled while another screen hides it, that draws every row. */}
+      <FlatList
         data={shown}
         keyExtractor={(dive) => dive.id}
         renderItem={({ item }) => <DiveRow dive={item} onOpen={openDive} onMenu={setMenuDive} />}
         ListHeaderComponent={ListHeading}
-        // New dives arrive at the top, and should not be scrolled out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={3}
         contentContainerStyle={{ padding: 20 }}
       />
       {menuDive && <DiveMenu dive={menuDive} onClose={() => setMenuDive(null)} />}

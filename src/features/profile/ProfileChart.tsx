@@ -83,7 +83,7 @@ export function ProfileChart({
         ) : (
           <View testID="readings" className="flex-row flex-wrap gap-y-2">
             {readings.map(({ label, colour, text }) => (
-              <View key={label} className="w-1/3 min-w-[112px] pr-1">
+              <View key={label} className="w-1/3 min-w-[104px] pr-1">
                 <Text look="small" style={{ color: palette[colour] }}>
                   {label}
                 </Text>
