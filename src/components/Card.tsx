@@ -17,8 +17,12 @@ export function Card({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** A card of rows with hairlines between them, under an optional title. */
-export function Group({ title, children }: { title?: string; children: ReactNode }): ReactElement {
+interface SectionProps {
+  title?: string;
+  children: ReactNode;
+}
+
+export function Section({ title, children }: SectionProps): ReactElement {
   return (
     <View className="gap-2">
       {title !== undefined && (
@@ -26,6 +30,15 @@ export function Group({ title, children }: { title?: string; children: ReactNode
           {title}
         </Text>
       )}
+      {children}
+    </View>
+  );
+}
+
+/** A section that is one card of rows, with hairlines between them. */
+export function Group({ title, children }: SectionProps): ReactElement {
+  return (
+    <Section title={title}>
       <Card>
         {Children.toArray(children).map((row, position) => (
           <View key={position} className={position > 0 ? 'border-t border-line' : ''}>
@@ -33,6 +46,6 @@ export function Group({ title, children }: { title?: string; children: ReactNode
           </View>
         ))}
       </Card>
-    </View>
+    </Section>
   );
 }

@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { goBack } from '@/lib/navigation';
 
 import appIcon from '../../assets/icon.png';
 import { HeaderButton } from './HeaderButton';
@@ -48,11 +49,6 @@ export function TabHeader({ children }: Pick<Props, 'children'>): ReactElement {
       {children}
     </Header>
   );
-}
-
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function BackHeader({ title, children }: Omit<Props, 'leading'>): ReactElement {

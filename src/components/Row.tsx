@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
+import { Captioned } from './Captioned';
 import { Icon, IconTile, type TileTone } from './Icon';
 import { Text } from './Text';
 
@@ -36,16 +37,14 @@ export function Row(props: RowProps): ReactElement {
     <>
       {icon && <IconTile of={icon} tone={tone} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className="shrink">
-          <Text look="control" tone={tone === 'link' ? 'ink' : tone}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text look="small" tone="muted">
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        <Captioned
+          look="control"
+          tone={tone === 'link' ? 'ink' : tone}
+          caption={subtitle}
+          className="shrink"
+        >
+          {title}
+        </Captioned>
         {value !== undefined && <Pill label={value} isMuted={isValueMuted} />}
       </View>
       {trailing !== undefined
@@ -66,30 +65,6 @@ function Pill({ label, isMuted }: { label: string; isMuted: boolean }): ReactEle
     <View className={`shrink rounded-full px-2.5 py-1 ${isMuted ? 'bg-line' : 'bg-tint'}`}>
       <Text look="label" tone={isMuted ? 'muted' : 'link'}>
         {label}
-      </Text>
-    </View>
-  );
-}
-
-/** A name and its value, which wraps below it when the two do not fit. */
-export function Fact({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-4 py-3">
-      <Text tone="muted">{label}</Text>
-      <Text look="control" className="shrink" selectable>
-        {value}
-      </Text>
-    </View>
-  );
-}
-
-/** A small icon and a value, for list cards. */
-export function Figure({ icon, value }: { icon: LucideIcon; value: string }): ReactElement {
-  return (
-    <View className="shrink flex-row items-center gap-1.5">
-      <Icon of={icon} size={14} />
-      <Text look="small" numberOfLines={1} className="shrink">
-        {value}
       </Text>
     </View>
   );

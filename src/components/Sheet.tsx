@@ -8,9 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
 
+import { Captioned } from './Captioned';
 import { HeaderButton } from './HeaderButton';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
 
 const RISE = 160;
 const DRAG_TO_CLOSE = 80;
@@ -69,16 +69,15 @@ function SheetFrame({ title, subtitle, onClose, children }: Props): ReactElement
             <View collapsable={false} className="px-5 pb-1 pt-2.5">
               <View className="h-[5px] w-12 self-center rounded-full bg-line" />
               <View className="mt-2 min-h-11 flex-row items-center gap-3">
-                <View className="flex-1">
-                  <Text look="heading" role="heading" aria-live="polite">
-                    {title}
-                  </Text>
-                  {subtitle !== undefined && (
-                    <Text look="small" tone="muted">
-                      {subtitle}
-                    </Text>
-                  )}
-                </View>
+                <Captioned
+                  look="heading"
+                  role="heading"
+                  aria-live="polite"
+                  caption={subtitle}
+                  className="flex-1"
+                >
+                  {title}
+                </Captioned>
                 {onClose && <HeaderButton label={t('common.close')} icon={X} onPress={onClose} />}
               </View>
             </View>

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/Card';
-import { Fact } from '@/components/Row';
+import { Fact } from '@/components/Fact';
 import { useFormat } from '@/hooks/useFormat';
 import { wallClock } from '@/models/wallClock';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Card';
+import { Fact } from '@/components/Fact';
 import { Waiting } from '@/components/Progress';
-import { Fact } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { Device } from '@/models/device';

@@ -1,10 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
+import { Section } from '@/components/Card';
 import type { Device } from '@/models/device';
 import { app } from '@/setup';
 import { confirm } from '@/stores/confirmation';
@@ -40,11 +39,8 @@ export function SetTime({ device, onSet }: { device: Device; onSet(): void }): R
   }
 
   return (
-    <View className="gap-2">
-      <Text look="section" tone="muted" role="heading" className="px-1">
-        {t('info.clock')}
-      </Text>
+    <Section title={t('info.clock')}>
       <Button label={t('info.setTime')} icon={Clock} isBusy={isBusy} onPress={setTime} />
-    </View>
+    </Section>
   );
 }

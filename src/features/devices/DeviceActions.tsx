@@ -4,13 +4,13 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
+import { Captioned } from '@/components/Captioned';
 import { Group } from '@/components/Card';
-import { goBack } from '@/components/Header';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
+import { goBack } from '@/lib/navigation';
 import type { Device } from '@/models/device';
 import type { DownloadMode } from '@/models/download';
 import { confirm } from '@/stores/confirmation';
@@ -44,14 +44,15 @@ export function DeviceActions({ device }: { device: Device }): ReactElement {
         className="flex-row items-center gap-4 rounded-card bg-accent px-5 py-4 active:opacity-80"
       >
         <Icon of={RefreshCw} tone="onFill" size={26} />
-        <View className="flex-1">
-          <Text look="strong" tone="onFill">
-            {t('device.smart')}
-          </Text>
-          <Text look="small" tone="onFill">
-            {t('device.smartHint')}
-          </Text>
-        </View>
+        <Captioned
+          look="strong"
+          tone="onFill"
+          caption={t('device.smartHint')}
+          captionTone="onFill"
+          className="flex-1"
+        >
+          {t('device.smart')}
+        </Captioned>
       </Pressable>
       <Group>
         <Row

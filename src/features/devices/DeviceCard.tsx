@@ -8,9 +8,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { Captioned } from '@/components/Captioned';
+import { Figure } from '@/components/Figure';
 import { Icon, IconTile } from '@/components/Icon';
-import { Figure } from '@/components/Row';
-import { Text } from '@/components/Text';
 import { i18n } from '@/lib/i18n';
 import { fullModelName, type Device } from '@/models/device';
 
@@ -29,12 +29,9 @@ export function DeviceCard({ device }: { device: Device }): ReactElement {
     >
       <View className="flex-row items-center gap-3">
         <IconTile of={Watch} />
-        <View className="flex-1">
-          <Text look="strong">{device.customName}</Text>
-          <Text look="small" tone="muted">
-            {fullModelName(device)}
-          </Text>
-        </View>
+        <Captioned look="strong" caption={fullModelName(device)} className="flex-1">
+          {device.customName}
+        </Captioned>
         <Icon of={ChevronRight} tone="muted" size={18} />
       </View>
       <View className="flex-row flex-wrap gap-x-3.5 gap-y-1">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/Card';
-import { Fact } from '@/components/Row';
+import { Fact } from '@/components/Fact';
 import { useFormat } from '@/hooks/useFormat';
 import { fullModelName } from '@/models/device';
 import { gasName, type Dive, type GasMix, type Tank } from '@/models/dive';

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable as PlainPressable, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 
+import { Figure } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
-import { Figure } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Tick } from '@/components/Tick';
 import { useFormat } from '@/hooks/useFormat';

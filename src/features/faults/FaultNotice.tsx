@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { phone } from '@/lib/build';
+import { phone } from '@/lib/phone';
 import type { FaultKind } from '@/models/fault';
 
 import { faultText } from './faultText';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { phone } from '@/lib/build';
+import { phone } from '@/lib/phone';
 import { shareConnectionLog } from '@/services/connectionLog';
 import { app } from '@/setup';
 

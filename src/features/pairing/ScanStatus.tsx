@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Waiting } from '@/components/Progress';
 import type { Scan } from '@/computers/diveComputerLink';
-import { phone } from '@/lib/build';
+import { phone } from '@/lib/phone';
 
 import { FaultNotice } from '../faults/FaultNotice';
 

@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/Card';
+import { Fact } from '@/components/Fact';
 import { BackHeader } from '@/components/Header';
 import { HeaderButton } from '@/components/HeaderButton';
 import { PageTitle, ScrollPage } from '@/components/Page';
-import { Fact } from '@/components/Row';
 import { DeviceActions } from '@/features/devices/DeviceActions';
 import { lastDownloadText } from '@/features/devices/DeviceCard';
 import { NameSheet } from '@/features/devices/NameSheet';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { BackHeader, goBack } from '@/components/Header';
+import { BackHeader } from '@/components/Header';
 import { PageTitle, ScrollPage } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { DiveFacts } from '@/features/diveDetail/DiveFacts';
@@ -16,6 +16,7 @@ import { ExportButton } from '@/features/export/ExportButton';
 import { FaultNotice } from '@/features/faults/FaultNotice';
 import { ProfileChart } from '@/features/profile/ProfileChart';
 import { useAttempt } from '@/hooks/useAttempt';
+import { goBack } from '@/lib/navigation';
 import { dateOf, timeOf } from '@/models/wallClock';
 import { loadDive } from '@/stores/library';
 
