@@ -2,9 +2,11 @@ import type { Verdict } from '@/computers/family';
 import type { DownloadMode } from '@/models/download';
 import { entryKey, type DiveEntry } from '@/models/fingerprint';
 
-import type { DownloadHistory, FailedTransfer, SavedEntry } from '../store/downloadTables';
+import type { DownloadHistory, FailedTransfer, SavedEntry } from '../store/downloadHistory';
 
 const ATTEMPTS_BEFORE_SETTING_ASIDE = 2;
+
+type Outlook = 'new' | 'skipped' | 'left-out';
 
 export function byEntryKey<Entry extends DiveEntry>(entries: Entry[]): Map<string, Entry> {
   return new Map(entries.map((entry) => [entryKey(entry), entry]));
@@ -17,6 +19,8 @@ export function byEntryKey<Entry extends DiveEntry>(entries: Entry[]): Map<strin
 export class WalkPlan {
   /** In the computer's order, newest first. */
   readonly shown: DiveEntry[] = [];
+  /** Whether the computer gave, or has given before, any of the dives that it lists. */
+  hasAnyDive = false;
   private readonly mode: DownloadMode;
   private readonly stopsEarly: boolean;
   private readonly saved: Map<string, SavedEntry>;
@@ -25,7 +29,6 @@ export class WalkPlan {
   private readonly setAside: Map<string, DiveEntry>;
   /** Read or begun by an earlier attempt, but not yet shown by this walk. */
   private readonly awaited: Set<string>;
-  private hasMetHeldDive = false;
 
   constructor(mode: DownloadMode, history: DownloadHistory) {
     this.mode = mode;
@@ -43,11 +46,11 @@ export class WalkPlan {
     this.shown.push({ fingerprint: entry.fingerprint, facts: entry.facts });
     this.awaited.delete(key);
     if (this.mode === 'smart' && this.saved.has(key)) {
-      this.hasMetHeldDive = true;
+      this.hasAnyDive = true;
       return this.stopsEarly ? 'stop' : 'pass';
     }
     if (this.staged.has(key)) {
-      this.hasMetHeldDive = true;
+      this.hasAnyDive = true;
       return 'pass';
     }
     if (this.attemptsAt(key) >= ATTEMPTS_BEFORE_SETTING_ASIDE) this.setAside.set(key, entry);
@@ -56,7 +59,7 @@ export class WalkPlan {
 
   noteFetched(entry: DiveEntry): void {
     this.staged.add(entryKey(entry));
-    this.hasMetHeldDive = true;
+    this.hasAnyDive = true;
   }
 
   /** Gives true if this was the dive's last chance, so that the download may finish without it. */
@@ -68,13 +71,8 @@ export class WalkPlan {
   }
 
   /** What a fetched record will count as, unless it fails to parse. */
-  outlook(entry: DiveEntry): 'new' | 'skipped' | 'left-out' {
+  outlook(entry: DiveEntry): Outlook {
     return outlook(this.mode, this.saved.get(entryKey(entry)));
-  }
-
-  /** Whether the computer gave, or has given before, any of the dives that it lists. */
-  get hasAnyDive(): boolean {
-    return this.hasMetHeldDive;
   }
 
   /**
@@ -102,10 +100,7 @@ function isGivenUp({ isSetAside }: FailedTransfer): boolean {
 }
 
 /** Smart Download leaves deleted dives out, even if an interrupted Full Download has read them. */
-export function outlook(
-  mode: DownloadMode,
-  saved: SavedEntry | undefined,
-): 'new' | 'skipped' | 'left-out' {
+export function outlook(mode: DownloadMode, saved: SavedEntry | undefined): Outlook {
   if (saved?.state === 'listed') return 'skipped';
   return saved?.state === 'deleted' && mode === 'smart' ? 'left-out' : 'new';
 }
