@@ -19,6 +19,7 @@ const SEAL_AT = 254;
 export class Flash {
   private readonly channel: Channel;
   private mayOweRead = false;
+  private lastAnswered: Command | null = null;
 
   constructor(channel: Channel) {
     this.channel = channel;
@@ -46,15 +47,18 @@ export class Flash {
 
   /**
    * A reply does not say which address it is for, and silence does not prove that none is on its
-   * way. Replies keep their order, so the answer to a different command does.
+   * way. Replies keep their order, so the answer to a different command does. But not to the one
+   * last answered: if that took two tries, a second answer may be coming, ahead of the read's.
    */
   private async getBackInStep(): Promise<void> {
-    await this.sealedBlock(CALIBRATION);
+    await this.sealedBlock(this.lastAnswered === CALIBRATION ? FLASH_MAP : CALIBRATION);
     await this.channel.waitForQuiet();
   }
 
+  /** A block that ends in a CRC of its own. */
   private async sealedBlock(command: Command): Promise<ByteReader> {
     const data = await this.channel.expect(command, OUTCOME.finished, SEALED_SIZE);
+    this.lastAnswered = command;
     const block = new ByteReader(data, 'reply');
     if (crc16Ccitt(block.slice(0, SEAL_AT)) === block.u16be(SEAL_AT)) return block;
     throw new Fault('bad-reply', `The ${command.label} fails its CRC`);

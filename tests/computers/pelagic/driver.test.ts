@@ -229,4 +229,24 @@ describe('pelagic: download', () => {
       expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
     },
   );
+
+  it.each([0, 1, 2])(
+    'L3: mixes up no reads when the link stalls again while getting back in step, after %i reads',
+    async (punctualCount) => {
+      const rig = await createRig(make('DSX').logDives(3));
+      await rig.pair();
+      // The flash map and the index come first. Each stall outlasts one or two tries.
+      const delaysMs = [0, 0, ...Array(punctualCount).fill(0), 12_000, 0, 7000, 1000, 0, 1000];
+      let isFirstOfReply = true;
+      rig.radio.interfere = (packet) => {
+        if (!toPhone(packet)) return undefined;
+        const delayMs = isFirstOfReply ? (delaysMs.shift() ?? 0) : 0;
+        isFirstOfReply = packet.bytes[1] === 0xc0;
+        return { delayMs };
+      };
+      await rig.download();
+      await rig.download('smart');
+      expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
+    },
+  );
 });
