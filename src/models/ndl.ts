@@ -1,5 +1,6 @@
-import type { Profile, Series } from './profile';
+import type { Profile } from './profile';
 import type { DiveMode } from './sample';
+import type { Series } from './series';
 
 const NO_LIMIT_SEC = 32_767;
 

@@ -1,7 +1,5 @@
 import type { DiveMode, Sample, StopKind } from './sample';
-
-/** One value a sample; null where that sample has none. */
-export type Series<Value = number> = (Value | null)[];
+import type { Series } from './series';
 
 const MEASURES = [
   'tempC',

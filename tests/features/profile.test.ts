@@ -1,9 +1,10 @@
 import { describe, expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
 
-import { outlineOf, rangeOf, runsOf, scale, ticksUpTo } from '@/features/profile/geometry';
+import { outlineOf, runsOf, scale, ticksUpTo } from '@/features/profile/geometry';
 import { nearestSample, readingAt, tracesOf } from '@/features/profile/traces';
 import { toProfile } from '@/models/profile';
+import { rangeOf } from '@/models/series';
 
 import { samples } from '../services/uddf/exporting';
 

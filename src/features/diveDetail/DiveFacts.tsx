@@ -6,6 +6,8 @@ import { Fact } from '@/components/Fact';
 import { useFormat } from '@/hooks/useFormat';
 import { fullModelName } from '@/models/device';
 import { gasName, type Dive, type GasMix, type Tank } from '@/models/dive';
+import type { Profile } from '@/models/profile';
+import { peakOf } from '@/models/series';
 import { offsetOf } from '@/models/wallClock';
 
 type Facts = (readonly [label: string, value: string | false | null])[];
@@ -22,9 +24,10 @@ function FactGroup({ title, facts }: { title: string; facts: Facts }): ReactElem
   return rows.length > 0 ? <Group title={title}>{rows}</Group> : null;
 }
 
-export function DiveFacts({ dive }: { dive: Dive }): ReactElement {
+export function DiveFacts({ dive, profile }: { dive: Dive; profile: Profile }): ReactElement {
   const { t } = useTranslation();
-  const { measure } = useFormat();
+  const { measure, duration } = useFormat();
+  const ttsSec = peakOf(profile.ttsSec);
   const { source, salinity, densityKgM3: density, gfLow, gfHigh, surfacePressureBar } = dive;
   const temperature = (celsius: number | null): string | false =>
     celsius !== null && measure('temperature', celsius);
@@ -50,6 +53,7 @@ export function DiveFacts({ dive }: { dive: Dive }): ReactElement {
       t('detail.gradientFactors'),
       (gfLow ?? gfHigh) !== null && [gfLow, gfHigh].map((gf) => gf ?? t('chart.noValue')).join('/'),
     ],
+    [t('detail.longestTts'), ttsSec !== null && duration(ttsSec)],
     [t('detail.utcOffset'), offsetOf(dive.startTime)],
     [
       t('detail.device'),

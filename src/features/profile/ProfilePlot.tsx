@@ -5,8 +5,9 @@ import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { useFormat } from '@/hooks/useFormat';
 import { usePalette } from '@/hooks/usePalette';
 import type { Profile } from '@/models/profile';
+import { rangeOf, type Range } from '@/models/series';
 
-import { outlineOf, rangeOf, scale, ticksUpTo, type Range, type Scale } from './geometry';
+import { outlineOf, scale, ticksUpTo, type Scale } from './geometry';
 import type { Trace } from './traces';
 import { colourOf, useTraceText } from './useTraceText';
 

@@ -1,24 +1,10 @@
-import type { Series } from '@/models/profile';
+import type { Range, Series } from '@/models/series';
 
 export type Scale = (value: number) => number;
-export type Range = readonly [low: number, high: number];
 
 export function scale([low, high]: Range, [from, to]: Range): Scale {
   const factor = (to - from) / (high - low || 1);
   return (value) => from + (value - low) * factor;
-}
-
-export function rangeOf(...serieses: Series[]): Range {
-  let [low, high] = [Infinity, -Infinity];
-  for (const series of serieses) {
-    for (let at = 0; at < series.length; at++) {
-      const value = series[at];
-      if (value === null) continue;
-      if (value < low) low = value;
-      if (value > high) high = value;
-    }
-  }
-  return [low, high];
 }
 
 /** Round values from 0 up to the limit, in at most that many steps. */

@@ -1,6 +1,7 @@
 import { realNdl } from '@/models/ndl';
-import type { Profile, Series } from '@/models/profile';
+import type { Profile } from '@/models/profile';
 import type { DiveMode } from '@/models/sample';
+import { usualStride, type Series } from '@/models/series';
 
 export type Overlay = 'temperature' | 'ndl' | 'ppo2' | 'cns' | 'deco' | 'tts' | 'tank';
 
@@ -10,7 +11,6 @@ export interface Trace {
   kind: Exclude<Overlay, 'deco'> | 'ceiling' | 'stop';
   tankIndex?: number;
   values: Series;
-  /** Samples from one reading to the next, since computers log some values less often than depth. */
   stride: number;
 }
 
@@ -32,23 +32,6 @@ export function tracesOf(profile: Profile, mode: DiveMode): Trace[] {
   return candidates.flatMap(({ values, ...trace }) =>
     values ? [{ ...trace, values, stride: usualStride(values) }] : [],
   );
-}
-
-/** The commonest distance between readings. One that never repeats is a gap, not a habit. */
-function usualStride(values: Series): number {
-  const counts = new Map<number, number>();
-  let usual = 1;
-  let usualCount = 1;
-  for (let at = 0, last = -1; at < values.length; at++) {
-    if (values[at] === null) continue;
-    if (last >= 0) {
-      const count = (counts.get(at - last) ?? 0) + 1;
-      counts.set(at - last, count);
-      if (count > usualCount) [usual, usualCount] = [at - last, count];
-    }
-    last = at;
-  }
-  return usual;
 }
 
 /** The sample whose reading still holds at this one; null in a gap. */

@@ -57,7 +57,7 @@ export function DiveDetailScreen(): ReactElement {
           onPress={async () => (await confirmAndDelete([id])) && goBack()}
         />
       </View>
-      <DiveFacts dive={dive} />
+      <DiveFacts dive={dive} profile={profile} />
     </ScrollPage>
   );
 }

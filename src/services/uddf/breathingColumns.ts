@@ -1,5 +1,7 @@
-import type { Profile, Series } from '@/models/profile';
+import type { Profile } from '@/models/profile';
 import type { DiveMode } from '@/models/sample';
+import type { Series } from '@/models/series';
+
 import { blankColumn, type Column } from './columns';
 import type { CylinderPlan } from './cylinders';
 

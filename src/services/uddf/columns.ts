@@ -1,4 +1,5 @@
-import type { Series } from '@/models/profile';
+import type { Series } from '@/models/series';
+
 import { decimal, type Unit } from './quantities';
 
 /** One kind of element: its text in each waypoint, or '' where that waypoint has none. */

@@ -1,4 +1,5 @@
 import type { Dive, GasMix, Tank } from '@/models/dive';
+
 import { gaslessTankId } from './ids';
 
 export interface Mix {

@@ -1,6 +1,8 @@
 import { realNdl } from '@/models/ndl';
-import type { Profile, Series } from '@/models/profile';
+import type { Profile } from '@/models/profile';
 import type { DiveMode } from '@/models/sample';
+import { usualStride, type Series } from '@/models/series';
+
 import { blankColumn, type Column } from './columns';
 import { decimal, SAMPLE_METRES, SECONDS } from './quantities';
 
@@ -17,44 +19,25 @@ const NDL_RUN_OUT_SEC = 0.1;
 
 /** The stop that applies at each sample; undefined for a dive that logs none. */
 export function stopsOf(profile: Profile): Series<Stop> | undefined {
-  const { stopKind, stopDepthM, stopTimeSec, ceilingM, tSec } = profile;
+  const { stopKind, stopDepthM, stopTimeSec, ceilingM, ndlSec, tSec } = profile;
   if (!stopDepthM && !ceilingM) return undefined;
-  const reports = reportPositions(profile);
-  const interval = profile.ndlSec ? usualGap(reports) : 1;
-  const stops: Series<Stop> = new Array(tSec.length).fill(null);
-  for (let report = 0; report < reports.length; report++) {
-    const at = reports[report];
+  // Null where a sample says nothing of the deco state.
+  const reports = tSec.map((_, at) => ndlSec?.[at] ?? stopDepthM?.[at] ?? ceilingM?.[at] ?? null);
+  // An OSTC reports only every few samples, and the stop holds in between.
+  const stride = ndlSec ? usualStride(reports) : 1;
+  let stop: Stop | null = null;
+  let reportedAt = 0;
+  return reports.map((report, at) => {
+    if (report === null) return at - reportedAt < stride ? stop : null;
+    reportedAt = at;
     const depthM = stopDepthM?.[at] ?? 0;
     const ceiling = ceilingM?.[at] ?? 0;
-    let stop: Stop;
     if (depthM > 0) {
       const mandatory = (stopKind?.[at] ?? 'deco') === 'deco';
       stop = { mandatory, depthM, durationSec: stopTimeSec?.[at] ?? 0 };
-    } else if (ceiling > 0) stop = { mandatory: true, depthM: ceiling, durationSec: 0 };
-    else continue;
-    // An OSTC logs its deco state only every few samples, and the stop holds in between.
-    stops.fill(stop, at, Math.min(at + interval, reports[report + 1] ?? Infinity));
-  }
-  return stops;
-}
-
-/** The samples that say anything of the deco state. */
-function reportPositions({ tSec, ndlSec, stopDepthM, ceilingM }: Profile): number[] {
-  const positions: number[] = [];
-  for (let at = 0; at < tSec.length; at++) {
-    if ((ndlSec?.[at] ?? stopDepthM?.[at] ?? ceilingM?.[at] ?? null) !== null) positions.push(at);
-  }
-  return positions;
-}
-
-function usualGap(positions: number[]): number {
-  const counts = new Uint32Array((positions.at(-1) ?? 0) + 2);
-  let usual = 1;
-  for (let at = 1; at < positions.length; at++) {
-    const gap = positions[at] - positions[at - 1];
-    if (++counts[gap] > counts[usual]) usual = gap;
-  }
-  return usual;
+    } else stop = ceiling > 0 ? { mandatory: true, depthM: ceiling, durationSec: 0 } : null;
+    return stop;
+  });
 }
 
 export function stopColumn(stops: Series<Stop> | undefined): Column | null {

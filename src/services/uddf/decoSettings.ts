@@ -1,4 +1,5 @@
 import type { Dive } from '@/models/dive';
+
 import { diveKey } from './ids';
 import { decimal, HUNDREDTHS } from './quantities';
 import { element, link } from './xml';

@@ -1,5 +1,6 @@
 import type { Dive } from '@/models/dive';
 import type { Profile } from '@/models/profile';
+
 import { planCylinders, type Cylinder } from './cylinders';
 import { diveKey } from './ids';
 import { noteText } from './note';

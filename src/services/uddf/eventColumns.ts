@@ -1,4 +1,5 @@
 import type { Profile } from '@/models/profile';
+
 import { blankColumn, type Column } from './columns';
 import { element } from './xml';
 

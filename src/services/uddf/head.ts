@@ -1,6 +1,7 @@
 import { fullModelName } from '@/models/device';
 import { gasName, type DiveSource } from '@/models/dive';
 import type { WallClock } from '@/models/wallClock';
+
 import type { Mix } from './cylinders';
 import { cellId, gaslessTankId } from './ids';
 import type { Inventory } from './inventory';

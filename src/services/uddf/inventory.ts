@@ -1,5 +1,6 @@
 import { digest } from '@/models/digest';
 import type { Dive, DiveSource } from '@/models/dive';
+
 import { planCylinders, type Mix } from './cylinders';
 import { hasDecoSettings } from './decoSettings';
 

@@ -1,7 +1,9 @@
 import { fullModelName } from '@/models/device';
 import type { Dive, DiveSource } from '@/models/dive';
-import type { Profile, Series } from '@/models/profile';
+import type { Profile } from '@/models/profile';
 import type { DiveMode } from '@/models/sample';
+import { peakOf } from '@/models/series';
+
 import { decoModelText, densityText } from './decoSettings';
 import { decimal, HUNDREDTHS } from './quantities';
 
@@ -17,17 +19,20 @@ const MODE_WORDS: Record<DiveMode, string | null> = {
 /** What UDDF has no field for, or importers do not read. It is part of the format, so in English. */
 export function noteText(dive: Dive, profile: Profile): string {
   const water = [dive.salinity, withUnit(densityText(dive), 'kg/m³')].filter(Boolean).join(', ');
-  const ttsMin = Math.ceil(greatest(profile.ttsSec) / 60);
+  const ttsSec = peakOf(profile.ttsSec);
   // Without stops the ceiling is in the waypoints.
-  const ceilingM = profile.stopDepthM ? greatest(profile.ceilingM) : 0;
+  const ceilingM = profile.stopDepthM ? peakOf(profile.ceilingM) : null;
   const facts = [
     ['Computer', computerText(dive.source)],
     ['Mode', MODE_WORDS[dive.mode]],
     ['Deco model', decoModelText(dive)],
     ['Water', water],
     ['Highest temperature', withUnit(decimal(dive.maxTempC, HUNDREDTHS), '°C')],
-    ['Longest time to surface', withUnit(decimal(ttsMin || null, HUNDREDTHS), 'min')],
-    ['Deepest ceiling', withUnit(decimal(ceilingM || null, HUNDREDTHS), 'm')],
+    [
+      'Longest time to surface',
+      withUnit(decimal(ttsSec && Math.ceil(ttsSec / 60), HUNDREDTHS), 'min'),
+    ],
+    ['Deepest ceiling', withUnit(decimal(ceilingM, HUNDREDTHS), 'm')],
   ];
   return facts
     .filter(([, value]) => value)
@@ -42,13 +47,4 @@ function computerText(source: DiveSource): string {
 
 function withUnit(number: string | null, unit: string): string | null {
   return number && `${number} ${unit}`;
-}
-
-function greatest(series: Series = []): number {
-  let most = 0;
-  for (let at = 0; at < series.length; at++) {
-    const value = series[at];
-    if (value !== null && value > most) most = value;
-  }
-  return most;
 }

@@ -1,4 +1,5 @@
-import type { Profile, Series } from '@/models/profile';
+import type { Profile } from '@/models/profile';
+import type { Series } from '@/models/series';
 
 /**
  * Leaves one sample for each time: the last. What happened in the others moves to it, and so does

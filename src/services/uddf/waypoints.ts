@@ -1,5 +1,6 @@
 import type { Profile } from '@/models/profile';
 import type { DiveMode } from '@/models/sample';
+
 import { modeColumn, readingsOf, setpointsOf, switchColumn } from './breathingColumns';
 import type { Column, NumberColumns } from './columns';
 import type { CylinderPlan } from './cylinders';

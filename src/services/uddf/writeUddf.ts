@@ -1,6 +1,7 @@
 import type { Dive } from '@/models/dive';
 import { Fault } from '@/models/fault';
 import type { Profile } from '@/models/profile';
+
 import { NumberColumns } from './columns';
 import { decoSettingsLine, hasDecoSettings } from './decoSettings';
 import { diveText } from './diveText';
