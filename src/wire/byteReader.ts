@@ -57,10 +57,6 @@ export class ByteReader {
     return this.u16be(at) * 0x10000 + this.u16be(at + 2);
   }
 
-  s32le(at: number): number {
-    return this.u32le(at) | 0;
-  }
-
   s32be(at: number): number {
     return this.u32be(at) | 0;
   }

@@ -15,7 +15,6 @@ const READS = {
   s16be: 'readInt16BE',
   u32le: 'readUInt32LE',
   u32be: 'readUInt32BE',
-  s32le: 'readInt32LE',
   s32be: 'readInt32BE',
 };
 
