@@ -1,7 +1,8 @@
-import { Fault } from '@/models/fault';
+import { Fault, isFault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { bigEndian, hex, sameBytes } from '@/wire/bytes';
 import type { PacketQueue } from '@/wire/packetQueue';
+import { HICCUPS, nullOn } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 import { FRAMINGS, readBody, toPackets, type Framing } from './framing';
@@ -20,6 +21,9 @@ const REFUSED = 0x7f;
 const FOUR_BYTE_ADDRESS_THREE_BYTE_SIZE = 0x34;
 const LEAVE_BLUETOOTH_MODE = [WRITE, 0x90, 0x20, 0x00];
 
+/** How a request fails on a link that is still up. */
+export const SETBACKS = [...HICCUPS, 'refused'] as const;
+
 export const PLAIN = 0x00;
 export const COMPRESSED = 0x10;
 
@@ -27,8 +31,8 @@ export const COMPRESSED = 0x10;
 export class Channel {
   readonly wire: Wire;
   readonly framing: Framing;
-  /** Whether the computer may still hold a transfer that we opened. */
-  isTransferOpen = false;
+  /** While the computer holds a transfer, it refuses to open another. */
+  mayHoldTransfer = false;
   private readonly input: PacketQueue;
 
   private constructor(wire: Wire, framing: Framing, input: PacketQueue) {
@@ -54,8 +58,14 @@ export class Channel {
   async openTransfer(method: number, address: number, size: number): Promise<void> {
     const place = [...bigEndian(address, 4), ...bigEndian(size, 3)];
     const request = [OPEN, method, FOUR_BYTE_ADDRESS_THREE_BYTE_SIZE, ...place];
-    await this.ask(`open ${hex(address)}`, request, 0);
-    this.isTransferOpen = true;
+    try {
+      await this.ask(`open ${hex(address)}`, request, 0);
+      this.mayHoldTransfer = true;
+    } catch (error) {
+      // It may be only the reply that was lost.
+      if (!isFault(error, 'refused')) this.mayHoldTransfer = true;
+      throw error;
+    }
   }
 
   /** Blocks count from 1 in each transfer. */
@@ -66,9 +76,11 @@ export class Channel {
     return bytes;
   }
 
+  /** Only an answer, even a refusal, proves that no transfer is open. */
   async closeTransfer(timeoutMs = REPLY_TIMEOUT_MS): Promise<void> {
-    await this.ask('close', [CLOSE], 0, timeoutMs);
-    this.isTransferOpen = false;
+    this.mayHoldTransfer = true;
+    await nullOn(['refused'], this.ask('close', [CLOSE], 0, timeoutMs));
+    this.mayHoldTransfer = false;
   }
 
   waitForQuiet(): Promise<void> {

@@ -1,8 +1,8 @@
 import { Fault, isFault } from '@/models/fault';
-import { HICCUPS, nullOn, retry } from '@/wire/retry';
+import { nullOn, retry } from '@/wire/retry';
 import { phoneTime } from '@/wire/timer';
 
-import type { Channel } from './channel';
+import { SETBACKS, type Channel } from './channel';
 import { TERIC } from './models';
 
 const LOCAL_TIME = 0x9030;
@@ -31,7 +31,7 @@ export async function setClock(channel: Channel, modelNumber: number): Promise<v
 
 /** No computer is known to allow this read, so only a value that ticks is believed. */
 export function readClockDrift(channel: Channel, modelNumber: number): Promise<number | null> {
-  return nullOn([...HICCUPS, 'refused'], measureDrift(channel, modelNumber));
+  return nullOn(SETBACKS, measureDrift(channel, modelNumber));
 }
 
 async function measureDrift(channel: Channel, modelNumber: number): Promise<number | null> {

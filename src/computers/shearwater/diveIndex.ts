@@ -49,6 +49,8 @@ export class DiveIndex {
   }
 
   private async transferPage(): Promise<Uint8Array | null> {
+    // One left open by an earlier walk would cause a refusal, and so pass for the end of the index.
+    if (this.channel.mayHoldTransfer) await this.channel.closeTransfer();
     try {
       await this.channel.openTransfer(PLAIN, INDEX_ADDRESS, PAGE_SIZE);
     } catch (error) {

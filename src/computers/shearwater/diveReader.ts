@@ -2,14 +2,13 @@ import { Fault, isFault } from '@/models/fault';
 import { bytesToHex, sameBytes } from '@/wire/bytes';
 import { HICCUPS, nullOn, retry } from '@/wire/retry';
 
-import { COMPRESSED, type Channel } from './channel';
+import { COMPRESSED, SETBACKS, type Channel } from './channel';
 import type { Slot } from './diveIndex';
 import { Expander } from './expander';
 import { checkByteHolds, expectedLength, startTimeBytes } from './layout';
 
 const TRIES = 3;
 const WHOLE_DIVE = 0xffffff;
-const SETBACKS = [...HICCUPS, 'refused'] as const;
 
 /** Fetches whole records. A dive is retried, never a block: asking twice for one is untried. */
 export class DiveReader {
@@ -47,8 +46,8 @@ export class DiveReader {
       const { record } = expander;
       report(record.length / expectedLength(record, slot.durationSec));
     }
-    // The record is whole by now. If this is lost, the next Open is refused and closes again.
-    await nullOn(SETBACKS, this.channel.closeTransfer());
+    // The record is whole by now. Whatever goes wrong here, the next Open meets it.
+    await nullOn([...HICCUPS, 'link-lost'], this.channel.closeTransfer());
     return expander.record;
   }
 
@@ -62,20 +61,14 @@ export class DiveReader {
       );
     } catch (error) {
       if (!isFault(error, 'refused')) throw error;
-      if (this.channel.isTransferOpen) throw new Fault('bad-reply', 'A transfer will not close');
+      if (this.channel.mayHoldTransfer) throw new Fault('bad-reply', 'A transfer will not close');
       this.wasLastDiveGone = true;
       throw new Fault('dive-gone', 'The computer no longer holds this dive');
     }
   }
 
-  /** Only an answer to Close, even a refusal, proves that no transfer is open. */
   private async reset(): Promise<void> {
     await this.channel.waitForQuiet();
-    try {
-      await this.channel.closeTransfer();
-    } catch (error) {
-      if (!isFault(error, ...SETBACKS)) throw error;
-      this.channel.isTransferOpen = !isFault(error, 'refused');
-    }
+    await nullOn(HICCUPS, this.channel.closeTransfer());
   }
 }

@@ -55,8 +55,8 @@ export async function openDriver(context: DriverContext): Promise<Driver> {
     },
 
     async goodbye() {
-      if (channel.isTransferOpen) {
-        await nullOn([...HICCUPS, 'refused'], channel.closeTransfer(LAST_CLOSE_TIMEOUT_MS));
+      if (channel.mayHoldTransfer) {
+        await nullOn(HICCUPS, channel.closeTransfer(LAST_CLOSE_TIMEOUT_MS));
       }
       await channel.leaveBluetoothMode();
     },

@@ -13,6 +13,10 @@ const SHORT = { durationSec: 60 };
 const perdix = (count = 0) => new SimulatedShearwater().logDives(count, SHORT);
 const teric = () => new SimulatedShearwater({ modelNumber: 8, advertisedName: 'Teric' });
 const toComputer = ({ direction }) => direction === 'to-computer';
+const isRequest = (start) => (packet) =>
+  toComputer(packet) && bytesToHex(packet.bytes.subarray(6)).startsWith(start);
+const isClose = isRequest('37');
+const isDiveOpen = isRequest('3510');
 
 describeFamily('Shearwater Perdix 2', () => new SimulatedShearwater());
 describeFamily(
@@ -135,6 +139,62 @@ describe('shearwater: protocol', () => {
     rig.computer.keepsIndexPlace = false;
     rig.radio.dropLinks();
     expect(await rig.download('smart')).toMatchObject({ newCount: 15, isUnfinished: false });
+  });
+});
+
+describe('shearwater: the Close after a dive', () => {
+  // The first Close of a download is the index page's.
+  it('keeps the last record if the link falls on it', async () => {
+    const rig = await createRig(perdix(1));
+    rig.atPacket(1, 'lose-link', isClose);
+    expect(await rig.download()).toMatchObject({ state: 'done', newCount: 1 });
+    expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
+  });
+
+  it('does not read an earlier record again if the link falls on it', async () => {
+    const rig = await createRig(perdix(2));
+    rig.atPacket(1, 'lose-link', isClose);
+    expect(await rig.download()).toMatchObject({ state: 'failed', error: { kind: 'link-lost' } });
+    expect(await rig.download()).toMatchObject({ state: 'done', newCount: 2 });
+    expect(rig.computer.sentDives).toHaveLength(2);
+  });
+
+  it('keeps no record that fails its checks if the link falls on it', async () => {
+    const rig = await createRig(perdix(1));
+    rig.computer.dives[0][200] ^= 1;
+    rig.atPacket(1, 'lose-link', isClose);
+    expect(await rig.download()).toMatchObject({ state: 'failed', error: { kind: 'link-lost' } });
+    rig.computer.dives[0][200] ^= 1;
+    await rig.download();
+    expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
+  });
+
+  /** A Smart Download on it reads the first of its two index pages only. */
+  async function withOneNewDive() {
+    const rig = await createRig(perdix(50));
+    await rig.download();
+    rig.goDiving(1, SHORT);
+    return rig;
+  }
+
+  it('D7: hides no index page from the next download if it is lost', async () => {
+    const rig = await withOneNewDive();
+    rig.atPacket(1, 'drop', isClose);
+    expect(await rig.download('smart')).toMatchObject({ newCount: 1 });
+    expect(await rig.download('full')).toMatchObject({ state: 'done', skippedCount: 51 });
+  });
+
+  it('D7: hides none either if it is never sent, as no Open was answered', async () => {
+    const rig = await withOneNewDive();
+    let isReplyLost = false;
+    rig.radio.interfere = (packet) => {
+      if (toComputer(packet)) isReplyLost = isDiveOpen(packet);
+      else if (isReplyLost) return 'drop';
+    };
+    await rig.download('smart');
+    expect(await rig.download('smart')).toMatchObject({ state: 'done', setAsideCount: 1 });
+    rig.radio.interfere = null;
+    expect(await rig.download('full')).toMatchObject({ newCount: 1, skippedCount: 50 });
   });
 });
 
