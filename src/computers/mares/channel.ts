@@ -41,8 +41,8 @@ interface Request {
 export class Channel {
   /** Set once the model is known. */
   hasLargePackets = false;
-  /** The size of the packet that opened the last counted reply. */
-  firstPacketSize = 0;
+  /** Whether the last reply to `ask` took more than one packet. */
+  wasReplyCut = false;
   private readonly wire: Wire;
   private readonly replies: PacketQueue;
   private isDisturbed = false;
@@ -71,7 +71,7 @@ export class Channel {
   async ask(request: Request, size: number): Promise<ByteReader> {
     const begun = (await this.send(request)) ?? (await this.findStart(request));
     const rest = await this.replies.bytes(Math.max(0, size + 2 - begun.length), REPLY_TIMEOUT_MS);
-    this.firstPacketSize = begun.length;
+    this.wasReplyCut = rest.length > 0;
     const body = bodyOf(joinBytes([begun, rest]), size);
     if (!this.hasLargePackets && this.replies.waitingBytes > 0) throw unasked();
     return body;

@@ -66,14 +66,14 @@ async function readNameplate(channel: Channel): Promise<Nameplate> {
   const block = await retry({ tries: TRIES }, () =>
     channel.attempt(async () => {
       const body = await channel.ask(IDENTIFY, IDENTITY.size);
-      if (channel.firstPacketSize < IDENTITY.size) await channel.requireSilence();
+      if (channel.wasReplyCut) await channel.requireSilence();
       return body;
     }),
   );
   return {
     name: block.ascii(IDENTITY.product, IDENTITY.productSize),
     firmware: block.ascii(IDENTITY.firmware, IDENTITY.firmwareSize) || null,
-    cameInPieces: channel.firstPacketSize < IDENTITY.size,
+    cameInPieces: channel.wasReplyCut,
   };
 }
 

@@ -132,6 +132,19 @@ describe('mares: the flash ring', () => {
     });
   });
 
+  it('D8: does not step over a length that it doubts but cannot read again', async () => {
+    const rig = await createRig(maresWith(3, 'Puck Pro'));
+    const newest = rig.computer.dives[2];
+    // A count that reaches back past the oldest dive, into erased flash.
+    newest[newest.length - 89] = 1;
+    // Each reading passes the ring's start. From the second on, that read gets no reply.
+    const isUnanswered = (log) => log.split(' at A000 ').length > 2 && /at A000 [^>]*$/.test(log);
+    rig.radio.interfere = (packet) =>
+      toPhone(packet) && isUnanswered(rig.link.connectionLog()) ? 'drop' : undefined;
+    expect(await rig.download()).toMatchObject({ state: 'failed' });
+    expect(await rig.download()).toMatchObject({ setAsideCount: 1, isUnfinished: true });
+  });
+
   it('D5: keeps two dives that start in the same minute', async () => {
     const startSec = Date.UTC(2000, 0, 1, 0, 5) / 1000;
     const rig = await createRig(maresWith(0, 'Puck Pro').logDives(2, { ...SHORT, startSec }));

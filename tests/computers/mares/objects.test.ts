@@ -88,6 +88,15 @@ describe('mares: objects', () => {
     expect(await rig.download()).toMatchObject({ newCount: 0, skippedCount: 2 });
   });
 
+  it.each([143, 144])(
+    'C4: expects pieces when the identity only just overflows an MTU of %i',
+    async (mtu) => {
+      const rig = await createRig(maresWith(1, 'Sirius', { cutsSegments: true }), { mtu });
+      await rig.download();
+      await expectRecords(rig);
+    },
+  );
+
   it.each([false, true])(
     'C4: reads a Sirius at an MTU of 23 (in pieces: %s)',
     async (cutsSegments) => {

@@ -46,31 +46,44 @@ export class FlashLogbook {
       visitor.progress(1 - (cursor.remaining - received) / cursor.ring.size);
 
     for (let trailer; (trailer = await this.nextWholeDive(cursor));) {
-      const { recordLength } = trailer;
-      const entry = entryOf(trailer);
-      const verdict = visitor.decide(entry);
+      const verdict = visitor.decide(entryOf(trailer));
       if (verdict === 'stop') return;
-      if (verdict === 'fetch') {
-        let isChainBroken = false;
-        await visitor.take(entry, async () => {
-          const record = await this.readRecord(cursor, recordLength, report);
-          if (record.u32le(0) === recordLength) return record.bytes;
-          cursor.forget();
-          const again = await this.readRecord(cursor, recordLength, report);
-          const trailerAgain = readTrailer(again, this.modelNumber);
-          const isSameDive = !!trailerAgain && entryKey(entryOf(trailerAgain)) === entryKey(entry);
-          if (isSameDive && again.u32le(0) === recordLength) return again.bytes;
-          isChainBroken = true;
-          throw isSameDive
-            ? new Fault('dive-damaged', "A record's length disagrees with its trailer")
-            : new Fault('bad-reply', 'A trailer read differently the second time');
-        });
-        // Only its length leads to the dive before it.
-        if (isChainBroken) return visitor.leaveUnfinished();
+      // Only its length leads to the dive before it.
+      if (verdict === 'fetch' && !(await this.take(visitor, cursor, trailer, report))) {
+        return visitor.leaveUnfinished();
       }
-      cursor.moveBack(recordLength);
+      cursor.moveBack(trailer.recordLength);
       report();
     }
+  }
+
+  /** Fetches the dive before the cursor. Gives false if that leaves its length in doubt. */
+  private async take(
+    visitor: DiveVisitor,
+    cursor: Cursor,
+    trailer: Trailer,
+    onProgress: (received: number) => void,
+  ): Promise<boolean> {
+    const { recordLength } = trailer;
+    const entry = entryOf(trailer);
+    let isLengthTrusted = true;
+    await visitor.take(entry, async () => {
+      const record = await this.readRecord(cursor, recordLength, onProgress);
+      if (record.u32le(0) === recordLength) return record.bytes;
+      isLengthTrusted = false;
+      cursor.forget();
+      const again = await this.readRecord(cursor, recordLength, onProgress);
+      const trailerAgain = readTrailer(again, this.modelNumber);
+      if (!trailerAgain || entryKey(entryOf(trailerAgain)) !== entryKey(entry)) {
+        throw new Fault('bad-reply', 'A trailer read differently the second time');
+      }
+      if (again.u32le(0) !== recordLength) {
+        throw new Fault('dive-damaged', "A record's length disagrees with its trailer");
+      }
+      isLengthTrusted = true;
+      return again.bytes;
+    });
+    return isLengthTrusted;
   }
 
   /** Null if the computer is empty. */
