@@ -6,7 +6,7 @@ import { nearestSample, readingAt, tracesOf } from '@/features/profile/traces';
 import { toProfile } from '@/models/profile';
 import { rangeOf } from '@/models/series';
 
-import { samples } from '../services/uddf/exporting';
+import { samples } from '../support/samples';
 
 const _ = null;
 

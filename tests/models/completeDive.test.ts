@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 
 import { completeDive } from '@/models/completeDive';
 
-import { AIR, EAN50, samples } from '../services/uddf/exporting';
+import { AIR, EAN50, samples } from '../support/samples';
 
 const complete = (draft) =>
   completeDive({

@@ -3,7 +3,7 @@ import { describe, expect, it } from '@jest/globals';
 import { realNdl } from '@/models/ndl';
 import { toProfile } from '@/models/profile';
 
-import { samples } from '../services/uddf/exporting';
+import { samples } from '../support/samples';
 
 const limits = (mode, ...recorded) =>
   realNdl(toProfile(samples(...recorded.map((ndlSec) => ({ ndlSec })))), mode);

@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 
 import { packProfile, toProfile, unpackProfile } from '@/models/profile';
 
-import { samples } from '../services/uddf/exporting';
+import { samples } from '../support/samples';
 
 describe('profile', () => {
   it('has only the series that were recorded, with zero kept apart from nothing', () => {

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { afterEach, beforeEach, describe, expect, it } from '@jest/globals';
 
 import { connectSqlite } from '../../tools/node/sqlite';
-import { perdix, storedDives } from '../services/download/perdix';
+import { perdix, storedDives } from '../support/perdix';
 import { createRig } from '../support/rig';
 
 // It stands for what is on divers' phones. Never write it again: a new format gets a new file.

@@ -3,10 +3,10 @@ import { describe, expect, it } from '@jest/globals';
 import { packProfile, toProfile } from '@/models/profile';
 import { exportDives } from '@/services/export/exportDives';
 
+import { perdix, rigWith, SHORT } from '../support/perdix';
 import { createRig, faultOf } from '../support/rig';
+import { samples } from '../support/samples';
 import { readUddf } from '../support/uddf';
-import { perdix, rigWith, SHORT } from './download/perdix';
-import { samples } from './uddf/exporting';
 
 const ON_14_MARCH = { ...SHORT, startSec: Date.UTC(2025, 2, 14, 9, 30, 45) / 1000 };
 

@@ -3,7 +3,6 @@ import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import { secondsOf, wallClockAtOffset } from '@/models/wallClock';
 import { reparseIfDue } from '@/services/reparse';
 
-import { faultOf } from '../support/rig';
 import {
   changeParser,
   expectInList,
@@ -12,7 +11,8 @@ import {
   rigWith,
   SHORT,
   storedDives,
-} from './download/perdix';
+} from '../support/perdix';
+import { faultOf } from '../support/rig';
 
 afterEach(() => void jest.restoreAllMocks());
 

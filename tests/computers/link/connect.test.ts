@@ -3,7 +3,7 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { Fault } from '@/models/fault';
 import { pair } from '@/services/pairing';
 
-import { expectInList, pairedRig, perdix, rigWith } from '../../services/download/perdix';
+import { expectInList, pairedRig, perdix, rigWith } from '../../support/perdix';
 import { faultOf } from '../../support/rig';
 
 const OTHER = { serial: 'B0000002' };

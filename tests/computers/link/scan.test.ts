@@ -2,7 +2,7 @@ import { describe, expect, it, jest } from '@jest/globals';
 
 import { Fault } from '@/models/fault';
 
-import { pairedRig, perdix, rigWith } from '../../services/download/perdix';
+import { pairedRig, perdix, rigWith } from '../../support/perdix';
 import { faultOf } from '../../support/rig';
 
 function watch(rig) {

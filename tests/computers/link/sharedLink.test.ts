@@ -11,7 +11,7 @@ import {
   perdix,
   rigWith,
   SHORT,
-} from '../../services/download/perdix';
+} from '../../support/perdix';
 import { faultOf } from '../../support/rig';
 
 afterEach(() => void jest.restoreAllMocks());

@@ -4,9 +4,16 @@ import { reparseIfDue } from '@/services/reparse';
 import { writeUddf } from '@/services/uddf/writeUddf';
 import { bytesToHex } from '@/wire/bytes';
 
+import {
+  changeDriver,
+  expectInList,
+  perdix,
+  rigWith,
+  SHORT,
+  storedDives,
+} from '../../support/perdix';
 import { readUddf } from '../../support/uddf';
 import { jobFor } from '../uddf/exporting';
-import { changeDriver, expectInList, perdix, rigWith, SHORT, storedDives } from './perdix';
 
 afterEach(() => void jest.restoreAllMocks());
 

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 
 import { bytesToHex } from '@/wire/bytes';
 
-import { hookedSql, rigWith } from './perdix';
+import { hookedSql, rigWith } from '../../support/perdix';
 
 const RESET_CLOCK_SEC = Date.UTC(2000, 0, 1, 0, 5) / 1000;
 

@@ -6,8 +6,8 @@ import { join } from 'node:path';
 import { openDiveStore } from '@/services/store/diveStore';
 
 import { connectSqlite } from '../../../tools/node/sqlite';
+import { rigWith, storedDives } from '../../support/perdix';
 import { faultOf } from '../../support/rig';
-import { rigWith, storedDives } from '../download/perdix';
 
 async function filledRig(options = {}) {
   const rig = await rigWith(3, options);

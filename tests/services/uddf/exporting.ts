@@ -1,20 +1,11 @@
 import { completeDive } from '@/models/completeDive';
 import type { Dive, DiveSource, RecordedDive } from '@/models/dive';
 import { packProfile, toProfile, unpackProfile } from '@/models/profile';
-import { newSample, type Sample } from '@/models/sample';
 import { writeUddf, type UddfJob, type UddfVariant } from '@/services/uddf/writeUddf';
+import { samples } from '../../support/samples';
 import { readUddf } from '../../support/uddf';
 
 export type Draft = Partial<RecordedDive> & { source?: Partial<DiveSource>; fingerprint?: string };
-
-export const AIR = { o2Pct: 21, hePct: 0 };
-export const EAN50 = { o2Pct: 50, hePct: 0 };
-export const TRIMIX = { o2Pct: 21, hePct: 35 };
-
-/** Ten seconds apart and 10 m deep, unless they say otherwise. */
-export function samples(...parts: Partial<Sample>[]): Sample[] {
-  return parts.map((part, at) => ({ ...newSample(at * 10, 10), ...part }));
-}
 
 export function jobFor(drafts: Draft[], variant: UddfVariant = 'standard') {
   const packed = new Map<Dive, string>();

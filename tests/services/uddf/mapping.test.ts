@@ -1,5 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
-import { AIR, column, EAN50, exported, samples, TRIMIX } from './exporting';
+
+import { AIR, EAN50, samples, TRIMIX } from '../../support/samples';
+import { column, exported } from './exporting';
 
 describe('the computers', () => {
   it('gives name, brand, model with its brand, serial and firmware', async () => {

@@ -1,5 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
-import { AIR, column, EAN50, exported, samples } from './exporting';
+
+import { AIR, EAN50, samples } from '../../support/samples';
+import { column, exported } from './exporting';
 
 const DECO = { stopKind: 'deco', stopDepthM: 6, stopTimeSec: 120 } as const;
 const CLEARED = 'safety 0 0';

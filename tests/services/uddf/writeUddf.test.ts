@@ -1,8 +1,11 @@
 import { describe, expect, it, jest } from '@jest/globals';
+
 import { cancelled } from '@/models/fault';
 import { writeUddf } from '@/services/uddf/writeUddf';
+
+import { samples } from '../../support/samples';
 import { readUddf } from '../../support/uddf';
-import { exported, jobFor, samples, textOf } from './exporting';
+import { exported, jobFor, textOf } from './exporting';
 
 describe('writeUddf', () => {
   it('names its generator', async () => {

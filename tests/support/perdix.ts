@@ -3,7 +3,7 @@ import { expect, jest } from '@jest/globals';
 import { shearwater } from '@/computers/shearwater';
 import { SimulatedShearwater } from '@/standin/shearwater/computer';
 
-import { asSortedHex, createRig } from '../../support/rig';
+import { asSortedHex, createRig } from './rig';
 
 export const SHORT = { durationSec: 60 };
 
