@@ -1,11 +1,10 @@
 import { Fault, isFault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
-import { bigEndian, hex, joinBytes } from '@/wire/bytes';
-import { crc16Ccitt } from '@/wire/checksums';
+import { hex } from '@/wire/bytes';
 import { HICCUPS, retry } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
-import { DATA, readReply, START } from './replies';
+import { DATA, readReply, toFrame } from './framing';
 
 interface Command {
   code: number;
@@ -75,7 +74,7 @@ export class Channel {
     const recover = (): Promise<void> => this.wire.pause(PAUSE_MS);
     return retry({ tries: TRIES, on: [...HICCUPS, 'refused', 'dive-gone'], recover }, async () => {
       try {
-        await this.wire.send(DATA, command.label, toFrame(command, values));
+        await this.wire.send(DATA, command.label, toFrame(command.code, values));
         const reply = await readReply(this.wire, command.code, dataSize);
         if (!reply.isAccepted) throw refusal(command, reply.reason);
         return new ByteReader(reply.data, 'reply');
@@ -85,12 +84,6 @@ export class Channel {
       }
     });
   }
-}
-
-function toFrame({ code }: Command, values: number[]): Uint8Array {
-  const argument = values.flatMap((value) => bigEndian(value, 4));
-  const checked = [START, ...bigEndian(argument.length + 6, 2), ...bigEndian(code, 2), ...argument];
-  return joinBytes([checked, bigEndian(crc16Ccitt(checked), 2)]);
 }
 
 function refusal(command: Command, reason: number): Fault {

@@ -1,8 +1,8 @@
 import type { Family, NameMatch } from '../family';
 import { openDriver } from './driver';
+import { DATA } from './framing';
 import { BRAND, FAMILY, MODEL } from './identify';
 import { parse } from './parser';
-import { DATA } from './replies';
 
 /** Without a digit it is most likely somebody's tablet. */
 function recognise(name: string): NameMatch | null {

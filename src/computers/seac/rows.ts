@@ -1,12 +1,14 @@
 import type { ByteReader } from '@/wire/byteReader';
 import { crc16Ccitt } from '@/wire/checksums';
 
+// A dive is two header rows, then a row a sample. Each row ends in its own checksum.
 export const ROW_SIZE = 64;
 export const HEADER_SIZE = 2 * ROW_SIZE;
 
 export const ROW = { number: 0x00, type: 0x3d };
 export const ROW_TYPE = { firstHeader: 0xcf, secondHeader: 0xc0, sample: 0xaa };
 
+/** Offsets from the start of the first header row. The start time is in UTC. */
 export const HEADER = {
   zone: 0x0a,
   hour: 0x0b,

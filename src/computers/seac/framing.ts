@@ -10,13 +10,14 @@ export const DATA: WriteTarget = {
   withResponse: true,
 };
 
-export const START = 0x55;
+const START = 0x55;
 const ACCEPTED = 0x09;
 const REFUSED = 0x30;
 /** The start byte, the length and the command. */
 const OPENING_SIZE = 5;
-/** The result and the checksum. */
-const CLOSING_SIZE = 3;
+const CHECKSUM_SIZE = 2;
+/** Of a reply: the result and the checksum. */
+const CLOSING_SIZE = 1 + CHECKSUM_SIZE;
 
 const REPLY_TIMEOUT_MS = 8000;
 const POLL_MS = 100;
@@ -25,7 +26,20 @@ const LONGEST_READ_MS = 25_000;
 // Room for a full reply to every try of the command before.
 const MOST_STALE_PIECES = 100;
 
-export type Reply = { isAccepted: true; data: Uint8Array } | { isAccepted: false; reason: number };
+type Reply = { isAccepted: true; data: Uint8Array } | { isAccepted: false; reason: number };
+
+/** Every argument is a 32-bit number. */
+export function toFrame(command: number, values: number[]): Uint8Array {
+  const argument = values.flatMap((value) => bigEndian(value, 4));
+  const opening = openingOf(command, OPENING_SIZE + argument.length + CHECKSUM_SIZE);
+  const checked = [...opening, ...argument];
+  return joinBytes([checked, bigEndian(crc16Ccitt(checked), CHECKSUM_SIZE)]);
+}
+
+/** The length leaves out the start byte. */
+function openingOf(command: number, frameSize: number): number[] {
+  return [START, ...bigEndian(frameSize - 1, 2), ...bigEndian(command, 2)];
+}
 
 /** The computer never notifies: each read takes the next piece of what it has queued. */
 export async function readReply(wire: Wire, command: number, dataSize: number): Promise<Reply> {
@@ -53,12 +67,10 @@ async function findFrame(
   command: number,
   dataSize: number,
 ): Promise<{ pieces: Uint8Array[]; frameSize: number }> {
+  // A refusal's data is its one-byte reason.
   const shapes = [dataSize, 1].map((size) => {
     const frameSize = OPENING_SIZE + size + CLOSING_SIZE;
-    return {
-      frameSize,
-      opening: [START, ...bigEndian(frameSize - 1, 2), ...bigEndian(command, 2)],
-    };
+    return { frameSize, opening: openingOf(command, frameSize) };
   });
   let bytes: Uint8Array = new Uint8Array();
   for (let stale = 0; stale < MOST_STALE_PIECES; stale++) {
