@@ -61,13 +61,14 @@ class DiveWalk {
     const address = await nullOn(['dive-gone'], this.channel.diveAddress(number));
     if (address === null) return this.miss('dive-gone');
     if (!RING.contains(address)) return this.miss('dive-damaged');
+    // No dive fills the ring, so this one was never written, and older ones may well be there.
+    if (address === this.boundary) return this.miss('dive-gone');
 
-    const room = this.boundary === null ? null : RING.distance(address, this.boundary) || RING.size;
+    const room = this.boundary === null ? null : RING.distance(address, this.boundary);
     if (room !== null && room > this.spareSize) return 'overwritten';
     if (room !== null && this.wantedInARow > 0) await this.readAhead(number, address, room);
     const header = new ByteReader(await this.memory.read(address, HEADER_SIZE), 'reply');
-    const owner = header.u32le(ROW.number);
-    if (owner > number && owner <= this.newest && isIntact(header, 0)) return 'overwritten';
+    if (this.isOfNewerDive(header, number)) return 'overwritten';
 
     const size = recordSize(header);
     const isSound = isHeaderOf(header, number) && size <= (room ?? RING.size);
@@ -98,6 +99,11 @@ class DiveWalk {
     const goesOn = this.wantedInARow >= LONG_RUN && number > this.oldest;
     const olderSize = goesOn ? Math.min(LARGEST_READ - ownSize, address - RING.start) : 0;
     await this.memory.read(address - olderSize, olderSize + ownSize);
+  }
+
+  private isOfNewerDive(row: ByteReader, number: number): boolean {
+    const owner = row.u32le(ROW.number);
+    return owner > number && owner <= this.newest && isIntact(row, 0);
   }
 
   private miss(reason: 'dive-gone' | 'dive-damaged'): Step {

@@ -185,6 +185,13 @@ describe('seac: the ring', () => {
     await expectDives(rig);
   });
 
+  it('D8: goes on past a number that has the address of the next dive', async () => {
+    const rig = await createRig(tablet(4));
+    rig.computer.unwritten.add(rig.computer.dives[2]);
+    expect(await rig.download()).toMatchObject({ newCount: 3, goneCount: 1 });
+    await expectDives(rig, rig.computer.dives.toSpliced(2, 1));
+  });
+
   it.each([0, 1, 2])('D8: goes on past the damaged header of dive %i', async (damaged) => {
     const rig = await createRig(tablet(3));
     const { dives } = rig.computer;
