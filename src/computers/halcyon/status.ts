@@ -11,7 +11,7 @@ const STATUS = { serial: 0, model: 5, batteryMv: 8, firmware: 16, shortestSize: 
 // For the 36 bytes that Bluetooth protocol 1.30 and later send.
 const STATUS_MTU = 42;
 
-export interface Status {
+interface Status {
   identity: Identity;
   batteryVolts: number | null;
 }
