@@ -27,8 +27,9 @@ const REPLIES: PacketSource = {
 
 export class Channel {
   readonly wire: Wire;
+  /** True after a failed try, whose reply may yet come. */
+  mayHaveStragglers = false;
   private readonly replies: PacketQueue;
-  private mayHaveStragglers = false;
 
   private constructor(wire: Wire, replies: PacketQueue) {
     this.wire = wire;
@@ -49,19 +50,17 @@ export class Channel {
 
   /** Every command that we send is harmless to repeat. */
   persist<Result>(attempt: () => Promise<Result>, tries = TRIES): Promise<Result> {
-    return retry({ tries }, (failedTries) =>
-      attempt().then(
-        (result) => {
-          // The reply that was taken may be an earlier try's, with this one's still to come.
-          if (failedTries > 0) this.mayHaveStragglers = true;
-          return result;
-        },
-        (error: unknown) => {
-          this.mayHaveStragglers = true;
-          throw error;
-        },
-      ),
-    );
+    return retry({ tries }, async (failedTries) => {
+      try {
+        const result = await attempt();
+        // The reply that was taken may be an earlier try's, with this one's still to come.
+        if (failedTries > 0) this.mayHaveStragglers = true;
+        return result;
+      } catch (error) {
+        this.mayHaveStragglers = true;
+        throw error;
+      }
+    });
   }
 
   /** A frame cannot be split, so on a link with too small an MTU that explains any failure. */

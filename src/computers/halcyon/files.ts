@@ -5,6 +5,7 @@ import { HICCUPS, nullOn, retry } from '@/wire/retry';
 
 import { TRIES, type Channel } from './channel';
 import { acceptedBody, NO, YES, type Command, type Reply } from './frames';
+import { readStatus } from './status';
 
 const CONFIRM: Command = { code: YES, label: 'confirm' };
 const ASK_AGAIN: Command = { code: NO, label: 'again' };
@@ -13,7 +14,9 @@ const NO_SUCH_FILE = 5;
 const BLOCK_MTU = 208;
 const LAST_BLOCK_FLAG = 0x8000;
 const BLOCK_NUMBER_MASK = 0x7fff;
+/** Of the request for one block. */
 const MOST_REPEATS = 3;
+/** Of the previous block, while the next is awaited. */
 const MOST_COPIES = 8;
 
 interface FileRequest {
@@ -49,8 +52,14 @@ export async function readDiveFile(
     start: { code: 0x09, label: 'send dive' },
     report,
   };
-  // A refusal does not name its file, and a late one for another dive must not cost us this one.
-  const record = (await readFile(channel, request)) ?? (await readFile(channel, request));
+  const read = async (): Promise<Uint8Array | null> => {
+    // No reply names its file. Replies keep their order, so once the status is answered, no late
+    // one for another dive is left.
+    if (channel.mayHaveStragglers) await readStatus(channel);
+    return readFile(channel, request);
+  };
+  // A dive that counts as gone ends up behind Smart Download's stopping point, so ask twice.
+  const record = (await read()) ?? (await read());
   if (!record) throw new Fault('dive-gone', `The computer no longer has file ${fileId}`);
   return record;
 }
@@ -69,8 +78,9 @@ function announcedSize(open: Command, reply: Reply): number {
   const body = acceptedBody(open, reply);
   if (body.length !== 4) throw new Fault('bad-reply', `A file's size has ${body.length} bytes`);
   const size = body.u32le(0);
-  if (size > MAX_TRANSFER_BYTES)
+  if (size > MAX_TRANSFER_BYTES) {
     throw new Fault('bad-reply', `A file of ${size} bytes is too long`);
+  }
   return size;
 }
 

@@ -159,6 +159,23 @@ describe('halcyon: files', () => {
     await expectAllDives(rig);
   });
 
+  it.each([6000, 13_000])(
+    'L3: loses no dive to the refusals of another, the first of them %i ms late',
+    async (lateMs) => {
+      const rig = await createRig(handset(3));
+      const { dives, missing } = rig.computer;
+      missing.add(dives[1]);
+      let refusals = 0;
+      // The others come too far apart for a wait for quiet to catch them.
+      rig.radio.interfere = ({ bytes }) =>
+        bytes[0] === 0x85 && bytes[1] === 0x15
+          ? { delayMs: refusals++ === 0 ? lateMs : 1500 }
+          : undefined;
+      expect(await rig.download()).toMatchObject({ state: 'done', newCount: 2, goneCount: 1 });
+      expect(await rig.storedRecords()).toEqual(asSortedHex(dives.toSpliced(1, 1)));
+    },
+  );
+
   it('does not take any other refusal of the index for an empty computer', async () => {
     const rig = await createRig(handset(1));
     rig.atPacket(0, frame(0x84, 0x15, 6), startingWith(0x84));
