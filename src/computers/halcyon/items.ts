@@ -13,6 +13,7 @@ export const GAS_ROW = { type: 0x11, size: 8, gasId: 2, o2Pct: 3, hePct: 4 };
 export const MIX_SWITCH = { type: 0x02, size: 4, o2Pct: 2, hePct: 3 };
 export const GAS_POD = { type: 0x06, size: 12, gasId: 2, tenthsBar: 6, serial: 8 };
 export const LONE_POD = { type: 0x12, size: 8, slot: 2, hundredthsBar: 6 };
+export const CIRCUIT = { type: 0x05, size: 4, isClosed: 2 };
 export const CELL_BOARD = { type: 0x09, size: 8, cells: 2 };
 export const REBREATHER = { type: 0x0d, size: 12, cells: 2, oxygenTenthsBar: 8, serial: 10 };
 
@@ -30,6 +31,7 @@ for (const { type, size } of [
   MIX_SWITCH,
   GAS_POD,
   LONE_POD,
+  CIRCUIT,
   CELL_BOARD,
   REBREATHER,
 ]) {

@@ -14,8 +14,8 @@ const FIRST_VERSION_WITH_ZONE = (1 << 8) | 9;
 const MODES: Partial<Record<number, DiveMode>> = {
   0: 'oc',
   1: 'ccr',
-  2: 'ccr',
-  3: 'oc',
+  2: 'ccr', // With a fixed setpoint
+  3: 'oc', // Sidemount
   4: 'gauge',
 };
 
@@ -33,6 +33,8 @@ export function parse(bytes: Uint8Array, { assumeOffsetMin }: ParseContext): Rec
   if (intervalSec === 0 && samples.length > 0) {
     throw new Fault('bad-record', 'The header gives no sample interval');
   }
+  const mode = MODES[header.u8(HEADER.mode)] ?? 'unknown';
+  if (mode === 'ccr') log.markBailouts();
   const startStamp = header.u32le(HEADER.startStamp);
   const endStamp = first(FOOTER)?.u32le(FOOTER.endStamp) ?? -1;
   const utcSec = START_OF_2021_SEC + startStamp;
@@ -41,7 +43,7 @@ export function parse(bytes: Uint8Array, { assumeOffsetMin }: ParseContext): Rec
   return {
     number: header.u16le(HEADER.number),
     startTime: wallClockAtOffset(utcSec, offsetMin),
-    mode: MODES[header.u8(HEADER.mode)] ?? 'unknown',
+    mode,
     // Either figure includes the surface time-out, whose length the record does not give.
     rawDurationSec: endStamp >= startStamp ? endStamp - startStamp : samples.length * intervalSec,
     surfacePressureBar: header.u16le(HEADER.surfaceMbar) / 1000 || null,
@@ -54,7 +56,7 @@ export function parse(bytes: Uint8Array, { assumeOffsetMin }: ParseContext): Rec
   };
 }
 
-/** Gives, by type, where the first such item is; -1 for none. */
+/** Feeds the items to the log. Gives, by type, where the first such item is; -1 for none. */
 function readItems({ bytes, length }: ByteReader, log: SampleLog): Int32Array {
   const firstAt = new Int32Array(LEAST_SIZES.length).fill(-1);
   for (let at = 0; at + 2 <= length; at += bytes[at + 1]) {

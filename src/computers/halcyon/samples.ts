@@ -1,9 +1,10 @@
-import { newSample, votedPpo2, type Sample } from '@/models/sample';
+import { newSample, votedPpo2, type DiveMode, type Sample } from '@/models/sample';
 import type { ByteReader } from '@/wire/byteReader';
 
 import { GasList } from './gases';
 import {
   CELL_BOARD,
+  CIRCUIT,
   DECO,
   DEPTH,
   GAS_POD,
@@ -21,6 +22,7 @@ export class SampleLog {
   readonly tankList = new TankList();
   private readonly record: ByteReader;
   private readonly samples: Sample[] = [];
+  private readonly circuits = new Map<Sample, DiveMode>();
   private sample = newSample(0, 0);
 
   constructor(record: ByteReader) {
@@ -51,6 +53,9 @@ export class SampleLog {
         const bar = record.u16le(at + LONE_POD.hundredthsBar) / 100;
         return tankList.addReading(sample, type, record.u8(at + LONE_POD.slot), bar, null);
       }
+      case CIRCUIT.type:
+        this.circuits.set(sample, record.u8(at + CIRCUIT.isClosed) ? 'ccr' : 'oc');
+        return;
       case CELL_BOARD.type:
         return this.addCells(at + CELL_BOARD.cells);
       case REBREATHER.type: {
@@ -75,6 +80,18 @@ export class SampleLog {
     const { samples } = this;
     for (let at = 0; at < samples.length; at++) samples[at].tSec = (at + 1) * intervalSec;
     return samples;
+  }
+
+  /**
+   * For a rebreather dive. No real record has confirmed which way round the flag is, so it is
+   * believed only where the first sample has it and agrees that the diver is on the loop.
+   */
+  markBailouts(): void {
+    let current: DiveMode = 'ccr';
+    if (this.circuits.get(this.samples[0]) !== current) return;
+    for (const [sample, circuit] of this.circuits) {
+      if (circuit !== current) sample.modeChange = current = circuit;
+    }
   }
 
   private switchTo(gasIndex: number | null): void {

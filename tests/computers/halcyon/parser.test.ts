@@ -4,7 +4,7 @@ import { scriptDive } from '@/standin/diveScript';
 import { SimulatedHalcyon } from '@/standin/halcyon/computer';
 import { joinBytes, littleEndian } from '@/wire/bytes';
 
-import { decodeDive, describeParser } from '../../support/parserSuite';
+import { decodeDive, describeParser, fixture } from '../../support/parserSuite';
 
 describeParser('halcyon');
 
@@ -144,6 +144,40 @@ describe('halcyon: items', () => {
     [/more than 32 tanks/, [header(), ...Array.from({ length: 33 }, (_, at) => lonePod(at, 1))]],
   ])('refuses a record, naming the cause %s', (cause, items) => {
     expect(() => readRaw(...items)).toThrow(cause);
+  });
+});
+
+describe('halcyon: bailout', () => {
+  const [open, closed] = [item(0x05, 4, 0), item(0x05, 4, 1)];
+  /** One sample for each list of flags. */
+  const marksOf = (mode, ...samples) =>
+    column(
+      readRaw(header({ mode }), ...samples.flatMap((flags) => [depth(), ...flags])),
+      'modeChange',
+    );
+
+  it.each([1, 2])('marks leaving and rejoining the loop in mode %i', (mode) => {
+    const marks = marksOf(mode, [closed], [closed], [open], [], [open], [closed]);
+    expect(marks).toEqual([null, null, 'oc', null, null, 'ccr']);
+  });
+
+  it('goes by the last flag in a sample', () => {
+    const marks = marksOf(1, [closed], [open, closed], [closed, open]);
+    expect(marks).toEqual([null, null, 'oc']);
+  });
+
+  it.each([
+    ['is on open circuit', 0, [closed]],
+    ['opens with the other flag', 1, [open]],
+    ['opens with no flag', 1, []],
+  ])('marks nothing in a dive that %s', (_what, mode, first) => {
+    expect(marksOf(mode, first, [closed], [open])).toEqual([null, null, null]);
+  });
+
+  it('marks the bailout together with its gas', () => {
+    const { samples } = decodeDive('halcyon', fixture('halcyon', 'every-kind-of-tank'));
+    const marked = samples.filter(({ modeChange }) => modeChange);
+    expect(marked).toMatchObject([{ modeChange: 'oc', gasIndex: 1 }]);
   });
 });
 
