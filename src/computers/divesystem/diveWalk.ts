@@ -7,13 +7,14 @@ import type { DiveVisitor } from '../family';
 import type { Channel } from './channel';
 import { isApos3, LONG_RECORD_SIZE, SHORT_RECORD_SIZE, SUMMARY, SUMMARY_SIZE } from './layout';
 
+/** What one reply holds. */
 interface Batch {
   recordSize: number;
-  recordCount: number;
+  perReply: number;
 }
 
-const APOS3_BATCH: Batch = { recordSize: SHORT_RECORD_SIZE, recordCount: 1 };
-const APOS4_BATCH: Batch = { recordSize: LONG_RECORD_SIZE, recordCount: 3 };
+const APOS3_BATCH: Batch = { recordSize: SHORT_RECORD_SIZE, perReply: 1 };
+const APOS4_BATCH: Batch = { recordSize: LONG_RECORD_SIZE, perReply: 3 };
 
 /** The computer's present firmware fixes the size of the records, whichever one recorded them. */
 export async function walkDives(
@@ -57,14 +58,14 @@ function toEntry(summary: ByteReader): DiveEntry {
 async function readDive(
   channel: Channel,
   summary: ByteReader,
-  { recordSize, recordCount }: Batch,
+  { recordSize, perReply }: Batch,
   report: (fraction: number) => void,
 ): Promise<Uint8Array> {
   const total = summary.u16le(SUMMARY.recordCount);
   const parts = [summary.bytes];
-  for (let done = 0; done < total; done += recordCount) {
+  for (let done = 0; done < total; done += perReply) {
     report(done / total);
-    parts.push(await channel.records(done + 1, recordCount * recordSize));
+    parts.push(await channel.records(done + 1, perReply * recordSize));
   }
   // The last reply runs on past the dive's end.
   return joinBytes(parts).slice(0, SUMMARY_SIZE + total * recordSize);

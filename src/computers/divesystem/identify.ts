@@ -8,7 +8,7 @@ export const FAMILY = 'divesystem';
 
 const IDENTIFY = { model: 0, firmware: 2, serial: 6 };
 
-export interface Identification {
+interface Identification {
   identity: Identity;
   firmwareNumber: number;
 }

@@ -1,6 +1,7 @@
 /** The computer counts its seconds from the start of 2008, UTC. */
 export const EPOCH_SEC = 1_199_145_600;
 
+// A dive is a summary and then its "records": each is one sample or one GPS position.
 export const SUMMARY_SIZE = 54;
 export const SHORT_RECORD_SIZE = 54;
 export const LONG_RECORD_SIZE = 64;
@@ -12,6 +13,7 @@ export const SUMMARY = {
   maxDepth: 21,
   water: 34,
   firmware: 42,
+  /** Twice the row of the zone table. */
   doubledZone: 48,
   avgDepth: 49,
 };
@@ -40,7 +42,7 @@ export const RECORD = {
   trailerMark: 58,
 };
 
-/** Version 4 of the firmware, APOS, brought longer records and time zones. */
+/** The firmware is called APOS. Its version 4 brought longer records and time zones. */
 export function isApos3(firmware: number): boolean {
   return firmware < 40_000_000;
 }

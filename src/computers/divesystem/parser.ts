@@ -23,26 +23,27 @@ const OLDER_ALGORITHMS = [BUHLMANN, VPM, BUHLMANN];
 const NEWER_MODELS = { first: 0x60, last: 0xfff };
 const TRAILER_MARK = 0x33cccc33;
 
-export function parse(record: Uint8Array, context: ParseContext): RecordedDive {
-  const bytes = new ByteReader(record, 'record');
+export function parse(dive: Uint8Array, context: ParseContext): RecordedDive {
+  const bytes = new ByteReader(dive, 'record');
   const summary = bytes.part(0, SUMMARY_SIZE);
-  const isOld = isApos3(summary.u32le(SUMMARY.firmware));
+  const isFromApos3 = isApos3(summary.u32le(SUMMARY.firmware));
   // A computer that was updated after the dive sends its old records at the new size.
   const longSize = SUMMARY_SIZE + LONG_RECORD_SIZE * summary.u16le(SUMMARY.recordCount);
-  const recordSize = isOld && bytes.length !== longSize ? SHORT_RECORD_SIZE : LONG_RECORD_SIZE;
-  const { samples, gases, mode, firstRecord } = new SampleLog(bytes, recordSize, isOld);
+  const recordSize =
+    isFromApos3 && bytes.length !== longSize ? SHORT_RECORD_SIZE : LONG_RECORD_SIZE;
+  const { samples, gases, mode, firstRecord } = new SampleLog(bytes, recordSize, isFromApos3);
   // Samples are 10 s apart and can miss the deepest point.
   const maxDepthM = samples.reduce(
     (deepest, { depthM }) => Math.max(deepest, depthM),
-    isOld ? 0 : summary.u16le(SUMMARY.maxDepth) / 100,
+    isFromApos3 ? 0 : summary.u16le(SUMMARY.maxDepth) / 100,
   );
   return {
     number: firstRecord && readDiveNumber(firstRecord),
-    startTime: readStartTime(summary, isOld, context),
+    startTime: readStartTime(summary, isFromApos3, context),
     mode,
     rawDurationSec: samples.at(-1)?.tSec ?? 0,
     maxDepthM,
-    avgDepthM: isOld ? null : summary.u16le(SUMMARY.avgDepth) / 100 || null,
+    avgDepthM: isFromApos3 ? null : summary.u16le(SUMMARY.avgDepth) / 100 || null,
     surfacePressureBar: summary.u16le(SUMMARY.airPressure) / 10_000 || null,
     salinity: summary.u8(SUMMARY.water) === 0 ? 'salt' : 'fresh',
     ...(firstRecord && readDecoSettings(firstRecord, context.modelNumber)),
@@ -51,9 +52,13 @@ export function parse(record: Uint8Array, context: ParseContext): RecordedDive {
   };
 }
 
-function readStartTime(summary: ByteReader, isOld: boolean, context: ParseContext): WallClock {
+function readStartTime(
+  summary: ByteReader,
+  isFromApos3: boolean,
+  context: ParseContext,
+): WallClock {
   const utcSec = EPOCH_SEC + summary.u32le(SUMMARY.start);
-  const recordedOffsetMin = isOld ? null : offsetOfZone(summary.u8(SUMMARY.doubledZone) / 2);
+  const recordedOffsetMin = isFromApos3 ? null : offsetOfZone(summary.u8(SUMMARY.doubledZone) / 2);
   return wallClockAtOffset(utcSec, recordedOffsetMin ?? context.assumeOffsetMin(utcSec));
 }
 

@@ -9,8 +9,9 @@ const NO_LIMIT_MARKS = [0x7fff, 0xffff];
 
 // Any other kind is a profile record: since firmware 5.2.11 the word can hold transmitter data.
 const POSITION_KIND = 1;
-const KIND_VALID_WITH_NINTH_BIT = 0x8020;
-const TRANSMITTER = { absent: 0x80, contactLost: 0x40, halvesPressure: 0x20, id: 0x0f };
+// The top bit says that the word holds such data; the other is the ninth bit of the pressure.
+const KIND_ADDS_256_BAR = 0x8020;
+const TRANSMITTER = { absent: 0x80, contactLost: 0x40, isPressureHalved: 0x20, id: 0x0f };
 
 function isLoop(mode: DiveMode): boolean {
   return mode === 'ccr' || mode === 'scr';
@@ -24,15 +25,15 @@ export class SampleLog {
   /** The profile record that speaks for the dive's settings. */
   firstRecord: ByteReader | null = null;
   private readonly bytes: ByteReader;
-  private readonly isApos3: boolean;
+  private readonly isFromApos3: boolean;
   private readonly gasIndexes = new Map<number, number>();
   private readonly transmitterIds: number[] = [];
   private currentGas = -1;
   private currentMode: DiveMode = 'unknown';
 
-  constructor(bytes: ByteReader, recordSize: number, isApos3: boolean) {
+  constructor(bytes: ByteReader, recordSize: number, isFromApos3: boolean) {
     this.bytes = bytes;
-    this.isApos3 = isApos3;
+    this.isFromApos3 = isFromApos3;
     let previousSec = -1;
     for (let at = SUMMARY_SIZE; at + recordSize <= bytes.length; at += recordSize) {
       const tSec = bytes.u32le(at + RECORD.time);
@@ -75,16 +76,16 @@ export class SampleLog {
   }
 
   private readDeco(sample: Sample, at: number): void {
-    const { bytes, isApos3 } = this;
+    const { bytes, isFromApos3 } = this;
     const stopDepthM = bytes.u16le(at + RECORD.stopDepth) / 10;
-    const countdownSec = bytes.u16le(at + (isApos3 ? RECORD.apos3Countdown : RECORD.countdown));
+    const countdownSec = bytes.u16le(at + (isFromApos3 ? RECORD.apos3Countdown : RECORD.countdown));
     if (stopDepthM === 0) {
       sample.ndlSec = countdownSec;
       return;
     }
     sample.stopKind = 'deco';
     sample.stopDepthM = sample.ceilingM = stopDepthM;
-    sample.stopTimeSec = isApos3 ? 0 : bytes.u16le(at + RECORD.stopTime);
+    sample.stopTimeSec = isFromApos3 ? 0 : bytes.u16le(at + RECORD.stopTime);
     if (countdownSec > 0 && !NO_LIMIT_MARKS.includes(countdownSec)) sample.ttsSec = countdownSec;
   }
 
@@ -96,8 +97,8 @@ export class SampleLog {
     if (status & TRANSMITTER.contactLost) return addEvent(sample, 'transmitter');
     const kind = bytes.u16le(at + RECORD.kind);
     let bar = bytes.u8(at + RECORD.pressure);
-    if (status & TRANSMITTER.halvesPressure) bar *= 2;
-    else if ((kind & KIND_VALID_WITH_NINTH_BIT) === KIND_VALID_WITH_NINTH_BIT) bar += 256;
+    if (status & TRANSMITTER.isPressureHalved) bar *= 2;
+    else if ((kind & KIND_ADDS_256_BAR) === KIND_ADDS_256_BAR) bar += 256;
     if (bar === 0) return;
     const id = status & TRANSMITTER.id;
     if (!transmitterIds.includes(id)) transmitterIds.push(id);
