@@ -1,4 +1,4 @@
-export interface BlockSource {
+interface BlockSource {
   /** Where the block that is to hold this byte begins. */
   blockFor(address: number): number;
   fetch(blockAddress: number): Promise<Uint8Array>;

@@ -4,6 +4,7 @@ import { hex } from '@/wire/bytes';
 
 import type { NameMatch, Product } from '../family';
 
+/** Of `oceanic` or `pelagic`. Both keep their dives as the Oceanic Atom 2 did, hence this folder. */
 export interface AtomModel {
   /** Its two bytes, as ASCII, begin the advertised name. */
   number: number;

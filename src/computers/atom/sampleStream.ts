@@ -1,4 +1,4 @@
-import type { RecordedTank } from '@/models/dive';
+import type { RecordedDive } from '@/models/dive';
 import { Fault } from '@/models/fault';
 import { addEvent, newSample, type Sample } from '@/models/sample';
 import { BAR_PER_PSI, celsiusFromFahrenheit, METRES_PER_FOOT } from '@/models/units';
@@ -13,7 +13,7 @@ const SURFACE_SPELL_SIZE = 16;
 // Eleven hours at the fastest rate. Sixteen bytes can claim thousands of samples.
 const MOST_SURFACE_SAMPLES = 20_000;
 
-export interface StreamSettings {
+interface StreamSettings {
   format: SampleFormat;
   intervalSec: number;
   gasCount: number;
@@ -22,14 +22,10 @@ export interface StreamSettings {
   startTempF?: number;
 }
 
-export interface Profile {
-  samples: Sample[];
-  rawDurationSec: number;
-  tanks?: RecordedTank[];
-}
+export type RecordedProfile = Pick<RecordedDive, 'samples' | 'rawDurationSec' | 'tanks'>;
 
 /** Reads all that lies between a record's head and its foot. */
-export function readSampleStream(body: ByteReader, settings: StreamSettings): Profile {
+export function readSampleStream(body: ByteReader, settings: StreamSettings): RecordedProfile {
   if (settings.intervalSec === 0) throw new Fault('bad-record', 'The sample interval is 0');
   const stream = new SampleStream(body, settings);
   const { bytes } = body;
@@ -123,7 +119,7 @@ class SampleStream {
     }
   }
 
-  profile(): Profile {
+  profile(): RecordedProfile {
     const tanks = this.tanksRead.flatMap((_, index) => ({ index, gasIndex: index }));
     return { samples: this.samples, rawDurationSec: this.tSec, tanks };
   }

@@ -5,7 +5,8 @@ import { bits, type Field, type SampleFormat } from '../atom/sampleFormat';
 
 export const FEET_PER_DEPTH_STEP = 1 / 16;
 
-interface Heading {
+/** Three generations of index entry, which their way of packing the date tells apart. */
+interface EntryKind {
   /** The year counts from 2000. */
   readDate(record: ByteReader): Omit<CalendarTime, 'hour'>;
   rateAt: number;
@@ -13,7 +14,7 @@ interface Heading {
   mayHoldMode: boolean;
 }
 
-export interface RecordLayout extends Heading {
+export interface RecordLayout extends EntryKind {
   /** With the index entry. */
   headSize: number;
   oxygenAt: number[];
@@ -23,7 +24,7 @@ export interface RecordLayout extends Heading {
   format: SampleFormat;
 }
 
-const DATE_A: Heading = {
+const NIBBLE_DATE: EntryKind = {
   readDate: (record) => ({
     year: 16 * (record.u8(3) >> 5) + (record.u8(4) & 0x0f),
     month: record.u8(4) >> 4,
@@ -34,7 +35,7 @@ const DATE_A: Heading = {
   mayHoldMode: true,
 };
 
-const DATE_B: Heading = {
+const SCATTERED_DATE: EntryKind = {
   readDate: (record) => ({
     year: 8 * (record.u8(7) >> 5) + (record.u8(5) >> 5),
     month: record.u8(3) & 0x0f,
@@ -45,7 +46,7 @@ const DATE_B: Heading = {
   mayHoldMode: true,
 };
 
-const DATE_C: Heading = {
+const PLAIN_DATE: EntryKind = {
   readDate: (record) => ({
     year: record.u8(10),
     month: record.u8(8),
@@ -65,6 +66,7 @@ function bcd(byte: number): number {
   return byte - 6 * (byte >> 4);
 }
 
+// The number is the sample's size.
 const WRIST_8: SampleFormat = {
   size: 8,
   depthFt: bits(4, 0, 11, FEET_PER_DEPTH_STEP),
@@ -103,15 +105,15 @@ const CONSOLE_16: SampleFormat = {
 
 // prettier-ignore
 export const LAYOUTS = {
-  i300c: { ...DATE_A, headSize: 56, oxygenAt: [52, 53, 54], format: WRIST_8 },
-  i200cSecond: { ...DATE_B, headSize: 40, oxygenAt: [36, 37, 38], format: WRIST_8 },
-  proPlus4: { ...DATE_A, headSize: 40, oxygenAt: [36, 37, 38], pressureMarkAt: 34, format: CONSOLE_8 },
-  i550c: { ...DATE_B, headSize: 40, oxygenAt: [36, 37, 38], pressureMarkAt: 34, format: CONSOLE_8 },
-  wisdom4: { ...DATE_B, headSize: 40, oxygenAt: [36], pressureMarkAt: 34, format: CONSOLE_8 },
-  i470tc: { ...DATE_B, headSize: 56, oxygenAt: [40, 42, 44], pressureMarkAt: 50, format: WRIST_16_STAMPED },
-  geoAir: { ...DATE_B, headSize: 56, oxygenAt: [52, 53, 54], pressureMarkAt: 50, format: WRIST_16_MARKED },
-  proPlusX: { ...DATE_C, headSize: 48, oxygenAt: [36, 37, 38, 39], pressureMarkAt: 42, format: CONSOLE_16 },
-  i770r: { ...DATE_C, headSize: 80, oxygenAt: [48, 50, 52, 54], pressureMarkAt: 74, format: CONSOLE_16 },
-  sage: { ...DATE_C, headSize: 80, oxygenAt: [42, 43, 44, 45], gasCountAt: 57, pressureMarkAt: 74, format: CONSOLE_16 },
-  i750tc: { ...DATE_C, headSize: 80, oxygenAt: [42, 43, 44, 45], gasCountAt: 57, pressureMarkAt: 88, waterAt: 24, format: CONSOLE_16 },
+  i300c: { ...NIBBLE_DATE, headSize: 56, oxygenAt: [52, 53, 54], format: WRIST_8 },
+  i200cSecond: { ...SCATTERED_DATE, headSize: 40, oxygenAt: [36, 37, 38], format: WRIST_8 },
+  proPlus4: { ...NIBBLE_DATE, headSize: 40, oxygenAt: [36, 37, 38], pressureMarkAt: 34, format: CONSOLE_8 },
+  i550c: { ...SCATTERED_DATE, headSize: 40, oxygenAt: [36, 37, 38], pressureMarkAt: 34, format: CONSOLE_8 },
+  wisdom4: { ...SCATTERED_DATE, headSize: 40, oxygenAt: [36], pressureMarkAt: 34, format: CONSOLE_8 },
+  i470tc: { ...SCATTERED_DATE, headSize: 56, oxygenAt: [40, 42, 44], pressureMarkAt: 50, format: WRIST_16_STAMPED },
+  geoAir: { ...SCATTERED_DATE, headSize: 56, oxygenAt: [52, 53, 54], pressureMarkAt: 50, format: WRIST_16_MARKED },
+  proPlusX: { ...PLAIN_DATE, headSize: 48, oxygenAt: [36, 37, 38, 39], pressureMarkAt: 42, format: CONSOLE_16 },
+  i770r: { ...PLAIN_DATE, headSize: 80, oxygenAt: [48, 50, 52, 54], pressureMarkAt: 74, format: CONSOLE_16 },
+  sage: { ...PLAIN_DATE, headSize: 80, oxygenAt: [42, 43, 44, 45], gasCountAt: 57, pressureMarkAt: 74, format: CONSOLE_16 },
+  i750tc: { ...PLAIN_DATE, headSize: 80, oxygenAt: [42, 43, 44, 45], gasCountAt: 57, pressureMarkAt: 88, waterAt: 24, format: CONSOLE_16 },
 } satisfies Record<string, RecordLayout>;

@@ -25,6 +25,7 @@ export interface Memory extends Rings {
   pointerBits: number;
 }
 
+/** By size: KiB of main memory, or MiB of flash. `m64p` is the Pro Plus 4's. */
 // prettier-ignore
 export const MEMORIES = {
   m64: { mainRead: READ_16, index: new Ring(0x240, 0xa40), entrySize: 8, profiles: new Ring(0xa40, 0xfe00), pointerBits: 12 },

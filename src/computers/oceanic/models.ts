@@ -1,6 +1,5 @@
 import { matchName, splitName, type AtomModel } from '../atom/models';
 import type { NameMatch } from '../family';
-import { MODELS as PELAGIC_MODELS } from '../pelagic/models';
 import { LAYOUTS, type RecordLayout } from './layouts';
 import { MEMORIES, type Memory } from './memories';
 
@@ -48,8 +47,8 @@ const WITHOUT_KNOWN_DOWNLOAD: readonly AtomModel[] = [
 export function recognise(name: string): NameMatch | null {
   const known = matchName(MODELS, name) ?? matchName(WITHOUT_KNOWN_DOWNLOAD, name, false);
   if (known) return known;
-  // All of this maker's model numbers so far begin with one of three letters.
-  const isLikelyNewer = /^[EFG]/i.test(name) && splitName(name) && !matchName(PELAGIC_MODELS, name);
-  if (!isLikelyNewer) return null;
+  // All of this maker's model numbers so far begin with one of three letters. The match is short,
+  // so that `pelagic` wins the names that it knows.
+  if (!/^[EFG]/i.test(name) || !splitName(name)) return null;
   return { label: 'Oceanic or Aqualung', isSupported: false, matchedLength: 1 };
 }

@@ -3,14 +3,9 @@ import { METRES_PER_FOOT } from '@/models/units';
 import { secondsOf, wallClock, type WallClock } from '@/models/wallClock';
 import { ByteReader } from '@/wire/byteReader';
 
+import { reachesDepth, readFreedive } from '../atom/freedive';
 import { requireModel } from '../atom/models';
-import {
-  hasTransmitter,
-  listGasSlots,
-  reachesDepth,
-  readFreedive,
-  splitRecord,
-} from '../atom/record';
+import { hasTransmitter, listGasSlots, splitRecord } from '../atom/record';
 import { readSampleStream } from '../atom/sampleStream';
 import type { ParseContext } from '../family';
 import { FEET_PER_DEPTH_STEP, type RecordLayout } from './layouts';
@@ -20,7 +15,7 @@ const FOOT_SIZE = 16;
 const FOOT_MAX_DEPTH_AT = 4;
 const HOUR_AND_MODE_AT = 1;
 const INTERVALS_SEC = [2, 15, 30, 60];
-const FREEDIVE = 2;
+const FREEDIVE_MODE = 2;
 // The first that is set gives one, two or three gases.
 const GAS_COUNT_FLAGS = [0x04, 0x08, 0x10];
 
@@ -37,7 +32,7 @@ export function parse(bytes: Uint8Array, { modelNumber }: ParseContext): Recorde
   };
 
   // These bits are the mode on cabled models. Here that is a guess, so the depths must bear it out.
-  if (layout.mayHoldMode && ((record.u8(HOUR_AND_MODE_AT) >> 5) & 0x03) === FREEDIVE) {
+  if (layout.mayHoldMode && ((record.u8(HOUR_AND_MODE_AT) >> 5) & 0x03) === FREEDIVE_MODE) {
     const profile = readFreedive(body, FEET_PER_DEPTH_STEP);
     if (reachesDepth(profile, maxDepthM)) return { ...summary, ...profile, mode: 'freedive' };
   }

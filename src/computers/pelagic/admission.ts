@@ -18,8 +18,12 @@ export async function gainAdmission(channel: Channel, pairing: Pairing): Promise
   for (let pinCount = 0; !(await presentCode(channel, code)); pinCount++) {
     if (pinCount === MOST_PINS) throw new Fault('refused', 'The computer rejects its own code');
     const issued = await presentPin(channel, await pairing.askPin(pinCount > 0));
-    if (issued) await pairing.keepAccessCode((code = issued));
-    else if (pinCount + 1 === MOST_PINS) throw new Fault('pin-rejected', 'Three PINs were wrong');
+    if (issued) {
+      code = issued;
+      await pairing.keepAccessCode(code);
+    } else if (pinCount + 1 === MOST_PINS) {
+      throw new Fault('pin-rejected', `${MOST_PINS} PINs were wrong`);
+    }
   }
 }
 

@@ -4,16 +4,10 @@ import { METRES_PER_FOOT } from '@/models/units';
 import { secondsOf, wallClock, type WallClock } from '@/models/wallClock';
 import { ByteReader } from '@/wire/byteReader';
 
+import { reachesDepth, readFreedive } from '../atom/freedive';
 import { requireModel } from '../atom/models';
-import {
-  AIR_O2_PCT,
-  hasTransmitter,
-  listGasSlots,
-  reachesDepth,
-  readFreedive,
-  splitRecord,
-} from '../atom/record';
-import { readSampleStream, type Profile } from '../atom/sampleStream';
+import { AIR_O2_PCT, hasTransmitter, listGasSlots, splitRecord } from '../atom/record';
+import { readSampleStream, type RecordedProfile } from '../atom/sampleStream';
 import type { ParseContext } from '../family';
 import { FEET_PER_DEPTH_STEP, type ModeLayout, type RecordLayout } from './layouts';
 import { MODELS } from './models';
@@ -30,7 +24,7 @@ export function parse(bytes: Uint8Array, { modelNumber }: ParseContext): Recorde
   const { mode } = modeLayout;
   const gases = readGases(record, layout, modeLayout);
   const maxDepthM = foot.u16le(FOOT.maxDepth) * METRES_PER_DEPTH_STEP;
-  const readStream = (): Profile =>
+  const readStream = (): RecordedProfile =>
     readSampleStream(body, {
       format: layout.format,
       intervalSec: record.u8(layout.intervalAt),
@@ -51,11 +45,11 @@ export function parse(bytes: Uint8Array, { modelNumber }: ParseContext): Recorde
 /** No real freedive has been seen, so the greatest depth picks between the two likely layouts. */
 function readEitherFreedive(
   body: ByteReader,
-  readStream: () => Profile,
+  readStream: () => RecordedProfile,
   maxDepthM: number,
-): Profile {
-  const inherited = readFreedive(body, FEET_PER_DEPTH_STEP);
-  if (reachesDepth(inherited, maxDepthM)) return inherited;
+): RecordedProfile {
+  const depthsOnly = readFreedive(body, FEET_PER_DEPTH_STEP);
+  if (reachesDepth(depthsOnly, maxDepthM)) return depthsOnly;
   const usual = readStream();
   if (reachesDepth(usual, maxDepthM)) return usual;
   throw new Fault('bad-record', 'The freedive is in an unknown layout');

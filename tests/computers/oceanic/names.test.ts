@@ -1,13 +1,8 @@
 import { describe, expect, it } from '@jest/globals';
 
+import { recognise } from '@/computers/catalog';
 import { oceanic } from '@/computers/oceanic';
 import { pelagic } from '@/computers/pelagic';
-
-const matches = (name) =>
-  [oceanic, pelagic].flatMap((family) => {
-    const match = family.recognise(name);
-    return match ? [[family.id, match.label, match.isSupported]] : [];
-  });
 
 describe('S2: names of two letters and a serial', () => {
   it.each([
@@ -23,13 +18,13 @@ describe('S2: names of two letters and a serial', () => {
     ['GD014736', 'pelagic', 'Aqualung i330R', true],
     ['gm079839', 'pelagic', 'Aqualung i330R Console', true],
     ['GA025337', 'pelagic', 'Apeks DSX', true],
-  ])('%s is claimed by %s alone', (name, ...expected) => {
-    expect(matches(name)).toEqual([expected]);
+  ])('%s goes to %s', (name, id, label, isSupported) => {
+    expect(recognise(name)).toMatchObject({ family: { id }, label, isSupported });
   });
 
   it.each(['DS012345', 'FH02591', 'FH0259188', 'FH02591A', 'FH 025918', 'GD', 'Galaxy Buds', ''])(
     '"%s" is a stranger',
-    (name) => expect(matches(name)).toEqual([]),
+    (name) => expect([oceanic.recognise(name), pelagic.recognise(name)]).toEqual([null, null]),
   );
 
   it('lists each product once', () => {
