@@ -6,7 +6,7 @@ import { retry } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 import { COMMANDS, REPLIES } from './gatt';
-import { readIdentity, readSerialAndModel } from './identify';
+import { readNameplate, readSerialAndModel } from './identify';
 import { receiveTransfer, SILENCE_MS } from './transfer';
 
 // Most transfers fail without a pause, and no shorter one is known to work.
@@ -25,28 +25,28 @@ interface Request {
 /** The Bluetooth interface, and through it whichever computer the diver has laid on it. */
 export class Channel {
   /** Of the computer that lay there when the link was made. */
-  readonly identity: ByteReader;
+  readonly nameplate: ByteReader;
   private readonly wire: Wire;
   private readonly replies: PacketQueue;
   private idleSince: number;
   private isInStep = true;
 
-  private constructor(wire: Wire, replies: PacketQueue, identity: ByteReader) {
+  private constructor(wire: Wire, replies: PacketQueue, nameplate: ByteReader) {
     this.wire = wire;
     this.replies = replies;
-    this.identity = identity;
+    this.nameplate = nameplate;
     this.idleSince = wire.timer.now();
   }
 
   static async open(wire: Wire): Promise<Channel> {
     const replies = await wire.listen(wire.pickService(REPLIES));
-    return new Channel(wire, replies, await readIdentity(wire));
+    return new Channel(wire, replies, await readNameplate(wire));
   }
 
   async holdsSameComputer(): Promise<boolean> {
     const value = await readSerialAndModel(this.wire);
     this.idleSince = this.wire.timer.now();
-    return sameBytes(value, this.identity.slice(0, value.length));
+    return sameBytes(value, this.nameplate.slice(0, value.length));
   }
 
   async requireSameComputer(): Promise<void> {

@@ -5,7 +5,7 @@ import { bigEndian, bytesToHex, joinBytes, sameBytes, splitBytes } from '@/wire/
 import type { Driver, DriverContext } from '../family';
 import { choose, takeAll } from '../walk';
 import { Channel } from './channel';
-import { ENTRY, formatOf, IDENTITY, indexLayoutOf, START_SIZE, type IndexLayout } from './formats';
+import { ENTRY, formatOf, indexLayoutOf, NAMEPLATE, START_SIZE, type IndexLayout } from './formats';
 import { toIdentity } from './identify';
 import { failsChecksum } from './summary';
 
@@ -19,11 +19,11 @@ interface Listing extends DiveEntry {
 
 export async function openDriver({ wire }: DriverContext): Promise<Driver> {
   const channel = await Channel.open(wire);
-  const identity = toIdentity(channel.identity);
-  const format = formatOf(channel.identity.u16le(IDENTITY.firmware));
+  const identity = toIdentity(channel.nameplate);
+  const format = formatOf(channel.nameplate.u16le(NAMEPLATE.firmware));
   const layout = indexLayoutOf(format);
 
-  /** The body cannot be read alone, so the record puts the identity and the entry before it. */
+  /** The body cannot be read alone, so the record puts the nameplate and the entry before it. */
   async function readDive(dive: Listing, report: (fraction: number) => void): Promise<Uint8Array> {
     const { number, entry } = dive;
     const request = {
@@ -35,7 +35,7 @@ export async function openDriver({ wire }: DriverContext): Promise<Driver> {
     let body = await channel.fetch(request);
     // Only a second reading can tell damage on the way from damage in the computer.
     if (failsChecksum(body, format, entry.u8(ENTRY.mode))) body = await channel.fetch(request);
-    return joinBytes([[IDENTITY.size, entry.length], channel.identity.bytes, entry.bytes, body]);
+    return joinBytes([[NAMEPLATE.size, entry.length], channel.nameplate.bytes, entry.bytes, body]);
   }
 
   return {

@@ -9,8 +9,9 @@ export interface IndexLayout {
   startInBody: number;
 }
 
-export const IDENTITY = { serial: 0, model: 4, firmware: 5, size: 9 };
-/** The number comes first in a body too. */
+/** The values of the three characteristics that say who the computer is, joined. */
+export const NAMEPLATE = { serial: 0, model: 4, firmware: 5, size: 9 };
+/** Of the index. The dive's number comes first in its body too. */
 export const ENTRY = { number: 0, mode: 2 };
 export const START_SIZE = 6;
 export const FIRST_COMPACT_FORMAT = 4;

@@ -12,4 +12,4 @@ export const REPLIES: PacketSource = { ...characteristic(2), mode: 'notify' };
 export const SERIAL_AND_MODEL = characteristic(3);
 export const FIRMWARE = characteristic(4);
 /** Nobody knows its meaning, but it is part of the stored record. */
-export const IDENTITY_TAIL = characteristic(5);
+export const NAMEPLATE_TAIL = characteristic(5);

@@ -6,15 +6,15 @@ import type { Characteristic } from '@/wire/gatt';
 import { retry } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
-import { IDENTITY } from './formats';
-import { FIRMWARE, IDENTITY_TAIL, SERIAL_AND_MODEL } from './gatt';
+import { NAMEPLATE } from './formats';
+import { FIRMWARE, NAMEPLATE_TAIL, SERIAL_AND_MODEL } from './gatt';
 import { BRAND, FAMILY, MODELS } from './models';
 
 function readValue(wire: Wire, characteristic: Characteristic, size: number): Promise<Uint8Array> {
   return retry({ tries: 3, on: ['bad-reply'] }, async () => {
     const value = await wire.read(characteristic);
     if (value.length === size) return value;
-    throw new Fault('bad-reply', `A part of the identity has ${value.length} bytes, not ${size}`);
+    throw new Fault('bad-reply', `A part of the nameplate has ${value.length} bytes, not ${size}`);
   });
 }
 
@@ -23,20 +23,20 @@ export function readSerialAndModel(wire: Wire): Promise<Uint8Array> {
 }
 
 /** All of it is read even for a computer met before: an update can change the log's format. */
-export async function readIdentity(wire: Wire): Promise<ByteReader> {
+export async function readNameplate(wire: Wire): Promise<ByteReader> {
   const values = [
     await readSerialAndModel(wire),
     await readValue(wire, FIRMWARE, 2),
-    await readValue(wire, IDENTITY_TAIL, 2),
+    await readValue(wire, NAMEPLATE_TAIL, 2),
   ];
   return new ByteReader(joinBytes(values), 'reply');
 }
 
-export function toIdentity(values: ByteReader): Identity {
-  const modelNumber = values.u8(IDENTITY.model);
+export function toIdentity(nameplate: ByteReader): Identity {
+  const modelNumber = nameplate.u8(NAMEPLATE.model);
   const model = MODELS.get(modelNumber);
   if (!model) throw new Fault('unsupported-model', `${BRAND} model ${modelNumber} is unknown`);
-  const serial = String(values.u32le(IDENTITY.serial));
+  const serial = String(nameplate.u32le(NAMEPLATE.serial));
   return {
     key: `${FAMILY}:${modelNumber}:${serial}`,
     family: FAMILY,
@@ -44,7 +44,7 @@ export function toIdentity(values: ByteReader): Identity {
     brand: BRAND,
     model,
     serial,
-    firmware: (values.u16le(IDENTITY.firmware) / 100).toFixed(2),
+    firmware: (nameplate.u16le(NAMEPLATE.firmware) / 100).toFixed(2),
     supportsClockSet: false,
   };
 }

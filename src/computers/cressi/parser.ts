@@ -3,7 +3,7 @@ import { Fault } from '@/models/fault';
 import { secondsOf, wallClock, type WallClock } from '@/models/wallClock';
 import { ByteReader } from '@/wire/byteReader';
 
-import { ENTRY, formatOf, IDENTITY, indexLayoutOf, START_SIZE, type Format } from './formats';
+import { ENTRY, formatOf, indexLayoutOf, NAMEPLATE, START_SIZE, type Format } from './formats';
 import { readSamples } from './samples';
 import { findSummary, FREEDIVE_SESSION, type Summary } from './summary';
 
@@ -39,20 +39,15 @@ export function parse(record: Uint8Array): RecordedDive {
   };
 }
 
-/** A record is two sizes, then the computer's identity, the dive's index entry and its body. */
+/** A record is two sizes, then the computer's nameplate, the dive's index entry and its body. */
 function unwrap(record: ByteReader): { format: Format; modeCode: number; body: ByteReader } {
-  const identity = record.part(2, record.u8(0));
-  const entry = record.part(2 + identity.length, record.u8(1));
-  // Over a cable, the identity can go on to name the format outright.
-  const format =
-    identity.length > IDENTITY.size
-      ? identity.u16le(IDENTITY.size)
-      : formatOf(identity.u16le(IDENTITY.firmware));
-  const { formats, entrySize } = indexLayoutOf(format);
-  if (!formats.includes(format) || entry.length !== entrySize) {
+  const nameplate = record.part(2, record.u8(0));
+  const entry = record.part(2 + nameplate.length, record.u8(1));
+  const format = formatOf(nameplate.u16le(NAMEPLATE.firmware));
+  if (entry.length !== indexLayoutOf(format).entrySize) {
     throw new Fault('bad-record', `Format ${format} has no index entry of ${entry.length} bytes`);
   }
-  const body = record.part(2 + identity.length + entry.length);
+  const body = record.part(2 + nameplate.length + entry.length);
   return { format, modeCode: entry.u8(ENTRY.mode), body };
 }
 

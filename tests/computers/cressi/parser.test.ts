@@ -94,12 +94,6 @@ describe('cressi: summary', () => {
     expect(read(withFirmware(bytes, firmware))).toEqual(read(bytes));
   });
 
-  it('takes the format from an identity that names it', () => {
-    const bytes = record([depth(10)]);
-    const identity = withFirmware(bytes, 102).subarray(2, 11);
-    expect(read(joinBytes([[11, 15], identity, u16(4), bytes.subarray(11)]))).toEqual(read(bytes));
-  });
-
   it.each([
     [/Mode 4/, record([], { mode: 4 })],
     [/Mode 6/, record([], { mode: 6 })],
