@@ -1,8 +1,7 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
-const PORT = 8123;
+import { PREVIEW_URL } from './tools/preview/address';
+import { chromiumPath } from './tools/preview/browser';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -11,18 +10,12 @@ export default defineConfig({
   workers: 2,
   timeout: 90_000,
   expect: { timeout: 20_000 },
-  webServer: {
-    command: `python3 -m http.server ${PORT} -b 127.0.0.1 -d dist/web`,
-    port: PORT,
-    stderr: 'ignore',
-  },
+  globalSetup: './tools/preview/serve.ts',
   use: {
-    baseURL: `http://127.0.0.1:${PORT}`,
+    baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Kolkata',
     actionTimeout: 20_000,
-    launchOptions: {
-      executablePath: process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim(),
-    },
+    launchOptions: { executablePath: chromiumPath() },
   },
 });

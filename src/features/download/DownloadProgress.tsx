@@ -30,6 +30,7 @@ export function DownloadProgress({ session }: { session: DownloadSession }): Rea
               <Text
                 look={position === current ? 'control' : 'body'}
                 tone={position > current ? 'muted' : 'ink'}
+                testID={`stage-${stage}`}
                 aria-selected={position === current}
               >
                 {t(`download.stages.${stage}`)}

@@ -7,7 +7,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { Profile } from '@/models/profile';
 import { rangeOf, type Range } from '@/models/series';
 
-import { outlineOf, scale, ticksUpTo, type Scale } from './geometry';
+import { outlineOf, plotOf, scale, ticksUpTo, type Scale } from './geometry';
 import type { Trace } from './traces';
 import { colourOf, useTraceText } from './useTraceText';
 
@@ -35,8 +35,7 @@ export const ProfilePlot = memo(function ProfilePlot({
   const [right, bottom] = [width - PLOT.right, PLOT.height - PLOT.bottom];
   const endSec = profile.tSec[profile.tSec.length - 1];
   const x = scale([0, endSec], [PLOT.left, right]);
-  const xs = profile.tSec.map(x);
-  const plot = { xs, columns: xs.map(Math.floor) };
+  const plot = plotOf(profile.tSec, x);
 
   const deepest = Math.max(1, rangeOf(profile.depthM)[1]) * 1.06;
   const depthY = scale([0, deepest], [PLOT.top, bottom]);

@@ -52,6 +52,11 @@ export interface Plot {
   columns: readonly number[];
 }
 
+export function plotOf(tSec: readonly number[], x: Scale): Plot {
+  const xs = tSec.map(x);
+  return { xs, columns: xs.map(Math.floor) };
+}
+
 export interface Outline {
   line: string;
   /** The same, closed against the baseline. */

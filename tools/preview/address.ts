@@ -1,0 +1,2 @@
+export const PREVIEW_FOLDER = 'dist/web';
+export const PREVIEW_URL = 'http://127.0.0.1:8123';

@@ -1,0 +1,8 @@
+import { execSync } from 'node:child_process';
+
+/** The system's own, so that Playwright need not download one. */
+export function chromiumPath(): string {
+  const path = process.env.CHROMIUM ?? execSync('command -v chromium || true').toString().trim();
+  if (!path) throw new Error('Put chromium on PATH, or its path in CHROMIUM');
+  return path;
+}
