@@ -88,21 +88,21 @@ function surveySamples(samples: Sample[], gases: GasMix[], durationSec: number):
 
 /** The record's own start and end pressures win over the first and last reading. */
 function listTanks({ tanks = [], samples }: RecordedDive, gasCount: number): Tank[] {
-  const readings = new Map<number, { firstSec: number; firstBar: number; lastBar: number }>();
-  for (const { tSec, tankPressures } of samples) {
-    for (let at = 0; at < tankPressures.length; at++) {
-      const { tankIndex, bar } = tankPressures[at];
-      const span = readings.get(tankIndex);
-      if (span) span.lastBar = bar;
-      else readings.set(tankIndex, { firstSec: tSec, firstBar: bar, lastBar: bar });
+  const spans: Partial<Record<number, { firstSec: number; firstBar: number; lastBar: number }>> =
+    {};
+  for (let at = 0; at < samples.length; at++) {
+    const { tSec, tankPressures } = samples[at];
+    for (let reading = 0; reading < tankPressures.length; reading++) {
+      const { tankIndex, bar } = tankPressures[reading];
+      (spans[tankIndex] ??= { firstSec: tSec, firstBar: bar, lastBar: bar }).lastBar = bar;
     }
   }
-  const indexes = new Set([...tanks.map((tank) => tank.index), ...readings.keys()]);
+  const indexes = new Set([...tanks.map((tank) => tank.index), ...Object.keys(spans).map(Number)]);
   return [...indexes]
     .sort((a, b) => a - b)
     .map((index) => {
       const listed = tanks.find((tank) => tank.index === index);
-      const span = readings.get(index);
+      const span = spans[index];
       const gasIndex = listed?.gasIndex ?? null;
       return {
         index,

@@ -1,35 +1,44 @@
+import { bigEndian, joinBytes } from './bytes';
+
 export type Checksum = (bytes: ArrayLike<number>) => number;
 
-/** A table-driven CRC, highest bit first, with no reflection and no final XOR. */
-function crc(width: 8 | 16, polynomial: number, initial: number): Checksum {
-  const mask = (1 << width) - 1;
-  const shift = width - 8;
-  const table = Uint16Array.from({ length: 256 }, (_, byte) => {
-    let value = byte << shift;
-    for (let bit = 0; bit < 8; bit++) {
-      value = ((value << 1) ^ (value >> (width - 1) ? polynomial : 0)) & mask;
-    }
-    return value;
-  });
+/**
+ * Highest bit first, with no reflection and no final XOR. It takes two bytes a step, since a Seac has
+ * a CRC on every sample.
+ */
+export function crc16(polynomial: number, initial: number): Checksum {
+  const tableAfter = (bits: number): Uint16Array =>
+    Uint16Array.from({ length: 256 }, (_, byte) => {
+      let value = byte << 8;
+      for (let bit = 0; bit < bits; bit++) {
+        value = ((value << 1) ^ (value >> 15 ? polynomial : 0)) & 0xffff;
+      }
+      return value;
+    });
+  const tables = { last: tableAfter(8), first: tableAfter(16) };
   return (bytes) => {
+    const { first, last } = tables;
     let value = initial;
-    for (let at = 0, end = bytes.length; at < end; at++) {
-      value = ((value << 8) & mask) ^ table[(value >> shift) ^ bytes[at]];
+    let at = 0;
+    for (const end = bytes.length - 1; at < end; at += 2) {
+      value = first[(value >> 8) ^ bytes[at]] ^ last[(value & 0xff) ^ bytes[at + 1]];
     }
-    return value;
+    return at < bytes.length ? ((value << 8) & 0xffff) ^ last[(value >> 8) ^ bytes[at]] : value;
   };
 }
 
+/** The same, in the upper half of a 16-bit register. */
 export function crc8(polynomial: number): Checksum {
-  return crc(8, polynomial, 0);
-}
-
-export function crc16(polynomial: number, initial: number): Checksum {
-  return crc(16, polynomial, initial);
+  const wide = crc16(polynomial << 8, 0);
+  return (bytes) => wide(bytes) >> 8;
 }
 
 /** CRC-16/CCITT-FALSE. */
 export const crc16Ccitt: Checksum = crc16(0x1021, 0xffff);
+
+export function withCrc16Ccitt(bytes: ArrayLike<number>): Uint8Array {
+  return joinBytes([bytes, bigEndian(crc16Ccitt(bytes), 2)]);
+}
 
 /** The plain sum; mask it to the protocol's width. */
 export const byteSum: Checksum = (bytes) => {

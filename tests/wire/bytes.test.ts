@@ -44,6 +44,20 @@ describe('bytes', () => {
     expect(checksums.map((of) => of(asciiBytes('123456789')))).toEqual([0x29b1, 0x31c3, 0xf4, 477]);
   });
 
+  it.each([
+    [16, 0x1021, 0xffff, crc16Ccitt],
+    [8, 0x12, 0, crc8(0x12)],
+  ])('gives the %i-bit CRC of any length as long division does', (width, divisor, initial, crc) => {
+    const property = fc.property(fc.uint8Array({ maxLength: 9 }), (bytes) => {
+      let rest = initial;
+      for (const bit of [...bytes].map((byte) => byte.toString(2).padStart(8, '0')).join('')) {
+        rest = ((rest << 1) % 2 ** width) ^ (rest >> (width - 1) === Number(bit) ? 0 : divisor);
+      }
+      expect(crc(bytes)).toBe(rest);
+    });
+    fc.assert(property, { seed: 3 });
+  });
+
   it('D7: reads a dive that wraps in the middle, with no read across the seam', async () => {
     const memory = Uint8Array.from({ length: 40 }, (_, at) => at);
     const ring = new Ring(10, 20);
