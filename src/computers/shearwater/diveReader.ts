@@ -5,7 +5,7 @@ import { HICCUPS, nullOn, retry } from '@/wire/retry';
 import { COMPRESSED, SETBACKS, type Channel } from './channel';
 import type { Slot } from './diveIndex';
 import { Expander } from './expander';
-import { checkByteHolds, expectedLength, startTimeBytes } from './layout';
+import { checkByteHolds, expectedLength, startTimeBytes } from './rawRecord';
 
 const TRIES = 3;
 const WHOLE_DIVE = 0xffffff;

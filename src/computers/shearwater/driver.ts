@@ -15,6 +15,7 @@ export async function openDriver(context: DriverContext): Promise<Driver> {
   const index = new DiveIndex(channel);
   let identity = await identify(channel, context);
 
+  /** A remembered identity has the firmware of the last visit. It is read again at most once. */
   async function refreshFirmware(): Promise<void> {
     if (!context.remembered.includes(identity)) return;
     identity = { ...identity, firmware: await readFirmware(channel) };

@@ -7,9 +7,7 @@ import { PAIRING_TIMEOUT_MS } from '@/wire/wire';
 
 import type { DriverContext } from '../family';
 import { REPLY_TIMEOUT_MS, type Channel } from './channel';
-import { BRAND, modelByName, MODELS } from './models';
-
-export const FAMILY = 'shearwater';
+import { BRAND, FAMILY, modelByName, MODELS } from './models';
 
 const SERIAL = 0x8010;
 const FIRMWARE = 0x8011;

@@ -1,8 +1,7 @@
 import type { Family } from '../family';
 import { openDriver } from './driver';
 import { FRAMINGS } from './framing';
-import { FAMILY } from './identify';
-import { BRAND, MODELS, recognise } from './models';
+import { BRAND, FAMILY, MODELS, recognise } from './models';
 import { parse } from './parser';
 
 export const shearwater: Family = {

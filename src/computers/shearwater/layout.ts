@@ -1,11 +1,11 @@
 import { Fault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { hex, isFilledWith } from '@/wire/bytes';
-import { byteSum } from '@/wire/checksums';
 
 export const ROW_SIZE = 32;
 export const ROW = { scuba: 0x01, freedive: 0x02, avelo: 0x03, event: 0x30, pressures: 0xe1 };
 export const DEFAULT_INTERVAL_MS = 10_000;
+export const DECO_MODEL = { buhlmann: 0, vpm: 1, vpmWithSurfacingGf: 2, dciem: 3 };
 
 const FINAL_ROW = 0xff;
 const REQUIRED_ROWS = [0x10, 0x11, 0x12, 0x13, 0x14, 0x20, 0x21, 0x22, 0x23, 0x24];
@@ -15,7 +15,7 @@ const LEGACY_MARK = { opening: 0xffff, closing: 0xfffe, final: 0xfffd };
 /** The row and offset in a native record, then the offset in a legacy block if it has the field. */
 type Place = readonly [row: number, offset: number, legacyOffset?: number];
 
-const FIELDS = {
+export const FIELDS = {
   number: [0x10, 2, 2],
   gfLow: [0x10, 4, 4],
   gfHigh: [0x10, 5, 5],
@@ -118,28 +118,4 @@ export class Layout {
       if (!isFilledWith(this.bytes.slice(row, ROW_SIZE), 0)) this.profileRows.push(row - 1);
     }
   }
-}
-
-// The rest serves the download, which sees a record before it is known to parse.
-
-export function startTimeBytes(record: Uint8Array): Uint8Array {
-  const [, offset] = FIELDS.startTime;
-  return record.subarray(offset, offset + 4);
-}
-
-/** True too where there is none: it is only known to be real in a native record's final row. */
-export function checkByteHolds(record: Uint8Array): boolean {
-  const [type, offset] = FIELDS.checkByte;
-  const row = record.length - 4 * ROW_SIZE;
-  if (record[0] === 0xff || record[row] !== type) return true;
-  return (byteSum(record.subarray(0, row)) & 0xff) === record[row + offset];
-}
-
-/** Roughly how long a record will be, from as much of it as has come. */
-export function expectedLength(start: Uint8Array, durationSec: number): number {
-  const [type, offset] = FIELDS.interval;
-  const row = (type - 0x10) * ROW_SIZE;
-  const interval = start[row] === type && (start[row + offset] << 8) | start[row + offset + 1];
-  const rowsBesideSamples = 40;
-  return ((durationSec * 1000) / (interval || DEFAULT_INTERVAL_MS) + rowsBesideSamples) * ROW_SIZE;
 }

@@ -1,9 +1,10 @@
 import type { NameMatch } from '../family';
 
+export const FAMILY = 'shearwater';
 export const BRAND = 'Shearwater';
 export const TERIC = 8;
 
-export interface Model {
+interface Model {
   number: number;
   product: string;
   advertisedAs: string;

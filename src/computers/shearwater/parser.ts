@@ -4,9 +4,9 @@ import { isRealOffset, wallClock, type WallClock } from '@/models/wallClock';
 
 import type { ParseContext } from '../family';
 import { listGases } from './gases';
-import { Layout } from './layout';
+import { DECO_MODEL, Layout } from './layout';
 import { TERIC } from './models';
-import { DCIEM, SampleLog } from './samples';
+import { SampleLog } from './samples';
 
 const MODES: Partial<Record<number, DiveMode>> = {
   0: 'ccr',
@@ -20,9 +20,6 @@ const MODES: Partial<Record<number, DiveMode>> = {
   12: 'oc',
 };
 const FRESH_WATER_KG_M3 = 1000;
-const BUHLMANN = 0;
-const VPM = 1;
-const VPM_WITH_SURFACING_GF = 2;
 
 export function parse(record: Uint8Array, { modelNumber }: ParseContext): RecordedDive {
   const layout = new Layout(record);
@@ -63,17 +60,17 @@ function readStartTime(layout: Layout, version: number, connectedModel: number):
 function readDecoSettings(layout: Layout): Pick<RecordedDive, 'decoModel' | 'gfLow' | 'gfHigh'> {
   const conservatism = `+${layout.u8('vpmConservatism')}`;
   switch (layout.u8('decoModel')) {
-    case BUHLMANN:
+    case DECO_MODEL.buhlmann:
       return {
         decoModel: 'Bühlmann ZHL-16C',
         gfLow: layout.u8('gfLow'),
         gfHigh: layout.u8('gfHigh'),
       };
-    case VPM:
+    case DECO_MODEL.vpm:
       return { decoModel: `VPM-B ${conservatism}` };
-    case VPM_WITH_SURFACING_GF:
+    case DECO_MODEL.vpmWithSurfacingGf:
       return { decoModel: `VPM-B/GFS ${conservatism}, ${layout.u8('vpmSurfacingGf')} %` };
-    case DCIEM:
+    case DECO_MODEL.dciem:
       return { decoModel: 'DCIEM' };
     default:
       return {};

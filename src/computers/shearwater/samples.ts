@@ -4,7 +4,7 @@ import { celsiusFromFahrenheit, METRES_PER_FOOT } from '@/models/units';
 import { isFilledWith } from '@/wire/bytes';
 
 import type { GasSwitch } from './gases';
-import { DEFAULT_INTERVAL_MS, ROW, ROW_SIZE, type Layout } from './layout';
+import { DECO_MODEL, DEFAULT_INTERVAL_MS, ROW, ROW_SIZE, type Layout } from './layout';
 import { TankLog } from './tanks';
 
 const SCUBA = {
@@ -27,7 +27,6 @@ const FREEDIVE = { size: 8, pressure: 1, temperature: 3 };
 const FACTORY_CELL_FACTOR = 2100;
 const BOOKMARK = 38;
 const GRAVITY = 9.80665;
-export const DCIEM = 3;
 
 /** Turns the rows of the profile into samples, and notes what the header needs from them. */
 export class SampleLog {
@@ -38,6 +37,7 @@ export class SampleLog {
   /** For logs too old to state their mode. */
   impliedMode: DiveMode = 'oc';
   private readonly layout: Layout;
+  private readonly isImperial: boolean;
   private readonly intervalMs: number;
   private readonly hasCeiling: boolean;
   private readonly cellFactors: (number | null)[];
@@ -48,10 +48,11 @@ export class SampleLog {
   constructor(layout: Layout, version: number) {
     this.layout = layout;
     this.tanks = new TankLog(layout, version);
-    this.metresPerUnit = layout.u8('units') === 1 ? METRES_PER_FOOT : 1;
+    this.isImperial = layout.u8('units') === 1;
+    this.metresPerUnit = this.isImperial ? METRES_PER_FOOT : 1;
     const hasInterval = version >= 9 && layout.has('interval');
     this.intervalMs = hasInterval ? layout.u16('interval') : DEFAULT_INTERVAL_MS;
-    this.hasCeiling = !layout.isLegacy && layout.u8('decoModel') !== DCIEM;
+    this.hasCeiling = !layout.isLegacy && layout.u8('decoModel') !== DECO_MODEL.dciem;
     this.cellFactors = readCellFactors(layout);
     this.readRows();
   }
@@ -94,7 +95,7 @@ export class SampleLog {
     const stored = bytes.s8(row + SCUBA.temperature);
     // The firmware stores temperatures below zero 102 too low.
     const degrees = stored < 0 ? Math.min(0, stored + 102) : stored;
-    sample.tempC = this.metresPerUnit === 1 ? degrees : celsiusFromFahrenheit(degrees);
+    sample.tempC = this.isImperial ? celsiusFromFahrenheit(degrees) : degrees;
     sample.ppo2Bar = bytes.u8(row + SCUBA.ppo2) / 100 || null;
     sample.cnsPct = bytes.u8(row + SCUBA.cns);
     this.readDeco(sample, row);
