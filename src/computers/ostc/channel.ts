@@ -35,12 +35,14 @@ export interface Request<Answer> {
   command: Command;
   /** Called between the echo and the write, so it must be quick. */
   argument?: () => Uint8Array;
-  /** The answer does not say how long it is. */
+  /** Reads the answer, which does not say how long it is. */
   answer(read: ReadBytes): Promise<Answer>;
 }
 
 /** Runs an exchange, with whatever checks its answer needs, until it holds or the tries are used. */
-export function persist<Result>(attempt: () => Promise<Result>): Promise<Result> {
+export function withRetries<Result>(
+  attempt: (failedTries: number) => Promise<Result>,
+): Promise<Result> {
   return retry({ tries: TRIES }, attempt);
 }
 
@@ -60,7 +62,7 @@ export class Channel {
   static async open(wire: Wire): Promise<Channel> {
     const channel = new Channel(wire, await openBridge(wire));
     channel.bridge.input.discard();
-    await retry({ tries: TRIES }, (failed) => (failed ? channel.getReady() : channel.start()));
+    await withRetries((failed) => (failed ? channel.getReady() : channel.start()));
     return channel;
   }
 

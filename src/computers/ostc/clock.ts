@@ -2,10 +2,10 @@ import { Fault } from '@/models/fault';
 import { calendarTimeOf } from '@/models/wallClock';
 import { phoneTime, type Timer } from '@/wire/timer';
 
-import { persist, type Channel } from './channel';
-import type { Line } from './models';
+import { withRetries, type Channel } from './channel';
+import type { FirmwareLine } from './models';
 
-const DEADLINE_MS: Record<Line, number> = { classic: 400, '4-5': 2000 };
+const DEADLINE_MS: Record<FirmwareLine, number> = { classic: 400, '4-5': 2000 };
 
 function clockBytes(timer: Timer): Uint8Array {
   const { year, month, day, hour, minute, second } = calendarTimeOf(phoneTime(timer).localSec);
@@ -15,8 +15,8 @@ function clockBytes(timer: Timer): Uint8Array {
   return Uint8Array.of(hour, minute, second, month, day, year - 2000);
 }
 
-export function setClock(channel: Channel, line: Line, timer: Timer): Promise<void> {
-  return persist(async () => {
+export function setClock(channel: Channel, line: FirmwareLine, timer: Timer): Promise<void> {
+  return withRetries(async () => {
     await channel.getReady();
     const startedAt = timer.now();
     const answer = await channel.exchange({

@@ -3,10 +3,10 @@ import type { WriteTarget } from '@/wire/gatt';
 import { HICCUPS, retry } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
-// One more would tell a u-blox module to hang up.
-const FULL = 254;
+// A grant of 255 would tell a u-blox module to hang up.
+const FULL_BALANCE = 254;
 // Early enough that the stream runs on while a grant waits for its confirmation.
-const LOW = 64;
+const LOW_BALANCE = 64;
 const TRIES = 3;
 const RETRY_PAUSE_MS = 100;
 
@@ -35,7 +35,7 @@ export class Credits {
 
   /** Resolves once the module has plenty and no grant is in flight. */
   async topUp(): Promise<void> {
-    while (this.granting || this.balance <= LOW) {
+    while (this.granting || this.balance <= LOW_BALANCE) {
       await (this.granting ??= this.grant().finally(() => (this.granting = null)));
     }
   }
@@ -52,7 +52,7 @@ export class Credits {
   }
 
   private topUpIfLow(): void {
-    if (this.balance > LOW || this.granting || this.isHeld) return;
+    if (this.balance > LOW_BALANCE || this.granting || this.isHeld) return;
     // Nothing awaits this. The reader meets the same Cancel or lost link, or silence.
     this.topUp().catch((error: unknown) =>
       this.wire.note(`credits not granted: ${toFault(error).message}`),
@@ -64,7 +64,7 @@ export class Credits {
     await Promise.resolve();
     const recover = (): Promise<void> => this.wire.pause(RETRY_PAUSE_MS);
     await retry({ tries: TRIES, on: GATT_FAILURES, recover }, async () => {
-      const count = FULL - Math.max(0, this.balance);
+      const count = FULL_BALANCE - Math.max(0, this.balance);
       await this.wire.send(this.target, `${count} credits`, Uint8Array.of(count));
       this.balance += count;
     });

@@ -2,9 +2,9 @@ import type { DiveEntry } from '@/models/fingerprint';
 import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex, isFilledWith, sameBytes, splitBytes } from '@/wire/bytes';
 
-import { persist, type Channel, type Command, type Request } from './channel';
+import { withRetries, type Channel, type Command, type Request } from './channel';
 import { HEADER, HEADER_SIZE, recordSize } from './layout';
-import type { Line } from './models';
+import type { FirmwareLine } from './models';
 
 const SLOTS = 256;
 const TIME_SIZE = 5;
@@ -45,6 +45,7 @@ export interface ListedDive extends DiveEntry {
   slot: number;
   size: number;
   counter: number;
+  /** What the dive's header must hold from its time on. */
   shared: Uint8Array;
 }
 
@@ -54,7 +55,7 @@ export type Slot = ListedDive | 'corrupt' | 'unused';
 /** Every slot, newest first. `report` is told how much of the index is in, from 0 to 1. */
 export async function readIndex(
   channel: Channel,
-  line: Line,
+  line: FirmwareLine,
   report: (fraction: number) => void,
 ): Promise<Slot[]> {
   const request = (layout: IndexLayout): Request<Slot[]> => ({
@@ -66,8 +67,8 @@ export async function readIndex(
     },
   });
   const slots =
-    (await persist(() => channel.exchange(request(COMPACT)))) ??
-    (await persist(() => channel.demand(request(ALL_HEADERS))));
+    (await withRetries(() => channel.exchange(request(COMPACT)))) ??
+    (await withRetries(() => channel.demand(request(ALL_HEADERS))));
   const newest = line === 'classic' ? newestInRing(slots) : SLOTS - 1;
   return slots.map((_, age) => slots[(newest - age + SLOTS) % SLOTS]);
 }

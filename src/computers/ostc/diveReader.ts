@@ -2,7 +2,7 @@ import { Fault, isFault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { isFilledWith, joinBytes, sameBytes } from '@/wire/bytes';
 
-import { persist, type Channel, type ReadBytes } from './channel';
+import { withRetries, type Channel, type ReadBytes } from './channel';
 import { isHeaderOf, type ListedDive } from './diveIndex';
 import {
   BARE_RECORD_SIZE,
@@ -30,7 +30,7 @@ export function readDive(
   report: (fraction: number) => void,
 ): Promise<Uint8Array> {
   const doubted: Uint8Array[] = [];
-  return persist(async () => {
+  return withRetries(async () => {
     const bytes = await channel.demand({
       command: 'dive',
       argument: () => Uint8Array.of(dive.slot),
@@ -69,6 +69,7 @@ function announcesStub(header: ByteReader): boolean {
 function examine(record: ByteReader, modelNumber: number): Finding {
   const isEnded = hasEndMark(record);
   if (isEnded && record.length === BARE_RECORD_SIZE) return { kept: record.bytes, isCertain: true };
+  // The profile repeats the header's length field, but an OSTC 4 or 5 gives three less.
   const shortfall = lineOf(modelNumber) === '4-5' ? 3 : 0;
   const lengthsAgree =
     record.length >= STUB_RECORD_SIZE &&

@@ -19,7 +19,7 @@ const ALARMS: Partial<Record<number, string>> = {
   7: 'battery-low',
 };
 
-export interface EventsEnd {
+interface EventsEnd {
   /** Just past the data that we know of. */
   at: number;
   /** An event that we do not know has data of unknown size after that. */

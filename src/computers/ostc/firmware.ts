@@ -1,9 +1,9 @@
 import type { ByteReader } from '@/wire/byteReader';
 
-import type { Line } from './models';
+import type { FirmwareLine } from './models';
 
-export interface Firmware {
-  line: Line;
+interface Firmware {
+  line: FirmwareLine;
   major: number;
   minor: number;
   patch: number;
@@ -11,7 +11,7 @@ export interface Firmware {
 }
 
 /** The identity and each dive's header code it alike, in two bytes. */
-export function readFirmware(bytes: ByteReader, at: number, line: Line): Firmware {
+export function readFirmware(bytes: ByteReader, at: number, line: FirmwareLine): Firmware {
   if (line === 'classic') {
     return { line, major: bytes.u8(at), minor: bytes.u8(at + 1), patch: 0, isBeta: false };
   }

@@ -3,7 +3,7 @@ import type { DiveMode, Sample } from '@/models/sample';
 import type { ByteReader } from '@/wire/byteReader';
 
 import { HEADER } from './layout';
-import type { Line } from './models';
+import type { FirmwareLine } from './models';
 
 const SLOT_COUNT = 5;
 const SLOT = { oxygen: 0, helium: 1, role: 3, size: 4 } as const;
@@ -24,7 +24,7 @@ export class GasLog {
   private readonly startingSlot: number;
   private tankSlot: number;
 
-  constructor(record: ByteReader, mode: DiveMode, line: Line) {
+  constructor(record: ByteReader, mode: DiveMode, line: FirmwareLine) {
     this.mode = mode;
     this.isLoop = mode === 'ccr' || mode === 'scr';
     // An OSTC 4 or 5 also numbers its diluents from 6.

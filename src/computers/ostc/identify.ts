@@ -2,18 +2,16 @@ import type { Identity } from '@/models/device';
 import { ByteReader } from '@/wire/byteReader';
 
 import type { DriverContext } from '../family';
-import { persist, type Channel, type Command } from './channel';
+import { withRetries, type Channel, type Command } from './channel';
 import { firmwareText, readFirmware } from './firmware';
-import { BRAND, lineOf, modelNumberOf, productOf, type Hardware } from './models';
-
-export const FAMILY = 'ostc';
+import { BRAND, FAMILY, lineOf, modelNumberOf, productOf, type Hardware } from './models';
 
 const IDENTITY = { serial: 0, firmware: 2, customText: 4, size: 64 } as const;
 const HARDWARE = { code: 1, model: 4, size: 5 } as const;
 
 /** The serial and the firmware. The owner's text behind them, often a phone number, is dropped. */
 async function readIdentity(channel: Channel): Promise<ByteReader> {
-  const answer = await persist(() =>
+  const answer = await withRetries(() =>
     channel.demand({ command: 'identity', answer: (read) => read(IDENTITY.size) }),
   );
   return new ByteReader(answer.slice(0, IDENTITY.customText), 'reply');
@@ -29,7 +27,7 @@ export async function readSerial(channel: Channel): Promise<string> {
 
 async function readHardware(channel: Channel): Promise<Hardware> {
   const ask = (command: Command, size: number): Promise<Uint8Array | null> =>
-    persist(() => channel.exchange({ command, answer: (read) => read(size) }));
+    withRetries(() => channel.exchange({ command, answer: (read) => read(size) }));
   const whole = await ask('hardware and model', HARDWARE.size);
   if (whole) return { code: whole[HARDWARE.code], statedModel: whole[HARDWARE.model] };
   return { code: (await ask('hardware', 1))?.[0] ?? 0, statedModel: 0 };

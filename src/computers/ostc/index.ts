@@ -1,8 +1,7 @@
 import type { Family } from '../family';
 import { RADIO_MODULES } from './bridge';
 import { openDriver } from './driver';
-import { FAMILY } from './identify';
-import { BRAND, PRODUCTS, recognise } from './models';
+import { BRAND, FAMILY, PRODUCTS, recognise } from './models';
 import { parse } from './parser';
 
 export const ostc: Family = {

@@ -1,5 +1,6 @@
 import type { NameMatch } from '../family';
 
+export const FAMILY = 'ostc';
 export const BRAND = 'Heinrichs Weikamp';
 
 export const PRODUCTS: readonly string[] = [
@@ -15,7 +16,7 @@ export const PRODUCTS: readonly string[] = [
 ];
 
 /** The two firmwares: that of the OSTC 4 and 5, and that of all the others. */
-export type Line = 'classic' | '4-5';
+export type FirmwareLine = 'classic' | '4-5';
 
 const CLASSIC = 0;
 const OSTC_4 = 0x43;
@@ -35,7 +36,7 @@ const CLASSIC_BY_HARDWARE: Partial<Record<number, string>> = {
   0x33: 'OSTC 2 TR',
 };
 
-const NAMES: readonly { pattern: RegExp; line: Line; product: string }[] = [
+const NAMES: readonly { pattern: RegExp; line: FirmwareLine; product: string }[] = [
   { pattern: /^ostc4/i, line: '4-5', product: 'OSTC 4' },
   { pattern: /^ostc5/i, line: '4-5', product: 'OSTC 5' },
   { pattern: /nano/i, line: 'classic', product: 'OSTC Nano' },
@@ -53,7 +54,7 @@ export function modelNumberOf({ code, statedModel }: Hardware): number {
   return statedModel === OSTC_5 ? OSTC_5 : OSTC_4;
 }
 
-export function lineOf(modelNumber: number): Line {
+export function lineOf(modelNumber: number): FirmwareLine {
   return modelNumber === OSTC_4 || modelNumber === OSTC_5 ? '4-5' : 'classic';
 }
 
