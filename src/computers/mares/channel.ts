@@ -3,7 +3,7 @@ import { ByteReader } from '@/wire/byteReader';
 import { joinBytes, sameBytes } from '@/wire/bytes';
 import type { PacketSource, WriteTarget } from '@/wire/gatt';
 import type { PacketQueue } from '@/wire/packetQueue';
-import { nullOn } from '@/wire/retry';
+import { nullOn, retry } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 export const SERVICE = '544e326b-5b72-c6b0-1c46-41c1bc448118';
@@ -65,6 +65,10 @@ export class Channel {
       this.isDisturbed = true;
       throw error;
     }
+  }
+
+  withRetries<Result>(exchanges: () => Promise<Result>, tries = TRIES): Promise<Result> {
+    return retry({ tries }, () => this.attempt(exchanges));
   }
 
   /** Gives the body of a reply whose size is known, however it is cut into packets. */

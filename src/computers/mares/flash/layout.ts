@@ -23,10 +23,11 @@ interface CommonLayout {
 }
 
 interface ScubaLayout extends CommonLayout {
-  kind: 'plain' | 'air';
+  kind: 'plain' | 'withTanks';
 }
 
 export interface FreediveLayout extends CommonLayout {
+  /** `free` keeps only the greatest depth of each dip, `apnea` its profile. */
   kind: 'free' | 'apnea';
   wetSeconds: number;
 }
@@ -36,16 +37,18 @@ type Layout = ScubaLayout | FreediveLayout;
 // prettier-ignore
 const LAYOUTS = {
   plain: { kind: 'plain', trailerSize: 92, sampleSize: 8, startTime: 0x02, maxDepth: 0x00, settings: 0x0c, surfacePressure: 0x22, temperatures: 0x42 },
-  air: { kind: 'air', trailerSize: 132, sampleSize: 12, startTime: 0x02, maxDepth: 0x00, settings: 0x0c, surfacePressure: 0x22, temperatures: 0x42 },
+  withTanks: { kind: 'withTanks', trailerSize: 132, sampleSize: 12, startTime: 0x02, maxDepth: 0x00, settings: 0x0c, surfacePressure: 0x22, temperatures: 0x42 },
   free: { kind: 'free', trailerSize: 46, sampleSize: 6, startTime: 0x20, maxDepth: 0x1a, settings: 0x08, surfacePressure: 0x18, temperatures: 0x1c, wetSeconds: 0x0c },
   freeAir: { kind: 'free', trailerSize: 48, sampleSize: 6, startTime: 0x22, maxDepth: 0x1c, settings: 0x08, surfacePressure: 0x1a, temperatures: 0x1e, wetSeconds: 0x0e },
   apnea: { kind: 'apnea', trailerSize: 80, sampleSize: 14, startTime: 0x40, maxDepth: 0x3a, settings: 0x1c, surfacePressure: 0x38, temperatures: 0x3c, wetSeconds: 0x24 },
 } satisfies Record<string, Layout>;
 
-/** Kind word and count, back from the record's end; and the trailer's bytes before its fields. */
+/** Where a trailer has the two words that give the record's mode and length. */
 interface Words {
-  kind: number;
+  /** This and `count` are distances back from the end of the record. */
+  mode: number;
   count: number;
+  /** How many bytes of the trailer come before its fields. */
   lead: number;
 }
 
@@ -61,21 +64,21 @@ const SMALL_RING = new Ring(0xa000, 0x40000);
 const AIR_RING = new Ring(0xe000, 0x100000);
 export const LARGE_QUAD_RING = new Ring(0xa000, 0x100000);
 
-const { plain, air, free, freeAir, apnea } = LAYOUTS;
-const LAST: Words = { kind: 2, count: 4, lead: 0 };
-const first = ({ trailerSize }: Layout): Words => ({
-  kind: trailerSize,
+const { plain, withTanks, free, freeAir, apnea } = LAYOUTS;
+const WORDS_AT_END: Words = { mode: 2, count: 4, lead: 0 };
+const wordsAtStart = ({ trailerSize }: Layout): Words => ({
+  mode: trailerSize,
   count: trailerSize - 2,
   lead: 4,
 });
 
 export const FLASH_MODELS: Record<number, FlashModel> = {
-  [PUCK_PRO]: { ring: SMALL_RING, words: first(plain), usual: plain },
-  [QUAD]: { ring: SMALL_RING, words: first(plain), usual: plain },
-  [QUAD_AIR]: { ring: AIR_RING, words: first(air), usual: air },
-  [SMART]: { ring: SMALL_RING, words: LAST, usual: plain, freedive: free },
-  [SMART_AIR]: { ring: AIR_RING, words: LAST, usual: air, freedive: freeAir },
-  [SMART_APNEA]: { ring: SMALL_RING, words: { kind: 4, count: 6, lead: 0 }, usual: apnea },
+  [PUCK_PRO]: { ring: SMALL_RING, words: wordsAtStart(plain), usual: plain },
+  [QUAD]: { ring: SMALL_RING, words: wordsAtStart(plain), usual: plain },
+  [QUAD_AIR]: { ring: AIR_RING, words: wordsAtStart(withTanks), usual: withTanks },
+  [SMART]: { ring: SMALL_RING, words: WORDS_AT_END, usual: plain, freedive: free },
+  [SMART_AIR]: { ring: AIR_RING, words: WORDS_AT_END, usual: withTanks, freedive: freeAir },
+  [SMART_APNEA]: { ring: SMALL_RING, words: { mode: 4, count: 6, lead: 0 }, usual: apnea },
 };
 
 export interface Trailer<Kind extends Layout = Layout> {
@@ -91,16 +94,16 @@ export interface Trailer<Kind extends Layout = Layout> {
 /** `tail` ends where a record ends. Gives null for erased flash, or if no whole trailer is in it. */
 export function readTrailer(tail: ByteReader, modelNumber: number): Trailer | null {
   const { words, usual, freedive = usual } = FLASH_MODELS[modelNumber];
-  if (tail.length < Math.max(words.kind, words.count)) return null;
-  const kind = tail.u16le(tail.length - words.kind);
+  if (tail.length < Math.max(words.mode, words.count)) return null;
+  const modeWord = tail.u16le(tail.length - words.mode);
   const count = tail.u16le(tail.length - words.count);
-  const mode = kind & 3;
+  const mode = modeWord & 3;
   const layout = mode === MODE.freedive ? freedive : usual;
-  if (kind === ERASED || count === ERASED || tail.length < layout.trailerSize) return null;
+  if (modeWord === ERASED || count === ERASED || tail.length < layout.trailerSize) return null;
 
   const fields = tail.part(tail.length - layout.trailerSize + words.lead);
   let recordLength = LENGTH_SIZE + count * layout.sampleSize + layout.trailerSize;
-  if (layout.kind === 'air') {
+  if (layout.kind === 'withTanks') {
     recordLength += Math.floor(count / PRESSURE.everySamples) * PRESSURE.size;
   } else if (layout.kind === 'apnea') {
     recordLength += 2 * depthsPerSecond(fields) * fields.u32le(layout.wetSeconds);

@@ -82,7 +82,7 @@ function readGases({ mode, fields }: Trailer): RecordedGas[] {
 
 /** Where a sample begins, among the tank readings that some models put between them. */
 function rowOf({ layout }: Trailer, index: number): number {
-  const readings = layout.kind === 'air' ? Math.floor(index / PRESSURE.everySamples) : 0;
+  const readings = layout.kind === 'withTanks' ? Math.floor(index / PRESSURE.everySamples) : 0;
   return index * layout.sampleSize + readings * PRESSURE.size;
 }
 
@@ -91,7 +91,7 @@ function readScuba(rows: ByteReader, trailer: Trailer, hasAscentAlarm: boolean):
   const settings = fields.u16le(layout.settings);
   const intervalSec = INTERVALS_SEC[(settings >> 10) & 3];
   const gases = readGases(trailer);
-  const tankSlots = (layout.kind === 'air' ? SLOTS : []).map((slot) => ({
+  const tankSlots = (layout.kind === 'withTanks' ? SLOTS : []).map((slot) => ({
     pressuresAt: FIELD.tankPressures + 4 * slot,
     sizeAt: FIELD.tankSizes + 8 * slot,
   }));
@@ -105,7 +105,7 @@ function readScuba(rows: ByteReader, trailer: Trailer, hasAscentAlarm: boolean):
     sample.tempC = ((packed << 20) >> 20) / 10;
     if (hasAscentAlarm && rows.u8(at + SAMPLE.alarms) & FAST_ASCENT) addEvent(sample, 'ascent');
     log.add(sample, packed >> 12);
-    if (layout.kind === 'air' && number % PRESSURE.everySamples === 0) {
+    if (layout.kind === 'withTanks' && number % PRESSURE.everySamples === 0) {
       log.addPressure(rows.u16le(at + layout.sampleSize));
     }
   }

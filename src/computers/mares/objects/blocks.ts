@@ -3,7 +3,7 @@ import { ByteReader } from '@/wire/byteReader';
 import { asciiBytes } from '@/wire/bytes';
 import { crc16 } from '@/wire/checksums';
 
-import { COMMON, headerSize, KIND, VERSION_SIZE } from './header';
+import { headerSize, isSession, VERSION_SIZE } from './header';
 
 /** A block is its tag, a payload, the payload's checksum and the tag again. */
 const TAG_SIZE = 4;
@@ -34,10 +34,6 @@ const SESSION_PAYLOADS = new Map([
   [TAG.dip, 12],
   [tag('FEND'), 28],
 ]);
-
-function isSession(record: ByteReader): boolean {
-  return record.u16le(COMMON.kind) === KIND.session;
-}
 
 /** The record from its profile's version bytes on. */
 export function findProfile(record: ByteReader): ByteReader {

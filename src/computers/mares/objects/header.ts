@@ -1,7 +1,7 @@
 import { Fault } from '@/models/fault';
 import type { ByteReader } from '@/wire/byteReader';
 
-export const KIND = { scuba: 1, session: 4 };
+const KIND = { scuba: 1, session: 4 };
 
 /** A profile too begins with kind and version. */
 export const COMMON = { kind: 0, majorVersion: 3, number: 0x04, startTime: 0x08, settings: 0x0c };
@@ -30,6 +30,11 @@ export const SESSION = {
 
 const SIZE = { session: 64, scuba: 184, sinceVersion1: 16, whenWide: 8 };
 const IS_WIDE = 0x10;
+
+/** A freedive session, as opposed to a scuba dive. */
+export function isSession(header: ByteReader): boolean {
+  return header.u16le(COMMON.kind) === KIND.session;
+}
 
 function widening(header: ByteReader): number {
   return header.u8(IS_WIDE) === 1 ? SIZE.whenWide : 0;

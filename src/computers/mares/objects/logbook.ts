@@ -5,7 +5,7 @@ import { bytesToHex, joinBytes } from '@/wire/bytes';
 
 import type { DiveVisitor } from '../../family';
 import { isProfileSound } from './blocks';
-import { COMMON, isWholeHeader, KIND, SCUBA, scubaFields, SESSION } from './header';
+import { COMMON, isSession, isWholeHeader, SCUBA, scubaFields, SESSION } from './header';
 import type { ObjectName, ObjectReader } from './reader';
 
 const MODEL_NUMBER = { index: 0x2000, part: 2 };
@@ -64,7 +64,7 @@ export class ObjectLogbook {
 
   private async readHeader(index: number): Promise<ByteReader | null> {
     const header = await this.objects.read({ index, part: PART.scubaHeader });
-    const isScuba = header && isWholeHeader(header) && header.u16le(COMMON.kind) === KIND.scuba;
+    const isScuba = header && isWholeHeader(header) && !isSession(header);
     if (isScuba || !this.hasFreediveSessions) return header;
     return (await this.objects.read({ index, part: PART.anyHeader })) ?? header;
   }
@@ -75,12 +75,9 @@ export class ObjectLogbook {
     header: ByteReader,
     report: (fraction: number) => void,
   ): Promise<Uint8Array> {
-    const isSession = header.u16le(COMMON.kind) === KIND.session;
+    const part = isSession(header) ? PART.dips : PART.profile;
     const read = async (): Promise<ByteReader> => {
-      const body = await this.objects.read(
-        { index, part: isSession ? PART.dips : PART.profile },
-        report,
-      );
+      const body = await this.objects.read({ index, part }, report);
       if (!body) throw new Fault('dive-gone', 'The computer refuses the profile');
       return new ByteReader(joinBytes([header.bytes, body.bytes]), 'record');
     };
@@ -91,9 +88,8 @@ export class ObjectLogbook {
 
 /** A firmware update recomposes old headers, so the facts are only what the dive itself measured. */
 function entryOf(header: ByteReader): DiveEntry {
-  const facts =
-    header.u16le(COMMON.kind) === KIND.session
-      ? [SESSION.wetSeconds, SESSION.maxDepth].map((at) => header.u16le(at))
-      : [SCUBA.sampleCount, SCUBA.maxDepth].map((at) => scubaFields(header).u16le(at));
+  const facts = isSession(header)
+    ? [SESSION.wetSeconds, SESSION.maxDepth].map((at) => header.u16le(at))
+    : [SCUBA.sampleCount, SCUBA.maxDepth].map((at) => scubaFields(header).u16le(at));
   return { fingerprint: bytesToHex(header.slice(COMMON.startTime, 4)), facts: facts.join(':') };
 }

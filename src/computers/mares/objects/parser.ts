@@ -6,7 +6,7 @@ import type { ByteReader } from '@/wire/byteReader';
 import { DipLog } from '../dips';
 import { averageDepthM, readTanks, ScubaLog, USUAL_TIME_OUT_SEC } from '../scuba';
 import { findProfile, forEachSessionBlock, TAG } from './blocks';
-import { COMMON, GRADIENT_FACTORS, KIND, SCUBA, scubaFields, SESSION } from './header';
+import { COMMON, GRADIENT_FACTORS, isSession, SCUBA, scubaFields, SESSION } from './header';
 import { INTERVAL_SEC, readSamples } from './samples';
 
 const MODES: DiveMode[] = ['oc', 'oc', 'oc', 'oc', 'gauge', 'freedive', 'scr', 'oc'];
@@ -31,7 +31,7 @@ export function parseObjectRecord(record: ByteReader): RecordedDive {
   const profile = findProfile(record);
   const header = record.part(0, record.length - profile.length);
   const number = header.u32le(COMMON.number);
-  const read = header.u16le(COMMON.kind) === KIND.session ? readSession : readScuba;
+  const read = isSession(header) ? readSession : readScuba;
   return {
     startTime: unpackTime(header.u32le(COMMON.startTime)),
     number: number > 0 && number <= HIGHEST_NUMBER ? number : null,

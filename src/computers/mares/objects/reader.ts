@@ -2,9 +2,8 @@ import { Fault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { hex, littleEndian, sameBytes } from '@/wire/bytes';
 import { MAX_TRANSFER_BYTES } from '@/wire/packetQueue';
-import { retry } from '@/wire/retry';
 
-import { TRIES, type Channel } from '../channel';
+import type { Channel } from '../channel';
 
 const OPEN = { code: 0xbf, toRead: 0x40, size: 16, name: 1, value: 4 };
 const STATUS = { inSegments: 0x41, whole: 0x42, refused: 0x80 };
@@ -32,9 +31,7 @@ export class ObjectReader {
 
   /** Null if refused. A segment cannot be asked for twice, so each try starts the object afresh. */
   read(name: ObjectName, onProgress?: OnProgress): Promise<ByteReader | null> {
-    return retry({ tries: TRIES }, () =>
-      this.channel.attempt(() => this.readOnce(name, onProgress)),
-    );
+    return this.channel.withRetries(() => this.readOnce(name, onProgress));
   }
 
   private async readOnce(
