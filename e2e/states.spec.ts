@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { button, control, fillList, rows, tab, text } from './diver';
+import { SKIP_LATENCY } from '../tools/preview/browser';
+import { button, control, exportUddf, fillList, rows, tab, text } from './diver';
 
 test('a scan that finds nothing times out, and Retry searches again', async ({ page }) => {
   const toggle = () =>
@@ -57,4 +58,37 @@ test('Supported Devices can be searched', async ({ page }) => {
   await page.getByLabel('Search').fill('divesystem atom');
   await expect(page.getByText('Sets clock')).toHaveCount(1);
   await expect(text(page, 'Ratio (DiveSystem)')).toBeVisible();
+});
+
+test('an export of over 200 dives shows progress, and Cancel shares nothing', async ({
+  page,
+  context,
+}) => {
+  test.slow();
+  const shared = [];
+  page.on('download', (file) => shared.push(file));
+  await page.addInitScript(SKIP_LATENCY);
+  await fillList(page, 250);
+  await button(page, 'Select').click();
+  await button(page, 'Select All').click();
+  await button(page, 'Export').click();
+  // Or the file would be written before Cancel could be pressed.
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 12 });
+  await button(page, 'Export UDDF').click();
+  await expect(page.getByRole('progressbar', { name: 'Writing the file' })).toBeVisible();
+  await button(page.getByRole('dialog'), 'Cancel').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+
+  await button(page, 'Export').click();
+  expect((await exportUddf(page)).xml.match(/<dive /g)).toHaveLength(255);
+  expect(shared).toHaveLength(1);
+});
+
+test("a dive's page gives its longest time to surface", async ({ page }) => {
+  await fillList(page);
+  await rows(page).last().click();
+  // 18.2 m with no stop, at the stand-in's 9 m a minute.
+  await expect(text(page, 'Longest time to surface').locator('..')).toContainText(/surface3 min$/);
 });

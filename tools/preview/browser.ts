@@ -6,3 +6,7 @@ export function chromiumPath(): string {
   if (!path) throw new Error('Put chromium on PATH, or its path in CHROMIUM');
   return path;
 }
+
+/** An init script that skips the stand-in's 4 ms a packet, for downloads of hundreds of dives. */
+export const SKIP_LATENCY = `{ const wait = setTimeout;
+  setTimeout = (action, ms, ...rest) => ms === 4 ? queueMicrotask(action) : wait(action, ms, ...rest) }`;
