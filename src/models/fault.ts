@@ -54,6 +54,17 @@ export function isFault(error: unknown, ...kinds: FaultKind[]): boolean {
   return error instanceof Fault && kinds.includes(error.kind);
 }
 
+/** Whether reading a record ends without a `bad-record`. */
+export function readsCleanly(read: () => unknown): boolean {
+  try {
+    read();
+    return true;
+  } catch (error) {
+    if (isFault(error, 'bad-record')) return false;
+    throw error;
+  }
+}
+
 export function toFault(error: unknown, kind: FaultKind = 'unexpected'): Fault {
   if (error instanceof Fault) return error;
   return new Fault(kind, error instanceof Error ? error.message : String(error));

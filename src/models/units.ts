@@ -1,8 +1,9 @@
 import type { Settings } from './settings';
 
-// Exact factors, for parsers whose records are imperial.
+// For parsers whose records are imperial.
 export const METRES_PER_FOOT = 0.3048;
 export const BAR_PER_PSI = 0.0689475729;
+export const LITRES_PER_CUBIC_FOOT = 28.3168;
 
 export function celsiusFromFahrenheit(fahrenheit: number): number {
   return (fahrenheit - 32) / 1.8;
@@ -23,7 +24,7 @@ export const DISPLAY_UNITS = {
   bar: { fromSi: (bar) => bar, decimals: 0 },
   psi: { fromSi: (bar) => bar * 14.5038, decimals: 0 },
   L: { fromSi: (litres) => litres, decimals: 1 },
-  cuft: { fromSi: (litres) => litres / 28.3168, decimals: 2 },
+  cuft: { fromSi: (litres) => litres / LITRES_PER_CUBIC_FOOT, decimals: 2 },
 } satisfies Record<string, DisplayUnit>;
 
 export type UnitName = keyof typeof DISPLAY_UNITS;

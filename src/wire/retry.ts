@@ -3,6 +3,9 @@ import { isFault, type FaultKind } from '@/models/fault';
 /** A lost, late or garbled packet: asking again can cure it. */
 export const HICCUPS: readonly FaultKind[] = ['no-answer', 'bad-reply'];
 
+/** Those and a refusal: all that can go wrong with one request on a link that still stands. */
+export const SETBACKS: readonly FaultKind[] = [...HICCUPS, 'refused'];
+
 export interface RetryPlan {
   /** In all, the first included. */
   tries: number;

@@ -3,16 +3,8 @@ import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import { secondsOf, wallClockAtOffset } from '@/models/wallClock';
 import { reparseIfDue } from '@/services/reparse';
 
-import {
-  changeParser,
-  expectInList,
-  hookedSql,
-  perdix,
-  rigWith,
-  SHORT,
-  storedDives,
-} from '../support/perdix';
-import { faultOf } from '../support/rig';
+import { changeParser, hookedSql, perdix, rigWith, SHORT, storedDives } from '../support/perdix';
+import { expectInList, faultOf } from '../support/rig';
 
 afterEach(() => void jest.restoreAllMocks());
 

@@ -1,9 +1,9 @@
-import { expect, jest } from '@jest/globals';
+import { jest } from '@jest/globals';
 
 import { shearwater } from '@/computers/shearwater';
 import { SimulatedShearwater } from '@/standin/shearwater/computer';
 
-import { asSortedHex, createRig } from './rig';
+import { createRig } from './rig';
 
 export const SHORT = { durationSec: 60 };
 
@@ -18,10 +18,6 @@ export async function pairedRig(count = 0, options = {}) {
   await rig.pair();
   await rig.restart();
   return rig;
-}
-
-export async function expectInList(rig, records = rig.computer.dives) {
-  expect(await rig.storedRecords()).toEqual(asSortedHex(records));
 }
 
 /** Oldest first. */

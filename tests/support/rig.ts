@@ -1,3 +1,5 @@
+import { expect } from '@jest/globals';
+
 import { Downloader } from '@/services/download/downloader';
 import { pair } from '@/services/pairing';
 import { StandInRadio } from '@/standin/standInRadio';
@@ -8,6 +10,9 @@ import { connectSqlite, IN_MEMORY } from '../../tools/node/sqlite';
 import { VirtualTimer } from '../../tools/node/virtualTimer';
 
 export const NOW = Date.UTC(2026, 5, 15, 10, 0, 0, 400);
+
+export const toPhone = ({ direction }) => direction === 'to-phone';
+export const toComputer = (packet) => !toPhone(packet);
 
 /** The app's real link, drivers, services and SQL, around one simulated computer on a virtual timer. */
 export async function createRig(computer, options: any = {}) {
@@ -94,6 +99,12 @@ export async function createRig(computer, options: any = {}) {
 
 export function asSortedHex(records) {
   return records.map(bytesToHex).sort();
+}
+
+/** The list holds exactly these records, and the phone broke no rule in getting them. */
+export async function expectInList(rig, records = rig.computer.dives) {
+  expect(await rig.storedRecords()).toEqual(asSortedHex(records));
+  expect(rig.radio.violations).toEqual([]);
 }
 
 /** The error that a promise rejects with. */

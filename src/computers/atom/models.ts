@@ -3,6 +3,7 @@ import { Fault } from '@/models/fault';
 import { hex } from '@/wire/bytes';
 
 import type { NameMatch, Product } from '../family';
+import { identityOf } from '../identity';
 
 /** Of `oceanic` or `pelagic`. Both keep their dives as the Oceanic Atom 2 did, hence this folder. */
 export interface AtomModel {
@@ -49,14 +50,13 @@ export function listProducts(models: readonly AtomModel[]): Product[] {
     .map(({ brand, product }) => ({ brand, model: product, supportsClockSet: false }));
 }
 
-export function identityOf(
+export function atomIdentity(
   family: string,
   { number, brand, product }: AtomModel,
   serial: string,
   firmware: string | null,
 ): Identity {
-  return {
-    key: `${family}:${number}:${serial}`,
+  return identityOf({
     family,
     modelNumber: number,
     brand,
@@ -64,5 +64,5 @@ export function identityOf(
     serial,
     firmware,
     supportsClockSet: false,
-  };
+  });
 }

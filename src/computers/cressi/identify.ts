@@ -6,6 +6,7 @@ import type { Characteristic } from '@/wire/gatt';
 import { retry } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
+import { identityOf } from '../identity';
 import { NAMEPLATE } from './formats';
 import { FIRMWARE, NAMEPLATE_TAIL, SERIAL_AND_MODEL } from './gatt';
 import { BRAND, FAMILY, MODELS } from './models';
@@ -37,8 +38,7 @@ export function toIdentity(nameplate: ByteReader): Identity {
   const model = MODELS.get(modelNumber);
   if (!model) throw new Fault('unsupported-model', `${BRAND} model ${modelNumber} is unknown`);
   const serial = String(nameplate.u32le(NAMEPLATE.serial));
-  return {
-    key: `${FAMILY}:${modelNumber}:${serial}`,
+  return identityOf({
     family: FAMILY,
     modelNumber,
     brand: BRAND,
@@ -46,5 +46,5 @@ export function toIdentity(nameplate: ByteReader): Identity {
     serial,
     firmware: (nameplate.u16le(NAMEPLATE.firmware) / 100).toFixed(2),
     supportsClockSet: false,
-  };
+  });
 }

@@ -1,6 +1,6 @@
 import { Fault } from '@/models/fault';
-import { bigEndian, joinBytes } from '@/wire/bytes';
-import { crc16Ccitt } from '@/wire/checksums';
+import { joinBytes } from '@/wire/bytes';
+import { crc16Ccitt, withCrc16Ccitt } from '@/wire/checksums';
 import type { PacketSource, WriteTarget } from '@/wire/gatt';
 import type { PacketQueue } from '@/wire/packetQueue';
 
@@ -31,8 +31,7 @@ export interface Reply {
 }
 
 export function toFrame(body: number[]): Uint8Array {
-  const checked = [START, body.length, ...body];
-  return joinBytes([checked, bigEndian(crc16Ccitt(checked), 2)]);
+  return withCrc16Ccitt([START, body.length, ...body]);
 }
 
 /** Skips all that does not begin like a reply to this command, late replies to others included. */

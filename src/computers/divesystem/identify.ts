@@ -1,6 +1,7 @@
 import type { Identity } from '@/models/device';
 import { Fault } from '@/models/fault';
 
+import { identityOf } from '../identity';
 import type { Channel } from './channel';
 import { FIRST_MODEL, productOf } from './models';
 
@@ -21,15 +22,14 @@ export async function identify(channel: Channel, tries?: number): Promise<Identi
   }
   const firmwareNumber = data.u32le(IDENTIFY.firmware);
   const serial = String(data.u32le(IDENTIFY.serial)).padStart(6, '0');
-  const identity = {
-    key: `${FAMILY}:${modelNumber}:${serial}`,
+  const identity = identityOf({
     family: FAMILY,
     modelNumber,
     ...productOf(modelNumber),
     serial,
     firmware: firmwareText(firmwareNumber),
     supportsClockSet: true,
-  };
+  });
   return { identity, firmwareNumber };
 }
 

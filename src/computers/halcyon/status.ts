@@ -2,6 +2,7 @@ import type { Identity } from '@/models/device';
 import { Fault } from '@/models/fault';
 import { PAIRING_TIMEOUT_MS } from '@/wire/wire';
 
+import { identityOf } from '../identity';
 import { REPLY_TIMEOUT_MS, type Channel } from './channel';
 import { acceptedBody, type Command } from './frames';
 import { BRAND, FAMILY, MODELS } from './models';
@@ -39,8 +40,7 @@ async function askStatus(channel: Channel): Promise<Status> {
   const model = MODELS.get(modelNumber);
   if (!model) throw new Fault('unsupported-model', `${BRAND} model ${modelNumber} is unknown`);
   const serial = String(status.u32le(STATUS.serial));
-  const identity = {
-    key: `${FAMILY}:${modelNumber}:${serial}`,
+  const identity = identityOf({
     family: FAMILY,
     modelNumber,
     brand: BRAND,
@@ -48,6 +48,6 @@ async function askStatus(channel: Channel): Promise<Status> {
     serial,
     firmware: status.slice(STATUS.firmware, 3).join('.'),
     supportsClockSet: true,
-  };
+  });
   return { identity, batteryVolts: status.u16le(STATUS.batteryMv) / 1000 || null };
 }

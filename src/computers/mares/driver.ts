@@ -1,7 +1,7 @@
-import type { Identity } from '@/models/device';
 import { Fault } from '@/models/fault';
 
 import type { DiveVisitor, Driver, DriverContext } from '../family';
+import { identityOf } from '../identity';
 import { Channel } from './channel';
 import { setClock } from './clock';
 import { FlashLogbook } from './flash/logbook';
@@ -30,8 +30,7 @@ export async function openDriver({ wire, advertisedName }: DriverContext): Promi
   const modelNumber = model?.number ?? (await objects.readModelNumber());
   const logbook: Logbook = variant === 'clip' ? new FlashLogbook(channel, modelNumber) : objects;
   const serial = await logbook.readSerial();
-  const identity: Identity = {
-    key: `${FAMILY}:${modelNumber}:${serial}`,
+  const identity = identityOf({
     family: FAMILY,
     modelNumber,
     brand: BRAND,
@@ -39,7 +38,7 @@ export async function openDriver({ wire, advertisedName }: DriverContext): Promi
     serial,
     firmware,
     supportsClockSet: variant !== 'clip',
-  };
+  });
 
   return {
     identity: () => identity,

@@ -1,12 +1,12 @@
 import type { RecordedTank } from '@/models/dive';
 import type { Sample } from '@/models/sample';
+import { LITRES_PER_CUBIC_FOOT } from '@/models/units';
 import type { ByteReader } from '@/wire/byteReader';
 
 /** How long a computer records at the surface before it ends the dive, unless that can be set. */
 export const USUAL_TIME_OUT_SEC = 180;
 
 const NO_TRANSMITTER = 36_000;
-const LITRES_PER_CUBIC_FOOT = 28.3168;
 const PSI_PER_ATMOSPHERE = 14.6959;
 
 interface TankSlot {

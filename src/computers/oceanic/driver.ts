@@ -3,7 +3,7 @@ import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex, sameBytes } from '@/wire/bytes';
 
 import { alignDown, BlockMemory } from '../atom/blockMemory';
-import { identityOf, requireModel, splitName } from '../atom/models';
+import { atomIdentity, requireModel, splitName } from '../atom/models';
 import { slotsBackFrom, walkLogbook } from '../atom/ringWalk';
 import type { DiveVisitor, Driver, DriverContext } from '../family';
 import { Channel } from './channel';
@@ -57,7 +57,12 @@ async function identify(
   if (model.memory.entrySize !== memory.entrySize) {
     throw new Fault('unsupported-model', 'The version and the model number disagree');
   }
-  const identity = identityOf(FAMILY, model, bytesToHex(nameplate.slice(2)), version.slice(9, 11));
+  const identity = atomIdentity(
+    FAMILY,
+    model,
+    bytesToHex(nameplate.slice(2)),
+    version.slice(9, 11),
+  );
 
   return {
     identity: () => identity,

@@ -1,7 +1,7 @@
 import { Fault } from '@/models/fault';
 import { bigEndian, hex } from '@/wire/bytes';
 import { byteSum } from '@/wire/checksums';
-import { HICCUPS, nullOn, retry } from '@/wire/retry';
+import { nullOn, retry, SETBACKS } from '@/wire/retry';
 import type { Timer } from '@/wire/timer';
 import { PAIRING_TIMEOUT_MS } from '@/wire/wire';
 
@@ -14,7 +14,6 @@ const REPLY_TIMEOUT_MS = 5000;
 const GREETING_TIMEOUT_MS = 3000;
 const READS_PER_UNLOCK = 49;
 const UNLOCK_LASTS_MS = 20_000;
-const ANY_OUTCOME = [...HICCUPS, 'refused'] as const;
 
 const UNLOCK = 0xe5;
 const VERSION: Command = {
@@ -38,7 +37,7 @@ export async function readVersion(channel: Channel): Promise<string> {
 
 /** The computer signals success with its refusal byte. */
 export async function leave(channel: Channel): Promise<void> {
-  await nullOn(ANY_OUTCOME, channel.ask(LEAVE));
+  await nullOn(SETBACKS, channel.ask(LEAVE));
 }
 
 /** A computer in transfer mode, kept unlocked. */
@@ -100,8 +99,8 @@ export class Session {
   /** It takes both commands, in this order. The next read shows whether they worked. */
   private async greetAgain(): Promise<void> {
     this.noteUnlock();
-    await nullOn(ANY_OUTCOME, this.channel.ask(VERSION));
-    await nullOn(ANY_OUTCOME, this.channel.ask(this.unlockCommand));
+    await nullOn(SETBACKS, this.channel.ask(VERSION));
+    await nullOn(SETBACKS, this.channel.ask(this.unlockCommand));
   }
 
   private noteUnlock(): void {

@@ -1,4 +1,4 @@
-import { Fault, isFault } from '@/models/fault';
+import { Fault, readsCleanly } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { isFilledWith, joinBytes, sameBytes } from '@/wire/bytes';
 
@@ -86,11 +86,5 @@ function hasHeaderMarks(record: ByteReader): boolean {
 }
 
 function parses(record: Uint8Array, modelNumber: number): boolean {
-  try {
-    parse(record, { modelNumber });
-    return true;
-  } catch (error) {
-    if (isFault(error, 'bad-record')) return false;
-    throw error;
-  }
+  return readsCleanly(() => parse(record, { modelNumber }));
 }

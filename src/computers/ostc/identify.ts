@@ -2,6 +2,7 @@ import type { Identity } from '@/models/device';
 import { ByteReader } from '@/wire/byteReader';
 
 import type { DriverContext } from '../family';
+import { identityOf } from '../identity';
 import { withRetries, type Channel, type Command } from './channel';
 import { firmwareText, readFirmware } from './firmware';
 import { BRAND, FAMILY, lineOf, modelNumberOf, productOf, type Hardware } from './models';
@@ -48,14 +49,16 @@ export async function identify(channel: Channel, context: DriverContext): Promis
   const hardware = await readHardware(channel);
   const modelNumber = modelNumberOf(hardware);
   const firmware = readFirmware(answer, IDENTITY.firmware, lineOf(modelNumber));
-  return {
-    key: `${FAMILY}:${firmware.line}:${serial}`,
-    family: FAMILY,
-    modelNumber,
-    brand: BRAND,
-    model: productOf(hardware, context.advertisedName, firmware.major),
-    serial,
-    firmware: firmwareText(firmware),
-    supportsClockSet: true,
-  };
+  return identityOf(
+    {
+      family: FAMILY,
+      modelNumber,
+      brand: BRAND,
+      model: productOf(hardware, context.advertisedName, firmware.major),
+      serial,
+      firmware: firmwareText(firmware),
+      supportsClockSet: true,
+    },
+    firmware.line,
+  );
 }

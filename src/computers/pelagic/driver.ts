@@ -1,7 +1,7 @@
 import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex } from '@/wire/bytes';
 
-import { identityOf, requireModel } from '../atom/models';
+import { atomIdentity, requireModel } from '../atom/models';
 import { walkLogbook } from '../atom/ringWalk';
 import type { Driver, DriverContext } from '../family';
 import { gainAdmission } from './admission';
@@ -27,7 +27,7 @@ export async function openDriver({ wire, pairing }: DriverContext): Promise<Driv
   const unlock = request('unlock', UNLOCK, model.unlockWith);
   await channel.withRetries(() => channel.expect(unlock, OUTCOME.goOn));
   const flash = new Flash(channel);
-  const identity = identityOf(FAMILY, model, await readSerial(flash), null);
+  const identity = atomIdentity(FAMILY, model, await readSerial(flash), null);
 
   return {
     identity: () => identity,

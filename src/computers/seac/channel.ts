@@ -1,7 +1,7 @@
 import { Fault, isFault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { hex } from '@/wire/bytes';
-import { HICCUPS, retry } from '@/wire/retry';
+import { HICCUPS, retry, SETBACKS } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 import { DATA, readReply, toFrame } from './framing';
@@ -72,7 +72,7 @@ export class Channel {
     if (command === this.unsettled && values.length > 0) await this.diveNumbers();
     this.unsettled = null;
     const recover = (): Promise<void> => this.wire.pause(PAUSE_MS);
-    return retry({ tries: TRIES, on: [...HICCUPS, 'refused', 'dive-gone'], recover }, async () => {
+    return retry({ tries: TRIES, on: [...SETBACKS, 'dive-gone'], recover }, async () => {
       try {
         await this.wire.send(DATA, command.label, toFrame(command.code, values));
         const reply = await readReply(this.wire, command.code, dataSize);

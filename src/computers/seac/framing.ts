@@ -1,6 +1,6 @@
 import { Fault, isFault } from '@/models/fault';
 import { bigEndian, joinBytes, sameBytes } from '@/wire/bytes';
-import { crc16Ccitt } from '@/wire/checksums';
+import { crc16Ccitt, withCrc16Ccitt } from '@/wire/checksums';
 import type { WriteTarget } from '@/wire/gatt';
 import type { Wire } from '@/wire/wire';
 
@@ -32,8 +32,7 @@ type Reply = { isAccepted: true; data: Uint8Array } | { isAccepted: false; reaso
 export function toFrame(command: number, values: number[]): Uint8Array {
   const argument = values.flatMap((value) => bigEndian(value, 4));
   const opening = openingOf(command, OPENING_SIZE + argument.length + CHECKSUM_SIZE);
-  const checked = [...opening, ...argument];
-  return joinBytes([checked, bigEndian(crc16Ccitt(checked), CHECKSUM_SIZE)]);
+  return withCrc16Ccitt([...opening, ...argument]);
 }
 
 /** The length leaves out the start byte. */

@@ -1,6 +1,7 @@
 import type { Identity } from '@/models/device';
 import { Fault } from '@/models/fault';
 
+import { identityOf } from '../identity';
 import type { Channel } from './channel';
 
 export const FAMILY = 'seac';
@@ -13,8 +14,7 @@ const SOFTWARE = { firmware: 0x14 };
 
 export async function identify(channel: Channel): Promise<Identity> {
   const serial = await readSerial(channel);
-  return {
-    key: `${FAMILY}:${TABLET}:${serial}`,
+  return identityOf({
     family: FAMILY,
     modelNumber: TABLET,
     brand: BRAND,
@@ -22,7 +22,7 @@ export async function identify(channel: Channel): Promise<Identity> {
     serial,
     firmware: firmwareText((await channel.softwareBlock()).u32le(SOFTWARE.firmware)),
     supportsClockSet: false,
-  };
+  });
 }
 
 /** Seac's other models answer this too, but download by other commands. */

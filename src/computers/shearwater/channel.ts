@@ -2,7 +2,7 @@ import { Fault, isFault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { bigEndian, hex, sameBytes } from '@/wire/bytes';
 import type { PacketQueue } from '@/wire/packetQueue';
-import { HICCUPS, nullOn } from '@/wire/retry';
+import { nullOn } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 import { FRAMINGS, readBody, toPackets, type Framing } from './framing';
@@ -20,9 +20,6 @@ const ACCEPTED = 0x40;
 const REFUSED = 0x7f;
 const FOUR_BYTE_ADDRESS_THREE_BYTE_SIZE = 0x34;
 const LEAVE_BLUETOOTH_MODE = [WRITE, 0x90, 0x20, 0x00];
-
-/** How a request fails on a link that is still up. */
-export const SETBACKS = [...HICCUPS, 'refused'] as const;
 
 export const PLAIN = 0x00;
 export const COMPRESSED = 0x10;

@@ -1,8 +1,8 @@
 import { Fault, isFault } from '@/models/fault';
-import { nullOn, retry } from '@/wire/retry';
+import { nullOn, retry, SETBACKS } from '@/wire/retry';
 import { phoneTime } from '@/wire/timer';
 
-import { SETBACKS, type Channel } from './channel';
+import { type Channel } from './channel';
 import { TERIC } from './models';
 
 const LOCAL_TIME = 0x9030;

@@ -1,8 +1,8 @@
 import { Fault, isFault } from '@/models/fault';
 import { bytesToHex, sameBytes } from '@/wire/bytes';
-import { HICCUPS, nullOn, retry } from '@/wire/retry';
+import { HICCUPS, nullOn, retry, SETBACKS } from '@/wire/retry';
 
-import { COMPRESSED, SETBACKS, type Channel } from './channel';
+import { COMPRESSED, type Channel } from './channel';
 import type { Slot } from './diveIndex';
 import { Expander } from './expander';
 import { checkByteHolds, expectedLength, startTimeBytes } from './rawRecord';

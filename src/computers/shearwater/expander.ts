@@ -4,7 +4,6 @@ import { MAX_TRANSFER_BYTES } from '@/wire/packetQueue';
 import { ROW_SIZE } from './layout';
 
 const LITERAL = 0x100;
-const LONGEST_RUN = 255;
 
 /**
  * Restores a record block by block. A 9-bit symbol is a byte, a run of zeros or the end mark, and
@@ -15,6 +14,8 @@ export class Expander {
   // A row of zeros in front stands in for the row before the first.
   private buffer = new Uint8Array(32 * 1024);
   private end = ROW_SIZE;
+  /** Up to here each row has been begun as a copy of the one before, so a run is only skipped. */
+  private copiedTo = ROW_SIZE;
 
   /** A view of what has been restored so far. */
   get record(): Uint8Array {
@@ -23,7 +24,7 @@ export class Expander {
 
   add(block: Uint8Array): void {
     if (block.length % 9 !== 0) throw new Fault('bad-reply', 'A block ends inside a symbol');
-    let { buffer, end } = this;
+    let { buffer, end, copiedTo } = this;
     for (let bit = 0, bits = block.length * 8; bit < bits; bit += 9) {
       const at = bit >> 3;
       const symbol = (((block[at] << 8) | block[at + 1]) >> (7 - (bit & 7))) & 0x1ff;
@@ -31,15 +32,15 @@ export class Expander {
         this.isComplete = true;
         break;
       }
-      if (end + LONGEST_RUN > buffer.length) buffer = this.grow();
-      if (symbol & LITERAL) {
-        buffer[end] = symbol ^ buffer[end - ROW_SIZE];
-        end++;
-      } else {
-        for (const stop = end + symbol; end < stop; end++) buffer[end] = buffer[end - ROW_SIZE];
+      end += symbol & LITERAL ? 1 : symbol;
+      for (; copiedTo < end; copiedTo += ROW_SIZE) {
+        if (copiedTo === buffer.length) buffer = this.grow();
+        buffer.copyWithin(copiedTo, copiedTo - ROW_SIZE, copiedTo);
       }
+      if (symbol & LITERAL) buffer[end - 1] ^= symbol;
     }
     this.end = end;
+    this.copiedTo = copiedTo;
   }
 
   private grow(): Uint8Array<ArrayBuffer> {

@@ -6,6 +6,7 @@ import { nullOn, retry } from '@/wire/retry';
 import { PAIRING_TIMEOUT_MS } from '@/wire/wire';
 
 import type { DriverContext } from '../family';
+import { identityOf } from '../identity';
 import { REPLY_TIMEOUT_MS, type Channel } from './channel';
 import { BRAND, FAMILY, modelByName, MODELS } from './models';
 
@@ -32,8 +33,7 @@ export async function identify(channel: Channel, context: DriverContext): Promis
   const remembered = context.remembered.find((identity) => identity.serial === serial);
   if (remembered) return remembered;
   const modelNumber = await readModelNumber(channel, context.advertisedName);
-  return {
-    key: `${FAMILY}:${modelNumber}:${serial}`,
+  return identityOf({
     family: FAMILY,
     modelNumber,
     brand: BRAND,
@@ -41,7 +41,7 @@ export async function identify(channel: Channel, context: DriverContext): Promis
     serial,
     firmware: await readFirmware(channel),
     supportsClockSet: true,
-  };
+  });
 }
 
 export async function readSerial(channel: Channel, tries = TRIES): Promise<string> {

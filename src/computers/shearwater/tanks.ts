@@ -18,7 +18,7 @@ export class TankLog {
   private readonly layout: Layout;
   private readonly version: number;
   private readonly firstSlot: number;
-  private readonly readings: TankReading[] = [];
+  private readonly readingsBySlot: Record<number, TankReading[]> = {};
 
   constructor(layout: Layout, version: number) {
     this.layout = layout;
@@ -43,8 +43,11 @@ export class TankLog {
   }
 
   listTanks(isLoop: boolean): RecordedTank[] {
-    const slots = [...new Set(this.readings.map((reading) => reading.tankIndex))].sort();
-    for (const reading of this.readings) reading.tankIndex = slots.indexOf(reading.tankIndex);
+    const slots = Object.keys(this.readingsBySlot).map(Number);
+    slots.forEach((slot, index) => {
+      if (index === slot) return;
+      for (const reading of this.readingsBySlot[slot]) reading.tankIndex = index;
+    });
     const goesByName = isLoop && slots.every((slot) => slot < DILUENT_SLOT);
     return slots.map((slot, index) => ({ index, role: this.roleOf(slot, goesByName) }));
   }
@@ -71,7 +74,8 @@ export class TankLog {
   private add(sample: Sample, slot: number, count: number): void {
     if (count === 0) return;
     const reading = { tankIndex: slot, bar: count * BAR_PER_COUNT };
-    this.readings.push(reading);
-    sample.tankPressures = sample.tankPressures.concat(reading);
+    (this.readingsBySlot[slot] ??= []).push(reading);
+    const earlier = sample.tankPressures;
+    sample.tankPressures = earlier.length === 0 ? [reading] : [...earlier, reading];
   }
 }

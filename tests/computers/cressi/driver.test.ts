@@ -6,12 +6,11 @@ import { SimulatedCressi } from '@/standin/cressi/computer';
 import { bytesToHex } from '@/wire/bytes';
 
 import { describeFamily } from '../../support/familySuite';
-import { asSortedHex, createRig, faultOf } from '../../support/rig';
+import { asSortedHex, createRig, faultOf, toComputer } from '../../support/rig';
 
 const SHORT = { durationSec: 60 };
 const BODY_AT = 26;
 const donatello = (count = 0, options = {}) => new SimulatedCressi(options).logDives(count, SHORT);
-const toComputer = ({ direction }) => direction === 'to-computer';
 const notified = ({ uuid }) => uuid.startsWith('6e400002');
 
 function recordCommands(rig, mishapFor = (_packet) => undefined) {

@@ -7,7 +7,7 @@ import { SimulatedDiveSystem } from '@/standin/divesystem/computer';
 import { bytesToHex } from '@/wire/bytes';
 
 import { describeFamily } from '../../support/familySuite';
-import { asSortedHex, createRig, faultOf, NOW } from '../../support/rig';
+import { asSortedHex, createRig, faultOf, NOW, toComputer, toPhone } from '../../support/rig';
 
 const APOS3 = { modelNumber: 0x23, firmware: 30_304_013, namePrefix: 'DS' } as const;
 const SET_CLOCK = 0x13;
@@ -15,8 +15,6 @@ const RECORDS = 0x7a;
 const BUSY = 0x60;
 const SHORT = { durationSec: 70 };
 const ratio = (count = 0, options = {}) => new SimulatedDiveSystem(options).logDives(count, SHORT);
-const toComputer = ({ direction }) => direction === 'to-computer';
-const toPhone = (packet) => !toComputer(packet);
 
 /** Fills with each frame that the phone sends from now on, in hex. */
 function tapWrites(rig) {

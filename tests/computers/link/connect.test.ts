@@ -3,8 +3,8 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { Fault } from '@/models/fault';
 import { pair } from '@/services/pairing';
 
-import { expectInList, pairedRig, perdix, rigWith } from '../../support/perdix';
-import { faultOf } from '../../support/rig';
+import { pairedRig, perdix, rigWith } from '../../support/perdix';
+import { expectInList, faultOf } from '../../support/rig';
 
 const OTHER = { serial: 'B0000002' };
 const noAnswer = () => new Fault('connect-failed', 'No answer');

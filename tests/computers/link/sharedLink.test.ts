@@ -4,15 +4,8 @@ import { Fault } from '@/models/fault';
 import { readDeviceStatus } from '@/services/deviceStatus';
 import { bytesToHex } from '@/wire/bytes';
 
-import {
-  changeDriver,
-  expectInList,
-  pairedRig,
-  perdix,
-  rigWith,
-  SHORT,
-} from '../../support/perdix';
-import { faultOf } from '../../support/rig';
+import { changeDriver, pairedRig, perdix, rigWith, SHORT } from '../../support/perdix';
+import { expectInList, faultOf } from '../../support/rig';
 
 afterEach(() => void jest.restoreAllMocks());
 

@@ -7,8 +7,8 @@ import { ByteReader } from '@/wire/byteReader';
 import { splitBytes } from '@/wire/bytes';
 
 import { fixture } from '../../support/parserSuite';
-import { createRig } from '../../support/rig';
-import { expectRecords, maresWith, SHORT, toPhone } from './support';
+import { createRig, toPhone } from '../../support/rig';
+import { expectRecords, maresWith, SHORT } from './support';
 
 const SMALL_END = 0x40000;
 const LARGE_END = 0x100000;

@@ -4,8 +4,8 @@ import { readDeviceStatus } from '@/services/deviceStatus';
 import { SimulatedMares } from '@/standin/mares/computer';
 
 import { describeFamily } from '../../support/familySuite';
-import { createRig, faultOf } from '../../support/rig';
-import { expectRecords, maresWith, toPhone } from './support';
+import { createRig, faultOf, toPhone } from '../../support/rig';
+import { expectRecords, maresWith } from './support';
 
 describeFamily('Mares Puck Pro on the clip', () => maresWith(0, 'Puck Pro'), {
   mtus: [185, 517, 23],

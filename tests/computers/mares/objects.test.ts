@@ -3,8 +3,8 @@ import { describe, expect, it } from '@jest/globals';
 import { joinBytes } from '@/wire/bytes';
 
 import { fixture } from '../../support/parserSuite';
-import { createRig } from '../../support/rig';
-import { expectRecords, maresWith, SHORT, toPhone } from './support';
+import { createRig, toPhone } from '../../support/rig';
+import { expectRecords, maresWith, SHORT } from './support';
 
 const isFullSegment = (packet) => toPhone(packet) && packet.bytes.length === 244;
 const timesOpened = (rig, name) => rig.link.connectionLog().split(`> open ${name}`).length - 1;

@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 
 import { realNdl } from '@/models/ndl';
 import { toProfile } from '@/models/profile';
-import { filled, word } from '@/standin/atom/fields';
+import { filled, word } from '@/standin/fields';
 import { joinBytes } from '@/wire/bytes';
 
 import { decodeDive, describeParser, fixture } from '../../support/parserSuite';

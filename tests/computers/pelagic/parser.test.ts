@@ -1,6 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
 
-import { word } from '@/standin/atom/fields';
+import { word } from '@/standin/fields';
 import { SimulatedPelagic } from '@/standin/pelagic/computer';
 import { joinBytes } from '@/wire/bytes';
 

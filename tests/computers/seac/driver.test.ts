@@ -7,7 +7,7 @@ import { SimulatedSeac } from '@/standin/seac/computer';
 import { bytesToHex } from '@/wire/bytes';
 
 import { describeFamily } from '../../support/familySuite';
-import { asSortedHex, createRig, faultOf } from '../../support/rig';
+import { createRig, expectInList, faultOf } from '../../support/rig';
 
 const RING_END = 0x200000;
 const NUMBERS = 0x1850;
@@ -15,11 +15,6 @@ const ADDRESS = 0x1851;
 const MEMORY = 0x1852;
 const SHORT = { durationSec: 120 };
 const tablet = (count = 0, options = {}) => new SimulatedSeac(options).logDives(count, SHORT);
-
-async function expectDives(rig, dives = rig.computer.dives) {
-  expect(await rig.storedRecords()).toEqual(asSortedHex(dives));
-  expect(rig.radio.violations).toEqual([]);
-}
 
 /** The codes that the computer is sent during a download on a new connection. */
 async function commandsOf(rig, mode) {
@@ -78,14 +73,14 @@ describe('seac: protocol', () => {
     const rig = await createRig(tablet(3));
     rig.computer.refuse = () => (rig.computer.commands.length % 3 ? 0x06 : undefined);
     await rig.download();
-    await expectDives(rig);
+    await expectInList(rig);
   });
 
   it.each([5600, 20_000])('L3: waits out reads of %i ms, and repeats nothing', async (ms) => {
     const slow = await createRig(tablet(2, { thinkingMs: ms }));
     const usual = await createRig(tablet(2));
     expect(await commandsOf(slow, 'full')).toEqual(await commandsOf(usual, 'full'));
-    await expectDives(slow);
+    await expectInList(slow);
   });
 
   it('gives the link up rather than start a second read', async () => {
@@ -106,7 +101,7 @@ describe('seac: protocol', () => {
       computer.refuse = () =>
         void (computer.thinkingMs = computer.commands.length === late ? 9000 : 200);
       expect(await rig.download()).toMatchObject({ state: 'done' });
-      await expectDives(rig);
+      await expectInList(rig);
     }
   });
 
@@ -117,7 +112,7 @@ describe('seac: protocol', () => {
     computer.refuse = () => void (computer.thinkingMs = computer.commands.length === 6 ? 45e3 : 0);
     expect(await rig.download()).toMatchObject({ error: { kind: 'no-answer' }, newCount: 1 });
     await rig.download('smart');
-    await expectDives(rig);
+    await expectInList(rig);
   });
 
   it('C5: fails when reads give back the command, as a cache does', async () => {
@@ -139,7 +134,7 @@ describe('seac: protocol', () => {
     const reads = (await commandsOf(rig, 'full')).filter((command) => command === MEMORY);
     const size = rig.computer.dives.reduce((sum, dive) => sum + dive.length, 0);
     expect(reads.length).toBeLessThanOrEqual(Math.ceil(size / 2048) + 3);
-    await expectDives(rig);
+    await expectInList(rig);
   });
 });
 
@@ -156,7 +151,7 @@ describe('seac: the ring', () => {
       minutes.forEach((length) => computer.logDives(1, { durationSec: 60 * length }));
       const rig = await createRig(computer);
       await rig.download();
-      await expectDives(rig);
+      await expectInList(rig);
       await rig.close();
     });
     const straddlingHeader = { rowsBeforeSeam: 1, paddingRows: 0, minutes: [2] };
@@ -169,7 +164,7 @@ describe('seac: the ring', () => {
   it('D7: counts the dives that newer ones have overwritten', async () => {
     const rig = await createRig(quarters(7));
     expect(await rig.download()).toMatchObject({ newCount: 4, goneCount: 3, unreadableCount: 0 });
-    await expectDives(rig, rig.computer.dives.slice(3));
+    await expectInList(rig, rig.computer.dives.slice(3));
   });
 
   it('D7: knows an overwritten dive by its rows when the newest length is unknown', async () => {
@@ -182,14 +177,14 @@ describe('seac: the ring', () => {
     const rig = await createRig(tablet(3));
     rig.computer.dives.splice(1, 1);
     expect(await rig.download()).toMatchObject({ newCount: 2, goneCount: 1 });
-    await expectDives(rig);
+    await expectInList(rig);
   });
 
   it('D8: goes on past a number that has the address of the next dive', async () => {
     const rig = await createRig(tablet(4));
     rig.computer.unwritten.add(rig.computer.dives[2]);
     expect(await rig.download()).toMatchObject({ newCount: 3, goneCount: 1 });
-    await expectDives(rig, rig.computer.dives.toSpliced(2, 1));
+    await expectInList(rig, rig.computer.dives.toSpliced(2, 1));
   });
 
   it.each([0, 1, 2])('D8: goes on past the damaged header of dive %i', async (damaged) => {
@@ -197,7 +192,7 @@ describe('seac: the ring', () => {
     const { dives } = rig.computer;
     dives[damaged][0x44] ^= 0x40;
     expect(await rig.download()).toMatchObject({ newCount: 2, unreadableCount: 1 });
-    await expectDives(rig, dives.toSpliced(damaged, 1));
+    await expectInList(rig, dives.toSpliced(damaged, 1));
   });
 
   it('D8: calls a dive damaged whose count runs into the next', async () => {
@@ -224,6 +219,6 @@ describe('seac: the ring', () => {
     for (let number = 1; number <= count; number++) rig.goDiving(1, { ...SHORT, number });
     expect(await rig.download('smart')).toMatchObject({ newCount: count });
     expect(await rig.download('full')).toMatchObject({ newCount: 0, skippedCount: count });
-    await expectDives(rig, [...earlier, ...rig.computer.dives]);
+    await expectInList(rig, [...earlier, ...rig.computer.dives]);
   });
 });

@@ -7,12 +7,11 @@ import { bytesToHex, hexToBytes } from '@/wire/bytes';
 
 import { describeFamily } from '../../support/familySuite';
 import { fixture } from '../../support/parserSuite';
-import { asSortedHex, createRig, faultOf } from '../../support/rig';
+import { asSortedHex, createRig, faultOf, toComputer } from '../../support/rig';
 
 const SHORT = { durationSec: 60 };
 const perdix = (count = 0) => new SimulatedShearwater().logDives(count, SHORT);
 const teric = () => new SimulatedShearwater({ modelNumber: 8, advertisedName: 'Teric' });
-const toComputer = ({ direction }) => direction === 'to-computer';
 const isRequest = (start) => (packet) =>
   toComputer(packet) && bytesToHex(packet.bytes.subarray(6)).startsWith(start);
 const isClose = isRequest('37');

@@ -4,14 +4,8 @@ import { reparseIfDue } from '@/services/reparse';
 import { writeUddf } from '@/services/uddf/writeUddf';
 import { bytesToHex } from '@/wire/bytes';
 
-import {
-  changeDriver,
-  expectInList,
-  perdix,
-  rigWith,
-  SHORT,
-  storedDives,
-} from '../../support/perdix';
+import { changeDriver, perdix, rigWith, SHORT, storedDives } from '../../support/perdix';
+import { expectInList } from '../../support/rig';
 import { readUddf } from '../../support/uddf';
 import { jobFor } from '../uddf/exporting';
 

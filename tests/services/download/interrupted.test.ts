@@ -4,8 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { connectSqlite } from '../../../tools/node/sqlite';
-import { expectInList, hookedSql, pairedRig, rigWith, SHORT } from '../../support/perdix';
-import { asSortedHex, createRig, faultOf } from '../../support/rig';
+import { hookedSql, pairedRig, rigWith, SHORT } from '../../support/perdix';
+import { asSortedHex, createRig, expectInList, faultOf } from '../../support/rig';
 
 afterEach(() => void jest.restoreAllMocks());
 

@@ -1,4 +1,4 @@
-import { Fault, isFault } from '@/models/fault';
+import { Fault, readsCleanly } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { asciiBytes } from '@/wire/bytes';
 import { crc16 } from '@/wire/checksums';
@@ -90,11 +90,5 @@ function badBlock(at: number, flaw: string): Fault {
 
 export function isProfileSound(record: ByteReader): boolean {
   const forEach = isSession(record) ? forEachSessionBlock : forEachScubaBlock;
-  try {
-    forEach(findProfile(record), () => undefined);
-    return true;
-  } catch (error) {
-    if (isFault(error, 'bad-record')) return false;
-    throw error;
-  }
+  return readsCleanly(() => forEach(findProfile(record), () => undefined));
 }

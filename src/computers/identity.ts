@@ -1,0 +1,12 @@
+import type { Identity } from '@/models/device';
+
+/**
+ * Stored dives are tied to the key, so its form must never change. A family whose model number can
+ * change with the firmware gives something steadier as the kind.
+ */
+export function identityOf(
+  facts: Omit<Identity, 'key'>,
+  kind: number | string = facts.modelNumber,
+): Identity {
+  return { key: `${facts.family}:${kind}:${facts.serial}`, ...facts };
+}
