@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import parser from '../src/config/parserVersion.json';
 import { SKIP_LATENCY } from '../tools/preview/browser';
 import { button, control, exportUddf, fillList, rows, tab, text } from './diver';
 
@@ -91,4 +92,11 @@ test("a dive's page gives its longest time to surface", async ({ page }) => {
   await rows(page).last().click();
   // 18.2 m with no stop, at the stand-in's 9 m a minute.
   await expect(text(page, 'Longest time to surface').locator('..')).toContainText(/surface3 min$/);
+});
+
+test('the build carries the current parser version', async ({ page }) => {
+  const script = page.waitForResponse(/entry-.*\.js$/);
+  await page.goto('/');
+  const [, built] = /parserVersion\\":(\d+)/.exec(await (await script).text());
+  expect(Number(built)).toBe(parser.parserVersion);
 });
