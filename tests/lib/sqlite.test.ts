@@ -13,12 +13,17 @@ jest.mock('expo-sqlite', () => ({
     const database = new (jest.requireActual('node-sqlite3-wasm').Database)();
     return {
       execAsync: async (statements) => database.exec(statements),
-      getAllAsync: async (query, values) => database.all(query, values),
       async prepareAsync(source) {
         mockPrepared.push(source);
         const statement = database.prepare(source);
         return {
-          executeAsync: async (values) => statement.run(values),
+          async executeAsync(values) {
+            const rows = statement.all(values);
+            return {
+              ...database.get('SELECT changes() AS changes'),
+              getAllAsync: async () => rows,
+            };
+          },
           finalizeAsync: async () => statement.finalize(),
         };
       },
