@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -11,12 +11,15 @@ import { DeviceChips } from './DeviceChips';
 import { DiveMenu } from './DiveMenu';
 import { DiveRow } from './DiveRow';
 
+const ROWS_ON_SCREEN = 7;
+
 function openDive({ id }: DiveListItem): void {
   router.navigate({ pathname: '/dive/[id]', params: { id } });
 }
 
 export function DiveList(): ReactElement {
-  const shown = useLibrary((library) => library.shown);
+  // Deferred, so that React draws a screenful of new rows in slices.
+  const shown = useDeferredValue(useLibrary((library) => library.shown));
   const [menuDive, setMenuDive] = useState<DiveListItem | null>(null);
   return (
     <>
@@ -26,6 +29,7 @@ export function DiveList(): ReactElement {
         keyExtractor={(dive) => dive.id}
         renderItem={({ item }) => <DiveRow dive={item} onOpen={openDive} onMenu={setMenuDive} />}
         ListHeaderComponent={ListHeading}
+        initialNumToRender={ROWS_ON_SCREEN}
         windowSize={3}
         contentContainerStyle={{ padding: 20 }}
       />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabHeader } from '@/components/Header';
@@ -13,7 +13,8 @@ import { select, useSelection } from '@/stores/selection';
 
 export function DivesScreen(): ReactElement {
   const { t } = useTranslation();
-  const isEmpty = useLibrary((library) => library.dives.length === 0);
+  // Deferred, as the list's rows are.
+  const isEmpty = useDeferredValue(useLibrary((library) => library.dives.length === 0));
   const isSelecting = useSelection((selection) => selection.isActive);
   if (isEmpty) {
     return (
