@@ -50,7 +50,9 @@ export class ByteReader {
   }
 
   u32le(at: number): number {
-    return this.u16le(at) + this.u16le(at + 2) * 0x10000;
+    const { bytes } = this;
+    if (!(at >= 0 && at + 4 <= this.length)) this.cutShort(at + 4);
+    return (bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16) | (bytes[at + 3] << 24)) >>> 0;
   }
 
   u32be(at: number): number {
