@@ -41,6 +41,13 @@ describe('store: dives and devices', () => {
     expect(await Promise.all(tables.map((table) => countOf(rig, table)))).toEqual([2, 2, 2, 1, 3]);
   });
 
+  it('lists dives and devices without reading a sample or a record', async () => {
+    const rig = await filledRig();
+    await rig.sql.exec('DROP TABLE dive_samples; DROP TABLE dive_records');
+    expect(await rig.store.dives.list()).toHaveLength(3);
+    expect(await rig.store.devices.list()).toMatchObject([{ diveCount: 3 }]);
+  });
+
   it('takes 40,000 ids at once, past the limit on SQL variables', async () => {
     const rig = await filledRig();
     const numbers = 'WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n LIMIT 20000)';
