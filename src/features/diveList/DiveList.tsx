@@ -6,6 +6,7 @@ import { FlatList, View } from 'react-native';
 import { PageTitle } from '@/components/Page';
 import type { DiveListItem } from '@/models/dive';
 import { useLibrary } from '@/stores/library';
+import { useSelection } from '@/stores/selection';
 
 import { DeviceChips } from './DeviceChips';
 import { DiveMenu } from './DiveMenu';
@@ -18,14 +19,16 @@ function openDive({ id }: DiveListItem): void {
 }
 
 export function DiveList(): ReactElement {
-  // Deferred, so that React draws a screenful of new rows in slices.
-  const shown = useDeferredValue(useLibrary((library) => library.shown));
+  const shown = useLibrary((library) => library.shown);
+  const isSelecting = useSelection((selection) => selection.isActive);
+  // React draws deferred rows in slices. In select mode, one that lingered could be ticked unseen.
+  const deferred = useDeferredValue(shown);
   const [menuDive, setMenuDive] = useState<DiveListItem | null>(null);
   return (
     <>
       {/* Not FlashList: filled while another screen hides it, that draws every row. */}
       <FlatList
-        data={shown}
+        data={isSelecting ? shown : deferred}
         keyExtractor={(dive) => dive.id}
         renderItem={({ item }) => <DiveRow dive={item} onOpen={openDive} onMenu={setMenuDive} />}
         ListHeaderComponent={ListHeading}
