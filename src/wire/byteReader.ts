@@ -1,5 +1,7 @@
 import { Fault } from '@/models/fault';
 
+import { fromBcd } from './bytes';
+
 type Subject = 'record' | 'reply';
 
 /** Bounds-checked reads at offsets. Running off the end is a `bad-record` or a `bad-reply`. */
@@ -63,10 +65,8 @@ export class ByteReader {
     return this.u32be(at) | 0;
   }
 
-  /** Two decimal digits in a byte. */
   bcd(at: number, mask = 0xff): number {
-    const value = this.u8(at) & mask;
-    return (value >> 4) * 10 + (value & 0x0f);
+    return fromBcd(this.u8(at) & mask);
   }
 
   /** A view, not a copy. */

@@ -37,6 +37,11 @@ export function bigEndian(value: number, size: number): number[] {
   return littleEndian(value, size).reverse();
 }
 
+/** Two decimal digits in a byte. */
+export function fromBcd(byte: number): number {
+  return (byte >> 4) * 10 + (byte & 0x0f);
+}
+
 export function asciiBytes(text: string): Uint8Array {
   return new TextEncoder().encode(text);
 }

@@ -6,6 +6,9 @@ export const HICCUPS: readonly FaultKind[] = ['no-answer', 'bad-reply'];
 /** Those and a refusal: all that can go wrong with one request on a link that still stands. */
 export const SETBACKS: readonly FaultKind[] = [...HICCUPS, 'refused'];
 
+/** Hiccups and a lost link: all that leaves a request without an answer. */
+export const SILENCES: readonly FaultKind[] = [...HICCUPS, 'link-lost'];
+
 export interface RetryPlan {
   /** In all, the first included. */
   tries: number;

@@ -1,6 +1,6 @@
 import { Fault, isFault, stopIfCancelled, toFault } from '@/models/fault';
 import type { Radio } from '@/wire/gatt';
-import { HICCUPS, nullOn } from '@/wire/retry';
+import { nullOn, SILENCES } from '@/wire/retry';
 import { createSerialQueue } from '@/wire/serialQueue';
 import type { Cancel, Timer } from '@/wire/timer';
 import { Trace } from '@/wire/trace';
@@ -22,7 +22,6 @@ import { Scanner } from './scanner';
 const IDLE_CLOSE_MS = 120_000;
 // Long enough for a computer to fall asleep, or for a clip to be moved to another one.
 const RECHECK_AFTER_MS = 2000;
-const SILENCES = [...HICCUPS, 'link-lost'] as const;
 
 export interface RadioLinkParts {
   radio: Radio;

@@ -1,5 +1,6 @@
 import type { CalendarTime } from '@/models/wallClock';
 import type { ByteReader } from '@/wire/byteReader';
+import { fromBcd } from '@/wire/bytes';
 
 import { bits, type Field, type SampleFormat } from '../atom/sampleFormat';
 
@@ -62,10 +63,6 @@ function minutes(field: Field): Pick<SampleFormat, 'ndlMin' | 'stopMin'> {
   return { ndlMin: field, stopMin: field };
 }
 
-function bcd(byte: number): number {
-  return byte - 6 * (byte >> 4);
-}
-
 // The number is the sample's size.
 const WRIST_8: SampleFormat = {
   size: 8,
@@ -81,7 +78,8 @@ const WRIST_16_MARKED: SampleFormat = { ...WRIST_16, bookmark: bits(12, 7, 7) };
 
 const WRIST_16_STAMPED: SampleFormat = {
   ...WRIST_16,
-  stampSec: (bytes, at) => (bytes[at + 1] & 0x0f) * 3600 + bcd(bytes[at]) * 60 + bcd(bytes[at + 2]),
+  stampSec: (bytes, at) =>
+    (bytes[at + 1] & 0x0f) * 3600 + fromBcd(bytes[at]) * 60 + fromBcd(bytes[at + 2]),
 };
 
 const CONSOLE_8: SampleFormat = {

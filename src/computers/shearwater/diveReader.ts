@@ -1,6 +1,6 @@
 import { Fault, isFault } from '@/models/fault';
 import { bytesToHex, sameBytes } from '@/wire/bytes';
-import { HICCUPS, nullOn, retry, SETBACKS } from '@/wire/retry';
+import { HICCUPS, nullOn, retry, SETBACKS, SILENCES } from '@/wire/retry';
 
 import { COMPRESSED, type Channel } from './channel';
 import type { Slot } from './diveIndex';
@@ -47,7 +47,7 @@ export class DiveReader {
       report(record.length / expectedLength(record, slot.durationSec));
     }
     // The record is whole by now. Whatever goes wrong here, the next Open meets it.
-    await nullOn([...HICCUPS, 'link-lost'], this.channel.closeTransfer());
+    await nullOn(SILENCES, this.channel.closeTransfer());
     return expander.record;
   }
 
