@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import palette from './src/config/palette.json';
 import { parserVersion } from './src/config/parserVersion.json';
-import { app } from './src/locales/en.json';
+import { app } from './src/locales/en/app.json';
 
 const APP_ID = 'example.divecomputerexport';
 

@@ -5,8 +5,8 @@ import type { Identity } from '@/models/device';
  * change with the firmware gives something steadier as the kind.
  */
 export function identityOf(
-  facts: Omit<Identity, 'key'>,
-  kind: number | string = facts.modelNumber,
+  parts: Omit<Identity, 'key'>,
+  kind: number | string = parts.modelNumber,
 ): Identity {
-  return { key: `${facts.family}:${kind}:${facts.serial}`, ...facts };
+  return { key: `${parts.family}:${kind}:${parts.serial}`, ...parts };
 }

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import en from '@/locales/en.json';
+import { en } from '@/locales/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

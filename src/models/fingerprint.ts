@@ -9,14 +9,14 @@ export interface DiveEntry {
    * with one fingerprint. It must not hold anything that can change later: a slot, a firmware
    * version, a number that the diver can edit.
    */
-  facts: string;
+  tiebreaker: string;
 }
 
-export function entryKey({ fingerprint, facts }: DiveEntry): string {
-  return `${fingerprint}/${facts}`;
+export function entryKey({ fingerprint, tiebreaker }: DiveEntry): string {
+  return `${fingerprint}/${tiebreaker}`;
 }
 
 /** For a dive whose fingerprint another dive of the same computer already has. */
-export function distinctFingerprint({ fingerprint, facts }: DiveEntry): string {
-  return `${fingerprint}-${digest(facts)}`;
+export function distinctFingerprint({ fingerprint, tiebreaker }: DiveEntry): string {
+  return `${fingerprint}-${digest(tiebreaker)}`;
 }

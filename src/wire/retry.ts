@@ -1,18 +1,18 @@
 import { isFault, type FaultKind } from '@/models/fault';
 
 /** A lost, late or garbled packet: asking again can cure it. */
-export const HICCUPS: readonly FaultKind[] = ['no-answer', 'bad-reply'];
+export const REPLY_FAULTS: readonly FaultKind[] = ['no-answer', 'bad-reply'];
 
 /** Those and a refusal: all that can go wrong with one request on a link that still stands. */
-export const SETBACKS: readonly FaultKind[] = [...HICCUPS, 'refused'];
+export const REPLY_FAULTS_OR_REFUSAL: readonly FaultKind[] = [...REPLY_FAULTS, 'refused'];
 
-/** Hiccups and a lost link: all that leaves a request without an answer. */
-export const SILENCES: readonly FaultKind[] = [...HICCUPS, 'link-lost'];
+/** Those and a lost link: all that leaves a request without an answer. */
+export const REPLY_FAULTS_OR_LINK_LOSS: readonly FaultKind[] = [...REPLY_FAULTS, 'link-lost'];
 
 export interface RetryPlan {
   /** In all, the first included. */
   tries: number;
-  /** The faults worth another try; `HICCUPS` if left out. */
+  /** The faults worth another try; `REPLY_FAULTS` if left out. */
   on?: readonly FaultKind[];
   /** Runs between tries, typically to wait for quiet and drop stale input. */
   recover?: (failedTries: number) => Promise<unknown>;
@@ -20,7 +20,7 @@ export interface RetryPlan {
 
 /** `attempt` is told how many tries have failed before it. */
 export async function retry<Result>(
-  { tries, on = HICCUPS, recover }: RetryPlan,
+  { tries, on = REPLY_FAULTS, recover }: RetryPlan,
   attempt: (failedTries: number) => Promise<Result>,
 ): Promise<Result> {
   for (let failedTries = 0; ; failedTries++) {

@@ -22,7 +22,7 @@ describe('completeDive', () => {
     { depthM: 0, tempC: 35 },
   );
 
-  it('T2: derives depths and temperatures from the dive, not from its surface tail', () => {
+  it('derives depths and temperatures from the dive, not from its surface tail', () => {
     expect(complete({ samples: DIVE })).toMatchObject({
       durationSec: 30,
       rawDurationSec: 40,

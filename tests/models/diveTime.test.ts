@@ -12,7 +12,7 @@ function timeOf(legs, rawDurationSec, more = {}) {
   return diveTimeSec({ startTime: '', mode: 'oc', rawDurationSec, samples, ...more });
 }
 
-describe('T2: dive time', () => {
+describe('dive time', () => {
   const WITH_TAIL = [
     [4704, 18],
     [5304, 0.3],

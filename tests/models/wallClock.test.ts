@@ -11,7 +11,7 @@ describe('wall clock', () => {
     [345, '+05:45'],
     [-210, '-03:30'],
     [840, '+14:00'],
-  ])('T1: attaches an offset of %j without moving the time', (offsetMin, suffix) => {
+  ])('attaches an offset of %j without moving the time', (offsetMin, suffix) => {
     const time = wallClock(secondsOf(LATE), offsetMin);
     expect([time, dateOf(time), timeOf(time)]).toEqual([
       `2024-02-29T23:59:00${suffix}`,
@@ -20,7 +20,7 @@ describe('wall clock', () => {
     ]);
   });
 
-  it('T1: moves a UTC time to its zone, across midnight', () => {
+  it('moves a UTC time to its zone, across midnight', () => {
     expect(wallClockAtOffset(secondsOf(LATE), 345)).toBe('2024-03-01T05:44:00+05:45');
   });
 

@@ -55,7 +55,7 @@ describe('reparse', () => {
     expect(parse).not.toHaveBeenCalled();
   });
 
-  it('D8: adds a record that now parses, without the computer, and not twice', async () => {
+  it('adds a record that now parses, without the computer, and not twice', async () => {
     const rig = await savedByOldParser(5, {}, failOn(3));
     expect(await durations(rig)).toHaveLength(5);
     await upgrade(rig);
@@ -110,7 +110,7 @@ describe('reparse: time', () => {
     return abroad;
   }
 
-  it('T1: keeps a wall time in a summer-time gap, in the repeated hour and at 23:59', async () => {
+  it('keeps a wall time in a summer-time gap, in the repeated hour and at 23:59', async () => {
     const times = ['2025-03-09T02:30:00', '2025-11-02T01:30:00', '2025-12-31T23:59:00'];
     const rig = await rigWith(0, { utcOffsetMin: 480 });
     times.forEach((time) => rig.goDiving(1, { ...SHORT, startSec: Date.parse(`${time}Z`) / 1000 }));
@@ -121,7 +121,7 @@ describe('reparse: time', () => {
     [480, '2025-03-14T17:30:00+08:00'],
     [345, '2025-03-14T15:15:00+05:45'],
     [0, '2025-03-14T09:30:00+00:00'],
-  ])("T1: gives a log in bare UTC the phone's offset of %i once", async (utcOffsetMin, time) => {
+  ])("gives a log in bare UTC the phone's offset of %i once", async (utcOffsetMin, time) => {
     const utcSec = secondsOf({ year: 2025, month: 3, day: 14, hour: 9, minute: 30 });
     changeParser((dive, context) => ({
       ...dive,

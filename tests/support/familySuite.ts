@@ -32,7 +32,7 @@ export function describeFamily(
     createRig(create().logDives(count, SHORT), { mtu, ...options });
 
   describe(`${title}: downloads`, () => {
-    it.each(mtus)('C4: gives the same records at an MTU of %i', async (granted) => {
+    it.each(mtus)('gives the same records at an MTU of %i', async (granted) => {
       const rig = await createRig(create().logDives(4), { mtu: granted });
       const fractions = [];
       const onChange = ({ state, progressPct }) =>
@@ -74,7 +74,7 @@ export function describeFamily(
       await expectInList(rig);
     });
 
-    it('L2: resumes after a lost link with less traffic than starting over', async () => {
+    it('resumes after a lost link with less traffic than starting over', async () => {
       const rig = await createRig(create().logDives(8), { mtu });
       const whole = await countPackets(await createRig(create().logDives(8), { mtu }));
       await rig.pair();
@@ -100,7 +100,7 @@ export function describeFamily(
       expect(rig.radio.violations).toEqual([]);
     });
 
-    it('T3: sets the clock to the local time and reports a refusal, or has no such command', async () => {
+    it('sets the clock to the local time and reports a refusal, or has no such command', async () => {
       const rig = await rigWith(0, { utcOffsetMin: -210 });
       const device = await rig.pair();
       rig.computer.refusesClock = true;
@@ -114,7 +114,7 @@ export function describeFamily(
     });
   });
 
-  describe(`${title}: L3 fault sweep`, () => {
+  describe(`${title}: fault sweep`, () => {
     /** Either the very same dives, or a clean failure that one Retry completes. */
     async function expectSameDivesOrCleanFailure(rig, place) {
       const session = await rig.download('full');

@@ -58,7 +58,7 @@ describe('bytes', () => {
     fc.assert(property, { seed: 3 });
   });
 
-  it('D7: reads a dive that wraps in the middle, with no read across the seam', async () => {
+  it('reads a dive that wraps in the middle, with no read across the seam', async () => {
     const memory = Uint8Array.from({ length: 40 }, (_, at) => at);
     const ring = new Ring(10, 20);
     const bytes = await ring.read(ring.move(12, -5), 5, async (at, n) => memory.slice(at, at + n));

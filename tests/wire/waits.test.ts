@@ -40,7 +40,7 @@ describe('waits', () => {
     expect(await waits.within(null, start)).toBe('sent');
   });
 
-  it('L1: gives a time-out that was frozen with the app its time again', async () => {
+  it('gives a time-out that was frozen with the app its time again', async () => {
     const { timer, queue } = setUp();
     const waiting = kindOf(queue.next(5000));
     timer.suspend(60_000);
@@ -49,7 +49,7 @@ describe('waits', () => {
 });
 
 describe('packet queue', () => {
-  it('L4: keeps the order and boundaries of 5,000 packets from one tick', async () => {
+  it('keeps the order and boundaries of 5,000 packets from one tick', async () => {
     const { queue } = setUp();
     const sent = Array.from({ length: 5000 }, (_, at) => new Uint8Array(1 + (at % 20)).fill(at));
     const first = queue.next(1000);
@@ -59,14 +59,14 @@ describe('packet queue', () => {
     expect(received.map(String)).toEqual(sent.map(String));
   });
 
-  it('L1: measures silence, not total time, and keeps the rest of a packet', async () => {
+  it('measures silence, not total time, and keeps the rest of a packet', async () => {
     const { queue, arrive } = setUp();
     [4000, 8000, 12_000].forEach((ms, at) => arrive(ms, at, at));
     expect([...(await queue.bytes(5, 5000))]).toEqual([0, 0, 1, 1, 2]);
     expect([...(await queue.next(5000))]).toEqual([2]);
   });
 
-  it('L3: drops late replies until the line is quiet', async () => {
+  it('drops late replies until the line is quiet', async () => {
     const { queue, arrive } = setUp();
     [200, 400, 800].forEach((ms) => arrive(ms, ms / 100));
     await queue.waitForQuiet(300);
@@ -89,7 +89,7 @@ describe('retry', () => {
     ['bad-reply', 3],
     ['link-lost', 1],
     ['cancelled', 1],
-  ] as const)('L3: gives %s %i tries, with a recovery between them', async (kind, tries) => {
+  ] as const)('gives %s %i tries, with a recovery between them', async (kind, tries) => {
     const attempt = jest.fn(() => Promise.reject(new Fault(kind, 'Failed')));
     const recover = jest.fn(async () => {});
     expect(await kindOf(retry({ tries: 3, recover }, attempt))).toBe(kind);

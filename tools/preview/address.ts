@@ -1,2 +1,2 @@
 export const PREVIEW_FOLDER = 'dist/web';
-export const PREVIEW_URL = 'http://127.0.0.1:8123';
+export const PREVIEW_URL = `http://127.0.0.1:${process.env.PREVIEW_PORT ?? 8123}`;

@@ -104,7 +104,7 @@ async function chooseDives(logbook: Logbook, visitor: DiveVisitor): Promise<List
     spannedBytes += size + (newerStart === null ? 0 : profiles.distance(end, newerStart));
     newerStart = start;
     // The entry holds its profile's address, so two dives of the same minute still differ.
-    const dive = { fingerprint: bytesToHex(entry), facts: '' };
+    const dive = { fingerprint: bytesToHex(entry), tiebreaker: '' };
     const verdict = visitor.decide(dive);
     if (verdict === 'stop') break;
     if (verdict === 'pass') continue;

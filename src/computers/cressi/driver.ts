@@ -62,7 +62,7 @@ function listDives(index: Uint8Array, { entrySize, startInEntry }: IndexLayout):
     if (number === 0) break;
     const fingerprint = bytesToHex(entry.slice(startInEntry, START_SIZE));
     // Every format has these two. The body's size shrinks when its profile is overwritten.
-    dives.push({ fingerprint, facts: `${number}.${entry.u8(ENTRY.mode)}`, number, entry });
+    dives.push({ fingerprint, tiebreaker: `${number}.${entry.u8(ENTRY.mode)}`, number, entry });
   }
   return dives;
 }

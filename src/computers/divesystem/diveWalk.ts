@@ -51,7 +51,7 @@ export async function walkDives(
 function toEntry(summary: ByteReader): DiveEntry {
   return {
     fingerprint: bytesToHex(summary.slice(SUMMARY.start, 4)),
-    facts: `${summary.u16le(SUMMARY.recordCount)}:${summary.u16le(SUMMARY.maxDepth)}`,
+    tiebreaker: `${summary.u16le(SUMMARY.recordCount)}:${summary.u16le(SUMMARY.maxDepth)}`,
   };
 }
 

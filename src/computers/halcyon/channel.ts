@@ -1,7 +1,7 @@
 import { Fault, isFault } from '@/models/fault';
 import type { PacketSource, WriteTarget } from '@/wire/gatt';
 import type { PacketQueue } from '@/wire/packetQueue';
-import { HICCUPS, retry } from '@/wire/retry';
+import { REPLY_FAULTS, retry } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 import { commandFrame, readReply, type Command, type Reply } from './frames';
@@ -70,7 +70,7 @@ export class Channel {
     try {
       return await job(1);
     } catch (error) {
-      if (!isFault(error, ...HICCUPS)) throw error;
+      if (!isFault(error, ...REPLY_FAULTS)) throw error;
       throw new Fault('mtu-too-small', `The phone grants an MTU of ${granted}; ${mtu} is needed`);
     }
   }

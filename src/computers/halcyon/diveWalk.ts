@@ -33,9 +33,9 @@ function listDives(index: Uint8Array): Listing[] {
       const fileId = entry.u16le(ENTRY.fileId);
       const fingerprint = bytesToHex(entry.slice(ENTRY.fingerprint, 4));
       // Nobody knows whether a dive keeps its file id, so the id only ever breaks a tie.
-      const facts = seen.has(fingerprint) ? `file ${fileId}` : '';
+      const tiebreaker = seen.has(fingerprint) ? `file ${fileId}` : '';
       seen.add(fingerprint);
-      return { fingerprint, facts, fileId };
+      return { fingerprint, tiebreaker, fileId };
     })
     .reverse();
 }

@@ -1,7 +1,7 @@
 import { Fault, isFault } from '@/models/fault';
 import { littleEndian } from '@/wire/bytes';
 import { MAX_TRANSFER_BYTES } from '@/wire/packetQueue';
-import { HICCUPS, nullOn, retry } from '@/wire/retry';
+import { REPLY_FAULTS, nullOn, retry } from '@/wire/retry';
 
 import { TRIES, type Channel } from './channel';
 import { acceptedBody, NO, YES, type Command, type Reply } from './frames';
@@ -130,7 +130,7 @@ async function nextBlock(
       }
       throw new Fault('bad-reply', `Block ${previous} keeps coming`);
     } catch (error) {
-      if (!isFault(error, ...HICCUPS) || repeats >= MOST_REPEATS) throw error;
+      if (!isFault(error, ...REPLY_FAULTS) || repeats >= MOST_REPEATS) throw error;
       const wasConfirmationLost = copies > 0 && isFault(error, 'no-answer');
       prompt = wasConfirmationLost ? CONFIRM : ASK_AGAIN;
     }

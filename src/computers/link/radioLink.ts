@@ -1,6 +1,6 @@
 import { Fault, isFault, stopIfCancelled, toFault } from '@/models/fault';
 import type { Radio } from '@/wire/gatt';
-import { nullOn, SILENCES } from '@/wire/retry';
+import { nullOn, REPLY_FAULTS_OR_LINK_LOSS } from '@/wire/retry';
 import { createSerialQueue } from '@/wire/serialQueue';
 import type { Cancel, Timer } from '@/wire/timer';
 import { Trace } from '@/wire/trace';
@@ -76,7 +76,7 @@ export class RadioLink implements DiveComputerLink {
       try {
         await connection.driver.walk({ ...visitor, take });
       } catch (error) {
-        if (!hasCarriedDive && isFault(error, ...SILENCES)) {
+        if (!hasCarriedDive && isFault(error, ...REPLY_FAULTS_OR_LINK_LOSS)) {
           this.connector.noteFailure(target.advertisedName);
         }
         throw error;
@@ -100,7 +100,7 @@ export class RadioLink implements DiveComputerLink {
       try {
         return await driver.setClock();
       } catch (error) {
-        if (!isFault(error, ...SILENCES, 'bluetooth-off')) throw error;
+        if (!isFault(error, ...REPLY_FAULTS_OR_LINK_LOSS, 'bluetooth-off')) throw error;
         throw new Fault('clock-unknown', toFault(error).message);
       }
     });
@@ -159,7 +159,9 @@ export class RadioLink implements DiveComputerLink {
       return false;
     if (this.timer.now() - this.lastJobEndedAt < RECHECK_AFTER_MS) return true;
     const check = connection.run(signal, () => connection.driver.isSameComputer());
-    return (await nullOn([...SILENCES, 'refused', 'unsupported-model'], check)) === true;
+    return (
+      (await nullOn([...REPLY_FAULTS_OR_LINK_LOSS, 'refused', 'unsupported-model'], check)) === true
+    );
   }
 
   private async close(): Promise<void> {

@@ -1,7 +1,7 @@
 import { Fault } from '@/models/fault';
 import { bigEndian, hex } from '@/wire/bytes';
 import { byteSum } from '@/wire/checksums';
-import { nullOn, retry, SETBACKS } from '@/wire/retry';
+import { nullOn, retry, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import type { Timer } from '@/wire/timer';
 import { PAIRING_TIMEOUT_MS } from '@/wire/wire';
 
@@ -37,7 +37,7 @@ export async function readVersion(channel: Channel): Promise<string> {
 
 /** The computer signals success with its refusal byte. */
 export async function leave(channel: Channel): Promise<void> {
-  await nullOn(SETBACKS, channel.ask(LEAVE));
+  await nullOn(REPLY_FAULTS_OR_REFUSAL, channel.ask(LEAVE));
 }
 
 /** A computer in transfer mode, kept unlocked. */
@@ -99,8 +99,8 @@ export class Session {
   /** It takes both commands, in this order. The next read shows whether they worked. */
   private async greetAgain(): Promise<void> {
     this.noteUnlock();
-    await nullOn(SETBACKS, this.channel.ask(VERSION));
-    await nullOn(SETBACKS, this.channel.ask(this.unlockCommand));
+    await nullOn(REPLY_FAULTS_OR_REFUSAL, this.channel.ask(VERSION));
+    await nullOn(REPLY_FAULTS_OR_REFUSAL, this.channel.ask(this.unlockCommand));
   }
 
   private noteUnlock(): void {

@@ -1,6 +1,6 @@
 import { toFault } from '@/models/fault';
 import type { WriteTarget } from '@/wire/gatt';
-import { retry, SETBACKS } from '@/wire/retry';
+import { retry, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 // A grant of 255 would tell a u-blox module to hang up.
@@ -11,7 +11,7 @@ const TRIES = 3;
 const RETRY_PAUSE_MS = 100;
 
 /** How a GATT operation fails on a link that is still up. */
-export const GATT_FAILURES = [...SETBACKS, 'unexpected'] as const;
+export const GATT_FAILURES = [...REPLY_FAULTS_OR_REFUSAL, 'unexpected'] as const;
 
 /** The radio module sends one packet for each credit, and without any it falls silent. */
 export class Credits {

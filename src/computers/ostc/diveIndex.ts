@@ -90,7 +90,7 @@ function readSlot(bytes: Uint8Array, slot: number, layout: IndexLayout): Slot {
   return {
     fingerprint: bytesToHex(shared.subarray(0, TIME_SIZE)),
     // Not the length, which changes in the header once the profile is overwritten.
-    facts: `${bytesToHex(shared.subarray(TIME_SIZE, SUMMARY_SIZE))}:${counter}`,
+    tiebreaker: `${bytesToHex(shared.subarray(TIME_SIZE, SUMMARY_SIZE))}:${counter}`,
     slot,
     size: recordSize(length),
     counter,

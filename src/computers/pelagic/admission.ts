@@ -1,6 +1,6 @@
 import { Fault } from '@/models/fault';
 import { isFilledWith } from '@/wire/bytes';
-import { nullOn, SETBACKS } from '@/wire/retry';
+import { nullOn, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 
 import type { Pairing } from '../family';
 import { KIND, OUTCOME, request, unwantedOutcome, type Channel } from './channel';
@@ -45,5 +45,5 @@ async function presentPin(channel: Channel, typed: string): Promise<Uint8Array |
   if (pin.length > PIN_DIGITS || /\D/.test(pin)) return null;
   await channel.withRetries(() => channel.expect(request('announce PIN', PIN), OUTCOME.goOn));
   const command = { label: 'PIN', kind: KIND.data, code: PIN, payload: [...pin].map(Number) };
-  return nullOn(SETBACKS, channel.expect(command, OUTCOME.finished, CODE_SIZE));
+  return nullOn(REPLY_FAULTS_OR_REFUSAL, channel.expect(command, OUTCOME.finished, CODE_SIZE));
 }

@@ -1,7 +1,7 @@
 import { Fault, isFault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { hex } from '@/wire/bytes';
-import { HICCUPS, retry, SETBACKS } from '@/wire/retry';
+import { REPLY_FAULTS, retry, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 import { DATA, readReply, toFrame } from './framing';
@@ -72,17 +72,20 @@ export class Channel {
     if (command === this.unsettled && values.length > 0) await this.diveNumbers();
     this.unsettled = null;
     const recover = (): Promise<void> => this.wire.pause(PAUSE_MS);
-    return retry({ tries: TRIES, on: [...SETBACKS, 'dive-gone'], recover }, async () => {
-      try {
-        await this.wire.send(DATA, command.label, toFrame(command.code, values));
-        const reply = await readReply(this.wire, command.code, dataSize);
-        if (!reply.isAccepted) throw refusal(command, reply.reason);
-        return new ByteReader(reply.data, 'reply');
-      } catch (error) {
-        if (isFault(error, ...HICCUPS)) this.unsettled = command;
-        throw error;
-      }
-    });
+    return retry(
+      { tries: TRIES, on: [...REPLY_FAULTS_OR_REFUSAL, 'dive-gone'], recover },
+      async () => {
+        try {
+          await this.wire.send(DATA, command.label, toFrame(command.code, values));
+          const reply = await readReply(this.wire, command.code, dataSize);
+          if (!reply.isAccepted) throw refusal(command, reply.reason);
+          return new ByteReader(reply.data, 'reply');
+        } catch (error) {
+          if (isFault(error, ...REPLY_FAULTS)) this.unsettled = command;
+          throw error;
+        }
+      },
+    );
   }
 }
 

@@ -121,6 +121,6 @@ function toEntry(header: ByteReader): DiveEntry {
   const start = bytesToHex(header.slice(HEADER.hour, HEADER.year + 1 - HEADER.hour));
   return {
     fingerprint: bytesToHex(header.slice(ROW.number, 4)),
-    facts: `${start}:${header.u32le(HEADER.duration)}:${header.u16le(HEADER.maxDepth)}`,
+    tiebreaker: `${start}:${header.u32le(HEADER.duration)}:${header.u16le(HEADER.maxDepth)}`,
   };
 }

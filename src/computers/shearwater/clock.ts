@@ -1,5 +1,5 @@
 import { Fault, isFault } from '@/models/fault';
-import { nullOn, retry, SETBACKS } from '@/wire/retry';
+import { nullOn, retry, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import { phoneTime } from '@/wire/timer';
 
 import { type Channel } from './channel';
@@ -31,7 +31,7 @@ export async function setClock(channel: Channel, modelNumber: number): Promise<v
 
 /** No computer is known to allow this read, so only a value that ticks is believed. */
 export function readClockDrift(channel: Channel, modelNumber: number): Promise<number | null> {
-  return nullOn(SETBACKS, measureDrift(channel, modelNumber));
+  return nullOn(REPLY_FAULTS_OR_REFUSAL, measureDrift(channel, modelNumber));
 }
 
 async function measureDrift(channel: Channel, modelNumber: number): Promise<number | null> {

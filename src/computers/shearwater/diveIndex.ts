@@ -13,7 +13,7 @@ const DIVE = 0xa5c4;
 const DELETED_DIVE = 0x5a23;
 const SLOT = { mark: 0, startTime: 4, endTime: 8, duration: 12, startAddress: 20 };
 // End time, duration and greatest depth. The dive number is left out: the diver can edit it.
-const FACTS_LENGTH = 10;
+const TIEBREAKER_LENGTH = 10;
 
 export interface Slot extends DiveEntry {
   durationSec: number;
@@ -79,7 +79,7 @@ function isDive(slot: ByteReader): boolean {
 function toSlot(slot: ByteReader): Slot {
   return {
     fingerprint: bytesToHex(slot.slice(SLOT.startTime, 4)),
-    facts: bytesToHex(slot.slice(SLOT.endTime, FACTS_LENGTH)),
+    tiebreaker: bytesToHex(slot.slice(SLOT.endTime, TIEBREAKER_LENGTH)),
     durationSec: slot.u32be(SLOT.duration),
     address: slot.u32be(SLOT.startAddress),
   };

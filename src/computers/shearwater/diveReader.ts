@@ -1,6 +1,12 @@
 import { Fault, isFault } from '@/models/fault';
 import { bytesToHex, sameBytes } from '@/wire/bytes';
-import { HICCUPS, nullOn, retry, SETBACKS, SILENCES } from '@/wire/retry';
+import {
+  REPLY_FAULTS,
+  nullOn,
+  retry,
+  REPLY_FAULTS_OR_REFUSAL,
+  REPLY_FAULTS_OR_LINK_LOSS,
+} from '@/wire/retry';
 
 import { COMPRESSED, type Channel } from './channel';
 import type { Slot } from './diveIndex';
@@ -25,17 +31,20 @@ export class DiveReader {
     const isListedDive = (record: Uint8Array): boolean =>
       bytesToHex(startTimeBytes(record)) === slot.fingerprint;
     let doubted: Uint8Array | null = null;
-    return retry({ tries: TRIES, on: SETBACKS, recover: () => this.reset() }, async () => {
-      const record = await this.transfer(slot, report);
-      if (isListedDive(record) && checkByteHolds(record)) return record;
-      // The same bytes twice are what the computer holds, whatever their check byte says.
-      if (doubted && sameBytes(doubted, record)) {
-        if (isListedDive(record)) return record;
-        throw new Fault('dive-gone', 'Another dive has taken its place');
-      }
-      doubted = record;
-      throw new Fault('bad-reply', 'The record fails its checks');
-    });
+    return retry(
+      { tries: TRIES, on: REPLY_FAULTS_OR_REFUSAL, recover: () => this.reset() },
+      async () => {
+        const record = await this.transfer(slot, report);
+        if (isListedDive(record) && checkByteHolds(record)) return record;
+        // The same bytes twice are what the computer holds, whatever their check byte says.
+        if (doubted && sameBytes(doubted, record)) {
+          if (isListedDive(record)) return record;
+          throw new Fault('dive-gone', 'Another dive has taken its place');
+        }
+        doubted = record;
+        throw new Fault('bad-reply', 'The record fails its checks');
+      },
+    );
   }
 
   private async transfer(slot: Slot, report: (fraction: number) => void): Promise<Uint8Array> {
@@ -47,7 +56,7 @@ export class DiveReader {
       report(record.length / expectedLength(record, slot.durationSec));
     }
     // The record is whole by now. Whatever goes wrong here, the next Open meets it.
-    await nullOn(SILENCES, this.channel.closeTransfer());
+    await nullOn(REPLY_FAULTS_OR_LINK_LOSS, this.channel.closeTransfer());
     return expander.record;
   }
 
@@ -69,6 +78,6 @@ export class DiveReader {
 
   private async reset(): Promise<void> {
     await this.channel.waitForQuiet();
-    await nullOn(HICCUPS, this.channel.closeTransfer());
+    await nullOn(REPLY_FAULTS, this.channel.closeTransfer());
   }
 }

@@ -1,4 +1,4 @@
-import { HICCUPS, nullOn } from '@/wire/retry';
+import { REPLY_FAULTS, nullOn } from '@/wire/retry';
 
 import type { Driver, DriverContext } from '../family';
 import { choose, takeAll } from '../walk';
@@ -57,7 +57,7 @@ export async function openDriver(context: DriverContext): Promise<Driver> {
 
     async goodbye() {
       if (channel.mayHoldTransfer) {
-        await nullOn(HICCUPS, channel.closeTransfer(LAST_CLOSE_TIMEOUT_MS));
+        await nullOn(REPLY_FAULTS, channel.closeTransfer(LAST_CLOSE_TIMEOUT_MS));
       }
       await channel.leaveBluetoothMode();
     },

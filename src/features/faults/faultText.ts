@@ -1,5 +1,5 @@
 import { i18n } from '@/lib/i18n';
-import type en from '@/locales/en.json';
+import type { en } from '@/locales/en';
 import { toFault, type FaultKind } from '@/models/fault';
 import { showToast } from '@/stores/toast';
 

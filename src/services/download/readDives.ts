@@ -3,7 +3,7 @@ import type { Device } from '@/models/device';
 import { NO_COUNTS, type DownloadCounts, type DownloadMode } from '@/models/download';
 import { Fault, isFault } from '@/models/fault';
 import type { DiveEntry } from '@/models/fingerprint';
-import { SETBACKS } from '@/wire/retry';
+import { REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 
 import type { Context } from '../context';
 import { WalkPlan } from './walkPlan';
@@ -51,7 +51,7 @@ export async function readDives({ link, store }: Context, job: ReadingJob): Prom
   async function onFailedTransfer(entry: DiveEntry, error: unknown): Promise<void> {
     if (isFault(error, 'dive-gone')) return miss('dive-gone');
     if (isFault(error, 'dive-damaged')) return miss('dive-damaged');
-    if (!isFault(error, ...SETBACKS, 'link-lost')) throw error;
+    if (!isFault(error, ...REPLY_FAULTS_OR_REFUSAL, 'link-lost')) throw error;
     await store.downloads.noteFailedTransfer(device.key, entry);
     if (isFault(error, 'link-lost')) throw error;
     if (plan.noteFailed(entry)) return;

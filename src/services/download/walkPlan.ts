@@ -43,7 +43,7 @@ export class WalkPlan {
 
   decide(entry: DiveEntry): Verdict {
     const key = entryKey(entry);
-    this.shown.push({ fingerprint: entry.fingerprint, facts: entry.facts });
+    this.shown.push({ fingerprint: entry.fingerprint, tiebreaker: entry.tiebreaker });
     this.awaited.delete(key);
     if (this.mode === 'smart' && this.saved.has(key)) {
       this.hasAnyDive = true;
@@ -87,7 +87,7 @@ export class WalkPlan {
   divesSetAside(): DiveEntry[] {
     return [...this.setAside]
       .filter(([key]) => !this.staged.has(key) && this.saved.get(key)?.state !== 'listed')
-      .map(([, { fingerprint, facts }]) => ({ fingerprint, facts }));
+      .map(([, { fingerprint, tiebreaker }]) => ({ fingerprint, tiebreaker }));
   }
 
   private attemptsAt(key: string): number {

@@ -82,8 +82,8 @@ export class DiveTable {
       const chosen = [JSON.stringify(ids)];
       // A copy from an interrupted Full Download would outlive the dive.
       await sql.run(
-        `DELETE FROM staged_records WHERE (computer_key, fingerprint, facts) IN (
-           SELECT entry.computer_key, entry.fingerprint, entry.facts FROM saved_entries AS entry
+        `DELETE FROM staged_records WHERE (computer_key, fingerprint, tiebreaker) IN (
+           SELECT entry.computer_key, entry.fingerprint, entry.tiebreaker FROM saved_entries AS entry
            JOIN dives ON dives.computer_key = entry.computer_key AND dives.fingerprint = saved_as
            WHERE ${IS_CHOSEN})`,
         chosen,

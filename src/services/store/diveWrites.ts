@@ -24,11 +24,12 @@ export interface RecordPlace {
 }
 
 const PARSED_COLUMNS =
-  'start_time, duration_sec, max_depth_m, assumed_offset_min, parser_version, summary';
+  'number, start_time, duration_sec, max_depth_m, assumed_offset_min, parser_version, summary';
 
 function parsedValues({ summary, assumedOffsetMin, parserVersion }: ParsedDive): SqlValue[] {
-  const { startTime, durationSec, maxDepthM } = summary;
+  const { number, startTime, durationSec, maxDepthM } = summary;
   return [
+    number,
     startTime,
     durationSec,
     maxDepthM,
@@ -49,7 +50,7 @@ export async function insertDive(
   const added = await sql.run(
     `INSERT INTO dives
        (id, device_id, computer_key, fingerprint, firmware, downloaded_at, ${PARSED_COLUMNS})
-     VALUES (?, (SELECT id FROM devices WHERE computer_key = ?), ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+     VALUES (?, (SELECT id FROM devices WHERE computer_key = ?), ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (computer_key, fingerprint) DO NOTHING`,
     [id, computerKey, computerKey, fingerprint, firmware, downloadedAt, ...parsedValues(parsed)],
   );
@@ -72,7 +73,7 @@ export async function updateDive(
   id: string,
   parsed: ParsedDive,
 ): Promise<void> {
-  await sql.run(`UPDATE dives SET (${PARSED_COLUMNS}) = (?, ?, ?, ?, ?, ?) WHERE id = ?`, [
+  await sql.run(`UPDATE dives SET (${PARSED_COLUMNS}) = (?, ?, ?, ?, ?, ?, ?) WHERE id = ?`, [
     ...parsedValues(parsed),
     id,
   ]);

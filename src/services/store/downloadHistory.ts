@@ -29,18 +29,18 @@ export async function readHistory(sql: SqlConnection, key: string): Promise<Down
   const isIn = (table: string): string =>
     `EXISTS (SELECT 1 FROM ${table} AS t WHERE t.computer_key = ?1 AND t.fingerprint = saved_as)`;
   const saved = await sql.all<SavedEntry>(
-    `SELECT fingerprint, facts, saved_as AS savedAs,
+    `SELECT fingerprint, tiebreaker, saved_as AS savedAs,
        CASE WHEN ${isIn('dives')} THEN 'listed'
          WHEN ${isIn('unreadable_records')} THEN 'unreadable' ELSE 'deleted' END AS state
      FROM saved_entries WHERE computer_key = ?1`,
     [key],
   );
   const staged = await sql.all<StagedEntry>(
-    'SELECT id, fingerprint, facts FROM staged_records WHERE computer_key = ? ORDER BY id DESC',
+    'SELECT id, fingerprint, tiebreaker FROM staged_records WHERE computer_key = ? ORDER BY id DESC',
     [key],
   );
   const failed = await sql.all<FailedTransfer>(
-    `SELECT fingerprint, facts, attempts, is_set_aside AS isSetAside
+    `SELECT fingerprint, tiebreaker, attempts, is_set_aside AS isSetAside
      FROM failed_transfers WHERE computer_key = ?`,
     [key],
   );

@@ -21,19 +21,23 @@ export class DownloadTables {
     return this.database.transaction((sql) => readHistory(sql, key));
   }
 
-  async stage(key: string, { fingerprint, facts }: DiveEntry, record: Uint8Array): Promise<void> {
+  async stage(
+    key: string,
+    { fingerprint, tiebreaker }: DiveEntry,
+    record: Uint8Array,
+  ): Promise<void> {
     await this.database.run(
-      `INSERT INTO staged_records (computer_key, fingerprint, facts, raw_blob) VALUES (?, ?, ?, ?)
+      `INSERT INTO staged_records (computer_key, fingerprint, tiebreaker, raw_blob) VALUES (?, ?, ?, ?)
        ON CONFLICT DO NOTHING`,
-      [key, fingerprint, facts, fromByteArray(record)],
+      [key, fingerprint, tiebreaker, fromByteArray(record)],
     );
   }
 
-  async noteFailedTransfer(key: string, { fingerprint, facts }: DiveEntry): Promise<void> {
+  async noteFailedTransfer(key: string, { fingerprint, tiebreaker }: DiveEntry): Promise<void> {
     await this.database.run(
       `INSERT INTO failed_transfers VALUES (?, ?, ?, 1, 0)
        ON CONFLICT DO UPDATE SET attempts = attempts + 1`,
-      [key, fingerprint, facts],
+      [key, fingerprint, tiebreaker],
     );
   }
 

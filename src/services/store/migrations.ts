@@ -87,4 +87,14 @@ export const MIGRATIONS: readonly string[] = [
     value TEXT NOT NULL
   );
   `,
+  // Format 1 kept no note of exports, so `was_exported` is null, for unknown, on its dives.
+  `
+  ALTER TABLE saved_entries RENAME COLUMN facts TO tiebreaker;
+  ALTER TABLE staged_records RENAME COLUMN facts TO tiebreaker;
+  ALTER TABLE failed_transfers RENAME COLUMN facts TO tiebreaker;
+  ALTER TABLE dives ADD COLUMN number INTEGER;
+  ALTER TABLE dives ADD COLUMN was_exported INTEGER DEFAULT 0;
+  UPDATE dives SET was_exported = NULL,
+    number = CASE WHEN json_valid(summary) THEN json_extract(summary, '$.number') END;
+  `,
 ];

@@ -68,11 +68,11 @@ export class Save {
   async end({ lastFingerprint, setAside, hasUnreadDives }: DownloadEnding): Promise<void> {
     const { sql, device } = this;
     await sql.run('DELETE FROM failed_transfers WHERE computer_key = ?', [device.key]);
-    for (const { fingerprint, facts } of setAside) {
+    for (const { fingerprint, tiebreaker } of setAside) {
       await sql.run('INSERT INTO failed_transfers VALUES (?, ?, ?, 0, 1)', [
         device.key,
         fingerprint,
-        facts,
+        tiebreaker,
       ]);
     }
     await sql.run('UPDATE computers SET has_unread_dives = ? WHERE key = ?', [
@@ -86,11 +86,11 @@ export class Save {
     );
   }
 
-  private async markSaved({ fingerprint, facts }: DiveEntry, savedAs: string): Promise<void> {
+  private async markSaved({ fingerprint, tiebreaker }: DiveEntry, savedAs: string): Promise<void> {
     await this.sql.run('INSERT INTO saved_entries VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING', [
       this.device.key,
       fingerprint,
-      facts,
+      tiebreaker,
       savedAs,
     ]);
   }

@@ -41,18 +41,18 @@ describe('cressi: names', () => {
     ['cartesio_7', 'Cressi Cartesio', true],
     ['7_11cd', 'Cressi 7_11cd', false],
     ['b_0001', 'Cressi b_0001', false],
-  ])('S2: takes %s for a %s', (name, label, isSupported) => {
+  ])('takes %s for a %s', (name, label, isSupported) => {
     expect(recognise(name)).toMatchObject({ label, isSupported, family: { id: 'cressi' } });
   });
 
   it.each(['10_530e', '4_', '4_254d LE', '4_25g4', '4-254d', '7_1', '2_Kitchen', 'GOAL_1', 'Goa'])(
-    'S2: leaves %s alone',
+    'leaves %s alone',
     (name) => expect(recognise(name)).toBeNull(),
   );
 });
 
 describe('cressi: identity', () => {
-  it('C5: identifies by three reads of its own service, with no command and no pause', async () => {
+  it('identifies by three reads of its own service, with no command and no pause', async () => {
     const rig = await createRig(donatello(0, { modelNumber: 6, serial: 0x11cd, firmware: 309 }));
     const touched = [];
     rig.radio.interfere = ({ uuid }) => void touched.push(uuid);
@@ -67,7 +67,7 @@ describe('cressi: identity', () => {
     expect(rig.timer.pausedMs).toBe(0);
   });
 
-  it('C5: does not settle for the Nordic UART', async () => {
+  it('does not settle for the Nordic UART', async () => {
     const services = Object.entries(donatello().services).filter(([id]) => !id.endsWith('10b8'));
     const rig = await createRig(
       Object.assign(donatello(), { services: Object.fromEntries(services) }),
@@ -89,7 +89,7 @@ describe('cressi: identity', () => {
     expect(await faultOf((await named(7)).pair())).toMatchObject({ kind: 'unsupported-model' });
   });
 
-  it("T4: does not pass off the interface's battery as the computer's", async () => {
+  it("does not pass off the interface's battery as the computer's", async () => {
     const rig = await createRig(donatello());
     const status = await readDeviceStatus(rig.context, await rig.pair());
     expect(status).toEqual({ batteryVolts: null, clockDriftSec: null });
@@ -121,7 +121,7 @@ describe('cressi: one interface, two computers', () => {
     ['between links', (rig) => rig.radio.dropLinks()],
     ['while the link is idle', (rig) => rig.timer.advance(10_000)],
     ['just before the index', () => undefined],
-  ])('S4: reads no dive of a computer swapped in %s', async (_when, wait) => {
+  ])('reads no dive of a computer swapped in %s', async (_when, wait) => {
     const { rig, buddy, swap } = await couple();
     swap();
     await wait(rig);
@@ -129,7 +129,7 @@ describe('cressi: one interface, two computers', () => {
     expect(buddy.sentDives).toEqual([]);
   });
 
-  it('S4: notices a swap that breaks a transfer, and resumes with the right computer', async () => {
+  it('notices a swap that breaks a transfer, and resumes with the right computer', async () => {
     const { rig, buddy, swap } = await couple();
     rig.atPacket(2, () => (swap(), 'drop'), toComputer);
     expect(await rig.download()).toMatchObject({ error: { kind: 'wrong-computer' } });
@@ -140,7 +140,7 @@ describe('cressi: one interface, two computers', () => {
     expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
   });
 
-  it('S4: adds the second computer under the same id, with a log of its own', async () => {
+  it('adds the second computer under the same id, with a log of its own', async () => {
     const { rig, buddy, swap } = await couple();
     const first = rig.device;
     await rig.download();
@@ -191,7 +191,7 @@ describe('cressi: transfers', () => {
   it.each([
     ['the marker fills the gap of a lost packet', 'drop', false],
     ['a repeated packet stands where the lost marker would', 'repeat', true],
-  ])('L3: asks again when %s', async (_what, mishap, losesMarker) => {
+  ])('asks again when %s', async (_what, mishap, losesMarker) => {
     const rig = await createRig(donatello(1, { indexSlots: 0 }));
     if (losesMarker) rig.computer.losesMarker.add(rig.computer.dives[0]);
     rig.atPacket(33 + 6, mishap, notified);
@@ -200,14 +200,14 @@ describe('cressi: transfers', () => {
     expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
   });
 
-  it('L3: repeats an unanswered command once', async () => {
+  it('repeats an unanswered command once', async () => {
     const rig = await createRig(donatello(1));
     const commands = recordCommands(rig, (packet) => (notified(packet) ? 'drop' : undefined));
     expect(await rig.download()).toMatchObject({ error: { kind: 'no-answer' } });
     expect(commands).toHaveLength(2);
   });
 
-  it("L3: tries three times for a body that is not the entry's, and carries on", async () => {
+  it("tries three times for a body that is not the entry's, and carries on", async () => {
     const rig = await createRig(donatello(3));
     rig.computer.dives[1][BODY_AT + 9] ^= 1;
     const commands = recordCommands(rig);
@@ -223,7 +223,7 @@ describe('cressi: transfers', () => {
     expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
   });
 
-  it('D8: counts a damaged summary and an unknown mode, and saves the rest', async () => {
+  it('counts a damaged summary and an unknown mode, and saves the rest', async () => {
     const rig = await createRig(donatello(3));
     rig.computer.dives[0][BODY_AT + 66] ^= 1;
     rig.computer.dives[1][11 + 2] = 4;
@@ -240,7 +240,7 @@ describe('cressi: transfers', () => {
 });
 
 describe('cressi: index', () => {
-  it('D7: takes an index of no length as an empty computer', async () => {
+  it('takes an index of no length as an empty computer', async () => {
     const rig = await createRig(donatello(0, { indexSlots: 0 }));
     expect(await rig.download()).toMatchObject({ state: 'done', newCount: 0 });
   });
@@ -251,7 +251,7 @@ describe('cressi: index', () => {
     expect(await rig.download()).toMatchObject({ state: 'done', newCount: 2 });
   });
 
-  it('D5: keeps two dives of one minute, and doubles neither when the first is overwritten', async () => {
+  it('keeps two dives of one minute, and doubles neither when the first is overwritten', async () => {
     const startSec = Date.UTC(2026, 2, 14, 9, 5) / 1000;
     const rig = await createRig(donatello().logDives(2, { ...SHORT, startSec }));
     expect(await rig.download()).toMatchObject({ newCount: 2 });

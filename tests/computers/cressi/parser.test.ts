@@ -134,7 +134,7 @@ describe('cressi: words', () => {
     expect(column(read(record(words).subarray(0, -3)), 'depthM')).toEqual([1]);
   });
 
-  it("T2: trims a dive's surface tail, but not a freediving session's", () => {
+  it("trims a dive's surface tail, but not a freediving session's", () => {
     const words = [depth(100), depth(100), surface(300)];
     expect(read(record(words)).durationSec).toBe(15);
     expect(read(record(words, { mode: 2, size: 27 })).durationSec).toBe(600);

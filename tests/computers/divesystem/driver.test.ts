@@ -29,12 +29,12 @@ describeFamily('Ratio iX3M on APOS3', () => new SimulatedDiveSystem(APOS3), { sw
 
 describe('divesystem: names and models', () => {
   it.each(['RATIO-055577', 'ratio-055577', 'IX5M070012', 'DS107344', 'DS1234'])(
-    'S2: takes %s',
+    'takes %s',
     (name) => expect(recognise(name)).toMatchObject({ label: 'Ratio', isSupported: true }),
   );
 
   it.each(['DS1', 'DS920+', 'DS-107344', 'RATIO-', 'Ratio Eight', 'IX5M0700A1', 'FH025918'])(
-    'S2: leaves %s',
+    'leaves %s',
     (name) => expect(divesystem.recognise(name)).toBeNull(),
   );
 
@@ -78,19 +78,19 @@ describe('divesystem: protocol', () => {
     expect(writes.slice(4).map((frame) => frame.slice(4, 10))).toEqual(['7a0400', '7a0700']);
   });
 
-  it('C1: outlasts a pairing dialog of 50 s', async () => {
+  it('outlasts a pairing dialog of 50 s', async () => {
     const rig = await createRig(ratio(1));
     rig.radio.interfere = () => (rig.timer.now() < 50_000 ? 'drop' : undefined);
     expect(await rig.download()).toMatchObject({ state: 'done', newCount: 1 });
   });
 
-  it('C1: copes with the commands that were held back during pairing', async () => {
+  it('copes with the commands that were held back during pairing', async () => {
     const rig = await createRig(ratio(1));
     rig.atPacket(0, { delayMs: 40_000 });
     expect(await rig.download()).toMatchObject({ state: 'done', newCount: 1 });
   });
 
-  it('S4: finds the computer again under a new Bluetooth id', async () => {
+  it('finds the computer again under a new Bluetooth id', async () => {
     const rig = await createRig(ratio(1));
     await rig.download();
     rig.goDiving(1, SHORT);
@@ -113,14 +113,14 @@ describe('divesystem: protocol', () => {
     expect(await rig.download()).toMatchObject({ state: 'failed', error: { kind: 'refused' } });
   });
 
-  it('D7: steps over damaged dives, with numbers that pass 255', async () => {
+  it('steps over damaged dives, with numbers that pass 255', async () => {
     const rig = await createRig(ratio(5));
     rig.computer.firstNumber = 254;
     [1, 4].forEach((at) => rig.computer.damaged.add(rig.computer.dives[at]));
     expect(await rig.download()).toMatchObject({ newCount: 3, unreadableCount: 2 });
   });
 
-  it('L3: takes no reply to a repeated command for the next one, refusals included', async () => {
+  it('takes no reply to a repeated command for the next one, refusals included', async () => {
     for (let late = 0; late < 12; late++) {
       const computer = ratio().logDives(2, SHORT).logDives(2, { durationSec: 40 });
       computer.damaged.add(computer.dives[2]);
@@ -141,7 +141,7 @@ describe('divesystem: protocol', () => {
     expect(rig.computer.dives[0]).toHaveLength(54);
   });
 
-  it('D5: keeps two dives that start in the same second', async () => {
+  it('keeps two dives that start in the same second', async () => {
     const startSec = Date.UTC(2008, 0, 2) / 1000;
     const rig = await createRig(ratio().logDives(1, { ...SHORT, startSec }));
     await rig.download();
@@ -170,7 +170,7 @@ describe('divesystem: clock', () => {
     [40_058_013, 1],
     [40_110_016, 2],
     [40_112_016, 1],
-  ])('T3: sets firmware %i with %i commands', async (firmware, count) => {
+  ])('sets firmware %i with %i commands', async (firmware, count) => {
     const rig = await createRig(ratio(0, { firmware }), { utcOffsetMin: 345 });
     const device = await rig.pair();
     const writes = tapWrites(rig);
@@ -179,13 +179,13 @@ describe('divesystem: clock', () => {
     expectShown(rig, 345);
   });
 
-  it('T3: shows the right time in a zone that the computer lacks, and says so', async () => {
+  it('shows the right time in a zone that the computer lacks, and says so', async () => {
     const rig = await createRig(ratio(), { utcOffsetMin: -150 });
     expect(await rig.link.writeClock(await rig.pair())).toBe('set-in-nearest-zone');
     expectShown(rig, -150);
   });
 
-  it('T3: reads the phone afresh for a second try', async () => {
+  it('reads the phone afresh for a second try', async () => {
     const rig = await createRig(ratio());
     const device = await rig.pair();
     rig.atPacket(0, 'drop');
@@ -193,7 +193,7 @@ describe('divesystem: clock', () => {
     expectShown(rig, 330);
   });
 
-  it("T3: does not take the long form's late refusal for the short form's", async () => {
+  it("does not take the long form's late refusal for the short form's", async () => {
     const rig = await createRig(ratio(0, { firmware: 40_040_013 }));
     const device = await rig.pair();
     let seen = 0;
@@ -205,13 +205,13 @@ describe('divesystem: clock', () => {
   it.each([
     [0x40, 'clock-refused'],
     [BUSY, 'clock-unknown'],
-  ])('T3: reports reason %i as %s', async (reason, kind) => {
+  ])('reports reason %i as %s', async (reason, kind) => {
     const rig = await createRig(ratio());
     rig.computer.refuse = (code) => (code === SET_CLOCK ? reason : undefined);
     expect(await faultOf(rig.link.writeClock(await rig.pair()))).toMatchObject({ kind });
   });
 
-  it('T4: can be set, but reports no drift and no battery', async () => {
+  it('can be set, but reports no drift and no battery', async () => {
     const rig = await createRig(ratio());
     const device = await rig.pair();
     expect(device.supportsClockSet).toBe(true);

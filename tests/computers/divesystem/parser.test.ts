@@ -139,11 +139,11 @@ describe('divesystem: start time', () => {
     [30, '2026-07-31T17:01:54+00:00'],
     [35, '2026-07-31T22:31:54+05:30'],
     [84, '2026-07-31T22:31:54+05:30'],
-  ])('T1: reads zone byte %i as %s', (zone, startTime) => {
+  ])('reads zone byte %i as %s', (zone, startTime) => {
     expect(read('apos4-ice', { once: { ...START, 48: [zone] } }).startTime).toBe(startTime);
   });
 
-  it("T1: gives a log without a zone the phone's, once", () => {
+  it("gives a log without a zone the phone's, once", () => {
     const { bytes, modelNumber } = fixture('divesystem', 'apos3-ccr-dual');
     bytes.set(START[7], 7);
     const record = { bytes, computer: { family: 'divesystem', modelNumber } };

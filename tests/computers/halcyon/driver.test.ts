@@ -45,12 +45,12 @@ describe('halcyon: names', () => {
     ['24070700701', 'Halcyon Symbios Handset'],
     ['H070041', 'Halcyon Symbios Handset'],
     ['h01', 'Halcyon Symbios HUD'],
-  ])('S2: takes %s for a %s', (name, label) => {
+  ])('takes %s for a %s', (name, label) => {
     expect(recognise(name)).toMatchObject({ label, isSupported: true, family: { id: 'halcyon' } });
   });
 
   it.each(['240707007', '2407020070', '2407070070A', 'X2407070070', 'H02', 'H7', 'H10 0701'])(
-    'S2: leaves %s alone',
+    'leaves %s alone',
     (name) => expect(recognise(name)).toBeNull(),
   );
 });
@@ -73,13 +73,13 @@ describe('halcyon: connecting', () => {
     expect(await faultOf(unknown.pair())).toMatchObject({ kind: 'unsupported-model' });
   });
 
-  it('C1: waits for a write that hangs 40 s on the passkey', async () => {
+  it('waits for a write that hangs 40 s on the passkey', async () => {
     const rig = await createRig(handset(1));
     rig.atPacket(0, { delayMs: 40_000 });
     await expectAllDives(rig);
   });
 
-  it.each([1500, 40_000])('C1, C5: keeps asking if no reply gets through for %i ms', async (ms) => {
+  it.each([1500, 40_000])('keeps asking if no reply gets through for %i ms', async (ms) => {
     const rig = await createRig(handset(1));
     rig.radio.interfere = (at) => (!toComputer(at) && rig.timer.now() < ms ? 'drop' : undefined);
     await expectAllDives(rig);
@@ -88,7 +88,7 @@ describe('halcyon: connecting', () => {
   it.each([
     ['hangs', (packet) => (toComputer(packet) ? { delayMs: 600_000 } : undefined)],
     ['is silent', (packet) => (toComputer(packet) ? undefined : 'drop')],
-  ])('C1: gives up after about a minute on a computer that %s', async (_what, interfere) => {
+  ])('gives up after about a minute on a computer that %s', async (_what, interfere) => {
     const rig = await createRig(handset());
     rig.radio.interfere = interfere;
     expect(await faultOf(rig.pair())).toMatchObject({ kind: 'no-answer' });
@@ -96,18 +96,18 @@ describe('halcyon: connecting', () => {
     expect(rig.timer.now()).toBeLessThan(70_000);
   });
 
-  it.each([42, 185, 207])('C4: adds the computer at an MTU of %i, but no dive', async (mtu) => {
+  it.each([42, 185, 207])('adds the computer at an MTU of %i, but no dive', async (mtu) => {
     const rig = await createRig(handset(1), { mtu });
     await rig.pair();
     expect(await rig.download()).toMatchObject({ error: { kind: 'mtu-too-small' } });
   });
 
-  it('C4: blames an MTU of 23 for a status that is cut short', async () => {
+  it('blames an MTU of 23 for a status that is cut short', async () => {
     const rig = await createRig(handset(), { mtu: 23 });
     expect(await faultOf(rig.pair())).toMatchObject({ kind: 'mtu-too-small' });
   });
 
-  it('T4: reads the battery afresh, in volts, and invents no drift', async () => {
+  it('reads the battery afresh, in volts, and invents no drift', async () => {
     const rig = await createRig(handset());
     const device = await rig.pair();
     rig.computer.batteryMv = 3870;
@@ -125,7 +125,7 @@ describe('halcyon: files', () => {
     expect(count(frames, '06')).toBe(count(frames, '88') + count(frames, '89'));
   });
 
-  it('D7: reads an index that ends on a full block', async () => {
+  it('reads an index that ends on a full block', async () => {
     await expectAllDives(await createRig(handset(25)));
   });
 
@@ -145,20 +145,20 @@ describe('halcyon: files', () => {
     await expectAllDives(rig);
   });
 
-  it('D7: steps over dives whose files are gone', async () => {
+  it('steps over dives whose files are gone', async () => {
     const rig = await createRig(handset(5));
     [0, 3].forEach((at) => rig.computer.missing.add(rig.computer.dives[at]));
     expect(await rig.download()).toMatchObject({ state: 'done', newCount: 3, goneCount: 2 });
   });
 
-  it('L3: loses no dive to a stray "no such file"', async () => {
+  it('loses no dive to a stray "no such file"', async () => {
     const rig = await createRig(handset(2));
     rig.atPacket(0, frame(0x85, 0x15, 5), startingWith(0x85));
     await expectAllDives(rig);
   });
 
   it.each([6000, 13_000])(
-    'L3: loses no dive to the refusals of another, the first of them %i ms late',
+    'loses no dive to the refusals of another, the first of them %i ms late',
     async (lateMs) => {
       const rig = await createRig(handset(3));
       const { dives, missing } = rig.computer;
@@ -187,7 +187,7 @@ describe('halcyon: files', () => {
     ['comes twice', 'repeat', 0],
     ['fails its checksum', { bytes: hexToBytes('8906020000ff') }, 1],
     ['is refused', frame(0x89, 0x15, 4), 1],
-  ])('L3: stays in the file when a block %s', async (_what, mishap, requests) => {
+  ])('stays in the file when a block %s', async (_what, mishap, requests) => {
     const rig = await createRig(handset(1));
     rig.atPacket(1, mishap, diveBlock);
     const frames = recordFrames(rig);
@@ -195,7 +195,7 @@ describe('halcyon: files', () => {
     expect([count(frames, '05'), count(frames, '15')]).toEqual([1, requests]);
   });
 
-  it('L3: stays in the file when a confirmation is lost', async () => {
+  it('stays in the file when a confirmation is lost', async () => {
     const rig = await createRig(handset(1));
     rig.atPacket(2, 'drop', startingWith(0x06));
     const frames = recordFrames(rig);
@@ -208,7 +208,7 @@ describe('halcyon: files', () => {
     ['the size is too large', frame(0x85, 0x06, ...littleEndian(9999, 4)), startingWith(0x85)],
     ['the size is too small', frame(0x85, 0x06, ...littleEndian(300, 4)), startingWith(0x85)],
     ['the size has five bytes', frame(0x85, 0x06, 1, 0, 0, 0, 0), startingWith(0x85)],
-  ])('L3: opens the file again when %s', async (_what, mishap, matches) => {
+  ])('opens the file again when %s', async (_what, mishap, matches) => {
     const rig = await createRig(handset(1));
     rig.atPacket(0, mishap, matches);
     const frames = recordFrames(rig);
@@ -216,7 +216,7 @@ describe('halcyon: files', () => {
     expect(count(frames, '05')).toBe(2);
   });
 
-  it('L3: asks for a block three more times, and for a file three times in all', async () => {
+  it('asks for a block three more times, and for a file three times in all', async () => {
     const rig = await createRig(handset(1));
     rig.radio.interfere = (packet) => (diveBlock(packet) ? 'drop' : undefined);
     const frames = recordFrames(rig);
@@ -233,7 +233,7 @@ describe('halcyon: files', () => {
     expect(frames).not.toContain('09');
   });
 
-  it('D5: keeps two dives with one start stamp', async () => {
+  it('keeps two dives with one start stamp', async () => {
     const rig = await createRig(handset().logDives(2, { ...SHORT, startSec: 1_700_000_000 }));
     await expectAllDives(rig);
     expect(await rig.download()).toMatchObject({ newCount: 0, skippedCount: 2 });
@@ -248,7 +248,7 @@ describe('halcyon: files', () => {
 });
 
 describe('halcyon: time', () => {
-  it('T1: keeps the offset that a log without a zone was given, wherever it is parsed again', async () => {
+  it('keeps the offset that a log without a zone was given, wherever it is parsed again', async () => {
     const rig = await createRig(handset(1, { logVersion: [1, 8] }), { utcOffsetMin: 480 });
     await rig.download();
     rig.timer.utcOffsetMin = () => -300;
@@ -260,7 +260,7 @@ describe('halcyon: time', () => {
     });
   });
 
-  it('T3: sends the local time in plain binary', async () => {
+  it('sends the local time in plain binary', async () => {
     const rig = await createRig(handset(), { utcOffsetMin: 0 });
     const device = await rig.pair();
     rig.timer.suspend(Date.UTC(2027, 2, 14, 15, 9, 26) - NOW - rig.timer.now());
@@ -269,7 +269,7 @@ describe('halcyon: time', () => {
     expect(frames.slice(-2)).toEqual(['071b030e0f091a74', '870612']);
   });
 
-  it('T3: sends a fresh time on a retry', async () => {
+  it('sends a fresh time on a retry', async () => {
     const rig = await createRig(handset(), { utcOffsetMin: 345 });
     const device = await rig.pair();
     rig.atPacket(0, 'drop', startingWith(0x87));
@@ -277,7 +277,7 @@ describe('halcyon: time', () => {
     expect(Math.abs(rig.computer.clockShiftMs - 345 * 60_000)).toBeLessThanOrEqual(500);
   });
 
-  it('T3: calls the result unknown after silence', async () => {
+  it('calls the result unknown after silence', async () => {
     const rig = await createRig(handset());
     const device = await rig.pair();
     rig.radio.interfere = (packet) => (toComputer(packet) ? undefined : 'drop');

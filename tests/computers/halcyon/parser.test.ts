@@ -40,15 +40,15 @@ describe('halcyon: time', () => {
     [1, 12, 0, '2021-01-02T00:00:00+00:00'],
     [2, 0, 13, '2021-01-02T13:00:00+13:00'],
     [2, 0, 99, '2021-01-02T05:30:00+05:30'],
-  ])('T1: starts a log %i.%i with zone %i at %s', (major, minor, zone, startTime) => {
+  ])('starts a log %i.%i with zone %i at %s', (major, minor, zone, startTime) => {
     expect(readRaw(item(0x0f, 4, major, minor), header({ zone })).startTime).toBe(startTime);
   });
 
-  it('T1: ignores the zone of a log without a version', () => {
+  it('ignores the zone of a log without a version', () => {
     expect(read().startTime).toBe('2021-01-02T05:30:00+05:30');
   });
 
-  it('T2: gives 78:24 for 88:24 with a time-out of 10 minutes, and keeps every sample', () => {
+  it('gives 78:24 for 88:24 with a time-out of 10 minutes, and keeps every sample', () => {
     const depths = Array.from({ length: 1326 }, (_, at) => depth(at < 1175 ? 1500 : 3));
     const dive = read(...depths, footer(86_400 + 88 * 60 + 24));
     expect(dive).toMatchObject({ rawDurationSec: 88 * 60 + 24, durationSec: 78 * 60 + 24 });

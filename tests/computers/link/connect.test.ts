@@ -23,7 +23,7 @@ function onConnect(rig, before = (_attempts) => {}) {
 }
 
 describe('link: finding a saved computer', () => {
-  it('S3: connects only once the computer is seen and the scan has stopped', async () => {
+  it('connects only once the computer is seen and the scan has stopped', async () => {
     const rig = await pairedRig(1);
     const steps = [];
     const scan = rig.radio.scan.bind(rig.radio);
@@ -37,13 +37,13 @@ describe('link: finding a saved computer', () => {
     expect(steps).toEqual(['seen', 'stopped', 'connect']);
   });
 
-  it('S3: reaches a computer that never advertises by its stored id', async () => {
+  it('reaches a computer that never advertises by its stored id', async () => {
     const rig = await pairedRig(1);
     silentScan(rig);
     expect(await rig.download()).toMatchObject({ newCount: 1 });
   });
 
-  it('S3: reaches one that the system holds, under a new id', async () => {
+  it('reaches one that the system holds, under a new id', async () => {
     const rig = await pairedRig(1);
     silentScan(rig);
     rig.presence.bleId = 'held';
@@ -51,7 +51,7 @@ describe('link: finding a saved computer', () => {
     expect(await rig.download()).toMatchObject({ newCount: 1 });
   });
 
-  it('S3: names the Location switch if that kept the computer from being found', async () => {
+  it('names the Location switch if that kept the computer from being found', async () => {
     const rig = await pairedRig();
     rig.presence.bleId = 'rotated';
     rig.radio.scan = (_onSeen, onFault) =>
@@ -59,7 +59,7 @@ describe('link: finding a saved computer', () => {
     expect((await rig.download()).error.kind).toBe('location-off');
   });
 
-  it('S4: follows an id that rotates past a namesake, and stays one device', async () => {
+  it('follows an id that rotates past a namesake, and stays one device', async () => {
     const rig = await pairedRig(2);
     const namesake = rig.radio.place(perdix(5, OTHER));
     rig.radio.presences.reverse();
@@ -71,7 +71,7 @@ describe('link: finding a saved computer', () => {
     expect(again).toMatchObject({ isNew: false, device: { id: rig.device.id } });
   });
 
-  it('S4: reads no dive and sets no clock when another serial answers to the id', async () => {
+  it('reads no dive and sets no clock when another serial answers to the id', async () => {
     const rig = await pairedRig();
     const stranger = (rig.presence.computer = perdix(3, OTHER));
     expect((await rig.download()).error.kind).toBe('wrong-computer');
@@ -93,7 +93,7 @@ describe('link: finding a saved computer', () => {
 });
 
 describe('link: connecting', () => {
-  it('C2: tries three times, 1 s then 2.5 s apart, refreshing the services on the last', async () => {
+  it('tries three times, 1 s then 2.5 s apart, refreshing the services on the last', async () => {
     const rig = await rigWith(1);
     const attempts = onConnect(rig, ({ length }) => {
       if (length < 3) throw noAnswer();
@@ -108,7 +108,7 @@ describe('link: connecting', () => {
     expect(rig.radio.openLinks).toEqual([]);
   });
 
-  it('C2: gives up on an empty service list after three links, and leaves none open', async () => {
+  it('gives up on an empty service list after three links, and leaves none open', async () => {
     const rig = await rigWith();
     rig.computer.services = {};
     const attempts = onConnect(rig, () => expect(rig.radio.openLinks).toEqual([]));
@@ -121,7 +121,7 @@ describe('link: connecting', () => {
     ['the search', silentScan],
     ['the pause between tries', (rig) => (rig.radio.connect = () => Promise.reject(noAnswer()))],
     ['the handshake', (rig) => (rig.radio.interfere = () => 'drop')],
-  ])('C2: obeys Cancel at once during %s, with no link left open', async (_step, holdUp) => {
+  ])('obeys Cancel at once during %s, with no link left open', async (_step, holdUp) => {
     const rig = await pairedRig(1);
     const cancel = new AbortController();
     holdUp(rig);
@@ -130,7 +130,7 @@ describe('link: connecting', () => {
     expect([rig.timer.now(), rig.radio.openLinks]).toEqual([500, []]);
   });
 
-  it('C3: does not try a stale pairing again', async () => {
+  it('does not try a stale pairing again', async () => {
     const rig = await pairedRig();
     const attempts = onConnect(rig, () => {
       throw new Fault('stale-pairing', 'Status 5');
@@ -138,7 +138,7 @@ describe('link: connecting', () => {
     expect([(await rig.download()).error.kind, attempts.length]).toEqual(['stale-pairing', 1]);
   });
 
-  it('C4: stops asking for a large MTU after two links have died of it', async () => {
+  it('stops asking for a large MTU after two links have died of it', async () => {
     const rig = await rigWith(2);
     rig.radio.interfere = ({ bytes }) => (bytes.length > 62 - 3 ? 'lose-link' : undefined);
     const states = [];
@@ -148,7 +148,7 @@ describe('link: connecting', () => {
     await expectInList(rig);
   });
 
-  it('C4: keeps the large MTU for links that fall after carrying dives', async () => {
+  it('keeps the large MTU for links that fall after carrying dives', async () => {
     const rig = await rigWith(8);
     for (let drops = 0; drops < 3; drops++) {
       rig.loseLinkAfterDives(2);
@@ -158,7 +158,7 @@ describe('link: connecting', () => {
     expect(rig.radio.openLinks[0].mtu).toBe(247);
   });
 
-  it('C5: passes over a decoy service, and repeats a command that came too early', async () => {
+  it('passes over a decoy service, and repeats a command that came too early', async () => {
     const rig = await rigWith(1);
     const decoy = { firmware: ['write-without-response', 'notify'] };
     rig.computer.services = { decoy, ...rig.computer.services };

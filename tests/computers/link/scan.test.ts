@@ -26,7 +26,7 @@ async function scripted() {
 }
 
 describe('link: the scan', () => {
-  it('S1: makes one named row of packets with no name, an empty one and a cached one', async () => {
+  it('makes one named row of packets with no name, an empty one and a cached one', async () => {
     const { timer, watcher, hear } = await scripted();
     [null, '', 'Perdix 2', null].forEach((name) => hear('a', name));
     hear('a', '', 'Teric');
@@ -35,7 +35,7 @@ describe('link: the scan', () => {
     expect(watcher.names()).toEqual(['Perdix 2', 'Peregrine']);
   });
 
-  it('S2: trims, ignores case, takes the longest match, greys the unsupported, hides strangers', async () => {
+  it('trims, ignores case, takes the longest match, greys the unsupported, hides strangers', async () => {
     const { watcher, hear } = await scripted();
     const names = [' perdix 2  ', 'Peregrine TX', 'NERD', 'NERD 2', 'Ternary Buds', 'WH-1000XM4'];
     names.forEach((name) => hear(name, name));
@@ -47,7 +47,7 @@ describe('link: the scan', () => {
     ]);
   });
 
-  it('S4: keeps namesakes apart and in order, and drops a row that falls silent', async () => {
+  it('keeps namesakes apart and in order, and drops a row that falls silent', async () => {
     const { timer, watcher, hear } = await scripted();
     const ids = () => watcher.scan.computers.map(({ bleId }) => bleId);
     ['a', 'b', 'c'].forEach((id) => hear(id, 'Perdix'));
@@ -91,7 +91,7 @@ describe('link: the scan', () => {
     expect(watcher.names()).toEqual(['Perdix 2']);
   });
 
-  it('S3: starts no sixth scan within 30 s, and gives the late one its full 20 s', async () => {
+  it('starts no sixth scan within 30 s, and gives the late one its full 20 s', async () => {
     const rig = await rigWith();
     const starts = [];
     jest

@@ -10,7 +10,7 @@ import { expectInList, faultOf } from '../../support/rig';
 afterEach(() => void jest.restoreAllMocks());
 
 describe('link: one connection for every job', () => {
-  it('C6: pairs, downloads and sets the time on one wake-up', async () => {
+  it('pairs, downloads and sets the time on one wake-up', async () => {
     const rig = await rigWith(2);
     rig.radio.wakesComputers = false;
     const connect = jest.spyOn(rig.radio, 'connect');
@@ -21,7 +21,7 @@ describe('link: one connection for every job', () => {
     expect(connect).toHaveBeenCalledTimes(1);
   });
 
-  it.each([true, false])('C6: finds a computer again that slept (link up: %s)', async (isUp) => {
+  it.each([true, false])('finds a computer again that slept (link up: %s)', async (isUp) => {
     const rig = await rigWith(2);
     rig.radio.wakesComputers = false;
     await rig.pair();
@@ -46,7 +46,7 @@ describe('link: one connection for every job', () => {
     await expectInList(rig);
   });
 
-  it('C6: says goodbye two idle minutes after the last job', async () => {
+  it('says goodbye two idle minutes after the last job', async () => {
     const rig = await rigWith(1);
     await rig.pair();
     await rig.timer.advance(100_000);
@@ -67,7 +67,7 @@ describe('link: one connection for every job', () => {
     expect(rig.radio.openLinks.map((link) => link.computer)).toEqual([other.computer]);
   });
 
-  it('L1: does not let the background or the idle time close a link in use', async () => {
+  it('does not let the background or the idle time close a link in use', async () => {
     const rig = await pairedRig(3);
     rig.radio.latencyMs = 4500;
     rig.atPacket(20, () => void rig.link.disconnect());
@@ -75,7 +75,7 @@ describe('link: one connection for every job', () => {
     expect(rig.timer.now()).toBeGreaterThan(120_000);
   });
 
-  it('C6: sends the keep-alive only while idle, and closes the link when it fails', async () => {
+  it('sends the keep-alive only while idle, and closes the link when it fails', async () => {
     const send = jest.fn(async () => {});
     changeDriver(() => ({ keepAlive: { everyMs: 1000, send } }));
     const rig = await rigWith(2);
@@ -93,20 +93,17 @@ describe('link: one connection for every job', () => {
 });
 
 describe('link: the clock', () => {
-  it.each([-300, 330])(
-    'T3: lands within 2 s after a slow connect and a retry, at %i',
-    async (zone) => {
-      const rig = await pairedRig(0, { utcOffsetMin: zone });
-      const connect = rig.radio.connect.bind(rig.radio);
-      rig.radio.connect = (...args) => rig.timer.advance(10_000).then(() => connect(...args));
-      rig.atPacket(0, 'drop', ({ bytes }) => bytes[6] === 0x2e);
-      await rig.link.writeClock(rig.device);
-      expect(rig.timer.now()).toBeGreaterThan(15_000);
-      expect(Math.abs(rig.computer.clockShiftMs - zone * 60_000)).toBeLessThan(2000);
-    },
-  );
+  it.each([-300, 330])('lands within 2 s after a slow connect and a retry, at %i', async (zone) => {
+    const rig = await pairedRig(0, { utcOffsetMin: zone });
+    const connect = rig.radio.connect.bind(rig.radio);
+    rig.radio.connect = (...args) => rig.timer.advance(10_000).then(() => connect(...args));
+    rig.atPacket(0, 'drop', ({ bytes }) => bytes[6] === 0x2e);
+    await rig.link.writeClock(rig.device);
+    expect(rig.timer.now()).toBeGreaterThan(15_000);
+    expect(Math.abs(rig.computer.clockShiftMs - zone * 60_000)).toBeLessThan(2000);
+  });
 
-  it('T3: tells a refusal from silence, and never sets the clock on the side', async () => {
+  it('tells a refusal from silence, and never sets the clock on the side', async () => {
     const rig = await rigWith(1);
     await rig.download();
     await readDeviceStatus(rig.context, rig.device);
@@ -118,7 +115,7 @@ describe('link: the clock', () => {
     expect((await faultOf(rig.link.writeClock(rig.device))).kind).toBe('clock-unknown');
   });
 
-  it('T4: invents no drift for a clock that can be set but not read', async () => {
+  it('invents no drift for a clock that can be set but not read', async () => {
     changeDriver(() => ({ readStatus: undefined }));
     const rig = await rigWith();
     const device = await rig.pair();
@@ -129,7 +126,7 @@ describe('link: the clock', () => {
 });
 
 describe('link: the connection log', () => {
-  it('L4: is bounded, keeps both ends, and holds only labels and sizes', async () => {
+  it('is bounded, keeps both ends, and holds only labels and sizes', async () => {
     const rig = await rigWith(160);
     rig.loseLinkAfterDives(159);
     await rig.download();

@@ -15,7 +15,7 @@ const LARGE_END = 0x100000;
 const readLengths = (rig) =>
   [...rig.link.connectionLog().matchAll(/> read (\d+)/g)].map(([, length]) => Number(length));
 
-describe('mares: S4, a clip that moves', () => {
+describe('mares: a clip that moves', () => {
   const others = [
     ['another serial', () => maresWith(3, 'Puck Pro', { serial: 7 })],
     ['another product with the same serial', () => maresWith(3, 'Smart')],
@@ -53,7 +53,7 @@ describe('mares: S4, a clip that moves', () => {
 });
 
 describe('mares: the flash ring', () => {
-  it('D7: reads dives that cross the seam at any byte', async () => {
+  it('reads dives that cross the seam at any byte', async () => {
     const products = fc.constantFrom('Puck Pro', 'Smart', 'Smart Apnea');
     const property = fc.asyncProperty(products, fc.nat(1000), async (product, before) => {
       const rig = await createRig(maresWith(2, product, { firstAddress: SMALL_END - 1 - before }));
@@ -66,7 +66,7 @@ describe('mares: the flash ring', () => {
     await fc.assert(property, { seed: 3, numRuns: 25, examples });
   });
 
-  it('D7: ends a full ring at the dive whose head is erased, without fetching it', async () => {
+  it('ends a full ring at the dive whose head is erased, without fetching it', async () => {
     const computer = new SimulatedMares({ product: 'Puck Pro' }).logDives(8, {
       durationSec: 17_500,
     });
@@ -75,7 +75,7 @@ describe('mares: the flash ring', () => {
     await expectRecords(rig, computer.dives.slice(1));
   });
 
-  it('D7: ends there too when only erased flash has taken its place', async () => {
+  it('ends there too when only erased flash has taken its place', async () => {
     const options = { product: 'Puck Pro', firstAddress: 0xa800 };
     // Eight of these stop 512 bytes short of the first, inside its sector.
     const computer = new SimulatedMares(options).logDives(8, { durationSec: 17_000 });
@@ -122,7 +122,7 @@ describe('mares: the flash ring', () => {
     await expectRecords(rig);
   });
 
-  it('D8: counts a dive with a wrong length word, and does not call the log finished', async () => {
+  it('counts a dive with a wrong length word, and does not call the log finished', async () => {
     const rig = await createRig(maresWith(4, 'Puck Pro'));
     rig.computer.dives[1][0] ^= 8;
     expect(await rig.download()).toMatchObject({
@@ -132,7 +132,7 @@ describe('mares: the flash ring', () => {
     });
   });
 
-  it('D8: does not step over a length that it doubts but cannot read again', async () => {
+  it('does not step over a length that it doubts but cannot read again', async () => {
     const rig = await createRig(maresWith(3, 'Puck Pro'));
     const newest = rig.computer.dives[2];
     // A count that reaches back past the oldest dive, into erased flash.
@@ -145,7 +145,7 @@ describe('mares: the flash ring', () => {
     expect(await rig.download()).toMatchObject({ setAsideCount: 1, isUnfinished: true });
   });
 
-  it('D5: keeps two dives that start in the same minute', async () => {
+  it('keeps two dives that start in the same minute', async () => {
     const startSec = Date.UTC(2000, 0, 1, 0, 5) / 1000;
     const rig = await createRig(maresWith(0, 'Puck Pro').logDives(2, { ...SHORT, startSec }));
     expect(await rig.download()).toMatchObject({ newCount: 2 });
@@ -161,7 +161,7 @@ describe('mares: the flash ring', () => {
   });
 });
 
-describe('mares: L3, replies that nothing ties to their read', () => {
+describe('mares: replies that nothing ties to their read', () => {
   /** Its samples are all start or end bytes, so that a shifted reply looks whole. */
   function treacherous(pattern) {
     const computer = maresWith(0, 'Puck Pro').logDives(1, { durationSec: 300 });

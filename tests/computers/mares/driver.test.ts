@@ -76,7 +76,7 @@ describe('mares: identity', () => {
     expect(rig.link.connectionLog().match(/> /g)).toHaveLength(1);
   });
 
-  it('C5: asks again when the first command is swallowed', async () => {
+  it('asks again when the first command is swallowed', async () => {
     const rig = await createRig(maresWith(0, 'Puck Pro'));
     rig.atPacket(0, 'drop');
     expect(await rig.pair()).toMatchObject({ serial: '1605' });
@@ -102,7 +102,7 @@ describe('mares: arguments', () => {
 });
 
 describe.each(['Genius', 'Sirius'])('mares: clock of a %s', (product) => {
-  it('T3: takes a fresh time for the second try', async () => {
+  it('takes a fresh time for the second try', async () => {
     const rig = await createRig(maresWith(0, product), { utcOffsetMin: 345 });
     const device = await rig.pair();
     rig.atPacket(0, 'drop');
@@ -110,7 +110,7 @@ describe.each(['Genius', 'Sirius'])('mares: clock of a %s', (product) => {
     expect(Math.abs(rig.computer.clockShiftMs - 345 * 60_000)).toBeLessThan(1000);
   });
 
-  it('T3: takes two silences as the refusal, and keeps the link', async () => {
+  it('takes two silences as the refusal, and keeps the link', async () => {
     const rig = await createRig(maresWith(1, product));
     const device = await rig.pair();
     const [link] = rig.radio.openLinks;
@@ -121,14 +121,14 @@ describe.each(['Genius', 'Sirius'])('mares: clock of a %s', (product) => {
     expect(rig.radio.openLinks[0]).toBe(link);
   });
 
-  it('T3: calls the result unknown if the link falls', async () => {
+  it('calls the result unknown if the link falls', async () => {
     const rig = await createRig(maresWith(0, product));
     const device = await rig.pair();
     rig.atPacket(1, 'lose-link', toPhone);
     expect(await faultOf(rig.link.writeClock(device))).toMatchObject({ kind: 'clock-unknown' });
   });
 
-  it('T4: reports neither drift nor battery', async () => {
+  it('reports neither drift nor battery', async () => {
     const rig = await createRig(maresWith(0, product));
     const status = await readDeviceStatus(rig.context, await rig.pair());
     expect(status).toEqual({ batteryVolts: null, clockDriftSec: null });

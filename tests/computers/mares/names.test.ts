@@ -3,7 +3,7 @@ import { describe, expect, it } from '@jest/globals';
 import { recognise } from '@/computers/catalog';
 import { mares } from '@/computers/mares';
 
-describe('mares: S2 names', () => {
+describe('mares: names', () => {
   it.each([
     ['Mares bluelink pro', 'Mares BlueLink Pro'],
     ['MARES BLUELINK PRO', 'Mares BlueLink Pro'],
@@ -37,7 +37,7 @@ describe('mares: S2 names', () => {
     'Perdix 2',
   ])('leaves "%s" alone', (name) => expect(mares.recognise(name)).toBeNull());
 
-  it('C4: settles for the smallest MTU only where packets are small anyway', () => {
+  it('settles for the smallest MTU only where packets are small anyway', () => {
     const names = ['Mares bluelink pro', 'Mares Genius', 'Sirius', 'Puck4'];
     expect(names.map(mares.worksAtSmallestMtu)).toEqual([true, true, false, false]);
   });

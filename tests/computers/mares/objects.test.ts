@@ -26,7 +26,7 @@ describe('mares: objects', () => {
     await expectRecords(rig);
   });
 
-  it('D8: keeps a profile that fails them twice as unreadable, and goes on', async () => {
+  it('keeps a profile that fails them twice as unreadable, and goes on', async () => {
     const rig = await createRig(maresWith(3, 'Sirius'));
     rig.computer.dives[1][220] ^= 1;
     expect(await rig.download()).toMatchObject({ state: 'done', newCount: 2, unreadableCount: 1 });
@@ -59,7 +59,7 @@ describe('mares: objects', () => {
     await expectRecords(rig);
   });
 
-  it.each(['Genius', 'Sirius'])('D7: counts what a %s refuses or garbles', async (product) => {
+  it.each(['Genius', 'Sirius'])('counts what a %s refuses or garbles', async (product) => {
     const rig = await createRig(maresWith(4, product));
     const [oldest, unknownKind, refused, newest] = rig.computer.dives;
     rig.computer.refused.add(refused);
@@ -68,7 +68,7 @@ describe('mares: objects', () => {
     await expectRecords(rig, [oldest, newest]);
   });
 
-  it('D5: knows its dives again after an update has rewritten their headers', async () => {
+  it('knows its dives again after an update has rewritten their headers', async () => {
     const rig = await createRig(maresWith(0, 'Genius'));
     const { bytes } = fixture('mares', 'genius-first-firmware');
     rig.computer.dives = [bytes];
@@ -82,14 +82,14 @@ describe('mares: objects', () => {
     expect(await rig.download('full')).toMatchObject({ newCount: 0, skippedCount: 2 });
   });
 
-  it('D5: keeps two dives that start in the same minute', async () => {
+  it('keeps two dives that start in the same minute', async () => {
     const rig = await createRig(maresWith(0, 'Sirius').logDives(2, { ...SHORT, startSec: 1e9 }));
     expect(await rig.download()).toMatchObject({ newCount: 2 });
     expect(await rig.download()).toMatchObject({ newCount: 0, skippedCount: 2 });
   });
 
   it.each([143, 144])(
-    'C4: expects pieces when the identity only just overflows an MTU of %i',
+    'expects pieces when the identity only just overflows an MTU of %i',
     async (mtu) => {
       const rig = await createRig(maresWith(1, 'Sirius', { cutsSegments: true }), { mtu });
       await rig.download();
@@ -97,17 +97,14 @@ describe('mares: objects', () => {
     },
   );
 
-  it.each([false, true])(
-    'C4: reads a Sirius at an MTU of 23 (in pieces: %s)',
-    async (cutsSegments) => {
-      for (const mishap of [undefined, 'drop', 'repeat']) {
-        // The packet is one of the first header's.
-        const rig = await createRig(maresWith(1, 'Sirius', { cutsSegments }), { mtu: 23 });
-        await rig.pair();
-        rig.atPacket(8, mishap, toPhone);
-        await rig.download();
-        await expectRecords(rig);
-      }
-    },
-  );
+  it.each([false, true])('reads a Sirius at an MTU of 23 (in pieces: %s)', async (cutsSegments) => {
+    for (const mishap of [undefined, 'drop', 'repeat']) {
+      // The packet is one of the first header's.
+      const rig = await createRig(maresWith(1, 'Sirius', { cutsSegments }), { mtu: 23 });
+      await rig.pair();
+      rig.atPacket(8, mishap, toPhone);
+      await rig.download();
+      await expectRecords(rig);
+    }
+  });
 });

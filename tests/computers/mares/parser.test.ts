@@ -111,7 +111,7 @@ describe('mares: object records', () => {
     expect(decodeEdited('Sirius', [[0x0c, [settings]]])).toMatchObject(expected);
   });
 
-  it('T2: takes off the time-out that was set, and never more than there is', () => {
+  it('takes off the time-out that was set, and never more than there is', () => {
     const durationWith = (minutes) =>
       decodeEdited('Sirius', [[0x0c, u32(minutes << 13)]]).rawDurationSec;
     expect([1, 3, 45].map(durationWith)).toEqual([240, 120, 0]);

@@ -62,7 +62,7 @@ describe('oceanic: handshake', () => {
     await expectDives(rig);
   });
 
-  it('C1: waits through a system pairing that takes 40 s, on one connection', async () => {
+  it('waits through a system pairing that takes 40 s, on one connection', async () => {
     const rig = await createRig(
       Object.assign(make('i300C'), { pairingMs: 40_000 }).logDives(1, SHORT),
     );
@@ -90,7 +90,7 @@ describe('oceanic: handshake', () => {
     expect(rig.radio.openLinks).toEqual([]);
   });
 
-  it('S4: stops at another serial behind the saved name', async () => {
+  it('stops at another serial behind the saved name', async () => {
     const rig = await createRig(make('Sage').logDives(1, SHORT));
     await rig.pair();
     rig.radio.dropLinks();
@@ -104,7 +104,7 @@ describe('oceanic: staying unlocked', () => {
   it.each([
     ['fast', 0],
     ['slow', 900],
-  ])('C6: unlocks a Pro Plus 4 again before it falls silent, on a %s link', async (_how, ms) => {
+  ])('unlocks a Pro Plus 4 again before it falls silent, on a %s link', async (_how, ms) => {
     const rig = await createRig(make('Pro Plus 4').logDives(14));
     rig.radio.latencyMs = ms;
     const frames = watchWrites(rig);
@@ -114,7 +114,7 @@ describe('oceanic: staying unlocked', () => {
     expect(new Set(reads).size).toBe(reads.length);
   });
 
-  it('C6: keeps an idle Pro Plus 4 answering', async () => {
+  it('keeps an idle Pro Plus 4 answering', async () => {
     const rig = await createRig(make('Pro Plus 4').logDives(1, SHORT));
     await rig.pair();
     const frames = watchWrites(rig);
@@ -124,7 +124,7 @@ describe('oceanic: staying unlocked', () => {
     expect(rig.timer.now()).toBe(100_000);
   });
 
-  it('L1: unlocks a Pro Plus 4 that lapsed while the app was suspended', async () => {
+  it('unlocks a Pro Plus 4 that lapsed while the app was suspended', async () => {
     const rig = await createRig(make('Pro Plus 4').logDives(2));
     await rig.pair();
     rig.atPacket(
@@ -144,7 +144,7 @@ describe('oceanic: hiccups', () => {
     expect(rig.timer.now()).toBe(0);
   });
 
-  it('L3: never takes the late reply to an abandoned read for the next dive', async () => {
+  it('never takes the late reply to an abandoned read for the next dive', async () => {
     const rig = await createRig(make('i300C').logDives(3, SHORT));
     await rig.pair();
     rig.atPacket(12, { delayMs: 30_000 }, toPhone);
@@ -152,7 +152,7 @@ describe('oceanic: hiccups', () => {
     await expectDives(rig);
   });
 
-  it('L3: makes no jump in the counter after a read that never arrived', async () => {
+  it('makes no jump in the counter after a read that never arrived', async () => {
     const rig = await createRig(make('i770R').logDives(3, SHORT));
     watchWrites(rig, (frame) => (frame.endsWith('f60001') ? 'drop' : undefined));
     expect(await rig.download()).toMatchObject({ state: 'failed', newCount: 2 });
@@ -177,7 +177,7 @@ describe('oceanic: hiccups', () => {
 
 describe('oceanic: rings', () => {
   it.each(['i300C', 'Pro Plus 4', 'Geo Air', 'Sage', 'Pro Plus X', 'i770R'])(
-    'D7: reads a dive across the seam of both rings on a %s',
+    'reads a dive across the seam of both rings on a %s',
     async (product) => {
       const computer = make(product, { firstSlot: -2, profileOffset: -512 });
       const rig = await createRig(computer.logDives(3, { durationSec: 1200 }));
@@ -188,25 +188,25 @@ describe('oceanic: rings', () => {
     },
   );
 
-  it('D7: counts entries whose profiles were overwritten, and reads none of them', async () => {
+  it('counts entries whose profiles were overwritten, and reads none of them', async () => {
     const rig = await createRig(make('Pro Plus 4').logDives(7, { durationSec: 22_000 }));
     await expectDives(rig, { newCount: 5, goneCount: 2 }, rig.computer.dives.slice(2));
     expect(await rig.download('smart')).toMatchObject({ state: 'done', goneCount: 0 });
   });
 
-  it('D7: counts a gap between profiles towards the ring', async () => {
+  it('counts a gap between profiles towards the ring', async () => {
     const computer = make('Pro Plus 4').logDives(2, SHORT);
     computer.profileOffset += computer.build.profiles.size - 2 * 112;
     const rig = await createRig(computer.logDives(1, SHORT));
     await expectDives(rig, { goneCount: 1 }, computer.dives.slice(1));
   });
 
-  it('D7: reads an index that is full', async () => {
+  it('reads an index that is full', async () => {
     const rig = await createRig(make('Sage', { firstSlot: 35 }).logDives(114, { durationSec: 30 }));
     await expectDives(rig, { newCount: 112 }, rig.computer.dives.slice(2));
   });
 
-  it('D7: steps over blank and damaged entries, under a senseless oldest pointer', async () => {
+  it('steps over blank and damaged entries, under a senseless oldest pointer', async () => {
     const computer = make('i300C', { firstSlot: 9 }).logDives(4, SHORT);
     const [first, damaged, ...rest] = computer.dives;
     damaged.set([1, 0], 5);
@@ -229,7 +229,7 @@ describe('oceanic: rings', () => {
     await expectDives(await createRig(make('i770R').logDives(1, { durationSec: 62_000 })));
   });
 
-  it('D5: keeps two dives of the same minute apart', async () => {
+  it('keeps two dives of the same minute apart', async () => {
     const twin = { ...SHORT, number: 1, startSec: Date.UTC(2000, 0, 1, 0, 5) / 1000 };
     const rig = await createRig(make('Geo Air').logDives(2, twin));
     await expectDives(rig, { newCount: 2 });

@@ -4,7 +4,7 @@ import { recognise } from '@/computers/catalog';
 import { oceanic } from '@/computers/oceanic';
 import { pelagic } from '@/computers/pelagic';
 
-describe('S2: names of two letters and a serial', () => {
+describe('names of two letters and a serial', () => {
   it.each([
     ['FH025918', 'oceanic', 'Aqualung i300C', true],
     ['fq001124', 'oceanic', 'Aqualung i770R', true],

@@ -37,7 +37,7 @@ describe('oceanic: fields', () => {
     expect(decode([], { 1: [byte] }).startTime).toBe(`2025-08-22T${hour}:49:00`);
   });
 
-  it('D4: keeps the year of a clock that was never set', () => {
+  it('keeps the year of a clock that was never set', () => {
     expect(decode([], { 7: [0] }).startTime).toBe('2001-08-22T09:49:00');
   });
 

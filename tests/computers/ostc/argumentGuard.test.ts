@@ -78,7 +78,7 @@ describe('ostc: late arguments', () => {
   });
 });
 
-describe.each([0, 67])('ostc: T3 clock of model %i', (modelNumber) => {
+describe.each([0, 67])('ostc: clock of model %i', (modelNumber) => {
   const isTime = (packet) => isWrite(packet) && packet.bytes.length === 6;
   const pairedRig = async () => {
     const rig = await createRig(ostc(0, { modelNumber }), { utcOffsetMin: 345 });

@@ -5,7 +5,7 @@ import { Fault } from '@/models/fault';
 import { createRig } from '../../support/rig';
 import { faultless, isData, isGrant, isWrite, ostc, outcome, watch } from './ostcRig';
 
-describe.each(['telit', 'ublox'])('ostc: L4 credits on %s', (radioModule) => {
+describe.each(['telit', 'ublox'])('ostc: credits on %s', (radioModule) => {
   const rigWith = (durationSec) =>
     createRig(ostc(0, { radioModule }).logDives(1, { durationSec }), { mtu: 23 });
 

@@ -12,7 +12,7 @@ const sentCounters = (rig) => rig.computer.sentDives.map(counterOf);
 const isEndOfDive = (packet) => isData(packet) && packet.bytes.at(-2) === 0xfd;
 
 describe('ostc: the index', () => {
-  it('D7: walks a wrapped ring from the highest counter', async () => {
+  it('walks a wrapped ring from the highest counter', async () => {
     const rig = await createRig(ostc());
     const numbers = [254, 255, 256, 257, 258];
     rig.computer.dives = numbers.map((number) => rig.computer.encode(scriptDive(number, SHORT)));
@@ -27,7 +27,7 @@ describe('ostc: the index', () => {
     expect(sentCounters(rig)).toEqual([1, 2, 3]);
   });
 
-  it('D5: knows the same dives in the full headers and, after an update, in the compact index', async () => {
+  it('knows the same dives in the full headers and, after an update, in the compact index', async () => {
     const rig = await createRig(ostc(3, { firmware: '1.80' }));
     rig.computer.lackedCommands.add(0x6d);
     expect(await outcome(rig)).toEqual(faultless(rig));
@@ -36,7 +36,7 @@ describe('ostc: the index', () => {
     expect(await rig.download()).toMatchObject({ newCount: 1, skippedCount: 3 });
   });
 
-  it('D5: keeps two dives that differ only in their counters', async () => {
+  it('keeps two dives that differ only in their counters', async () => {
     const alike = { ...SHORT, startSec: Date.UTC(2000, 0, 1, 0, 5) / 1000, maxDepthM: 9 };
     const rig = await createRig(ostc().logDives(2, alike));
     expect(await rig.download()).toMatchObject({ newCount: 2 });
@@ -58,7 +58,7 @@ describe('ostc: the index', () => {
 });
 
 describe('ostc: records', () => {
-  it('D7: keeps the stub of an overwritten profile, and does not double a dive that becomes one', async () => {
+  it('keeps the stub of an overwritten profile, and does not double a dive that becomes one', async () => {
     const rig = await createRig(ostc(2));
     const [first, second] = rig.computer.dives;
     rig.computer.overwritten.add(first);
@@ -68,7 +68,7 @@ describe('ostc: records', () => {
   });
 
   it.each([{ firmware: '2.20' }, { modelNumber: 67 }])(
-    'D7: keeps the header of a stale profile on %j',
+    'keeps the header of a stale profile on %j',
     async (options) => {
       const rig = await createRig(ostc(1, options));
       const [dive] = rig.computer.dives;
@@ -125,7 +125,7 @@ describe('ostc: records', () => {
     expect(await rig.download()).toMatchObject({ state: 'done', newCount: 0, setAsideCount: 1 });
   });
 
-  it('D8: sets a record that is damaged in memory apart, after reading it twice', async () => {
+  it('sets a record that is damaged in memory apart, after reading it twice', async () => {
     const rig = await createRig(ostc(2));
     rig.computer.dives[1][284] = 0x7f;
     expect(await rig.download()).toMatchObject({ newCount: 1, unreadableCount: 1 });

@@ -6,7 +6,7 @@ import { readDeviceStatus } from '@/services/deviceStatus';
 import { createRig, faultOf } from '../../support/rig';
 import { isData, isWrite, ostc, watch } from './ostcRig';
 
-describe('ostc: S2 names', () => {
+describe('ostc: names', () => {
   it.each([
     ['OSTC+ 15342', 'OSTC'],
     ['OSTC2-10412', 'OSTC'],
@@ -59,7 +59,7 @@ describe('ostc: identity', () => {
     expect(await rig.pair()).toMatchObject({ modelNumber });
   });
 
-  it('S4: stays one device when an update changes the model number', async () => {
+  it('stays one device when an update changes the model number', async () => {
     const options = { modelNumber: 67, advertisedName: 'OSTC5-15342', firmware: '1.6.9' };
     const rig = await createRig(ostc(2, options));
     await rig.download();
@@ -71,7 +71,7 @@ describe('ostc: identity', () => {
     ]);
   });
 
-  it('S4: tells two of one name apart by serial', async () => {
+  it('tells two of one name apart by serial', async () => {
     const rig = await createRig(ostc(1, { advertisedName: 'OSTC nano' }));
     expect((await rig.pair()).key).toBe('ostc:classic:15342');
     rig.computer.serial = 31207;
@@ -97,7 +97,7 @@ describe('ostc: identity', () => {
     expect(kept).not.toMatch(/found|please|555 0100|666f756e64/i);
   });
 
-  it('T4: reports neither battery nor drift', async () => {
+  it('reports neither battery nor drift', async () => {
     const rig = await createRig(ostc());
     expect(await readDeviceStatus(rig.context, await rig.pair())).toMatchObject({
       batteryVolts: null,
@@ -107,13 +107,13 @@ describe('ostc: identity', () => {
 });
 
 describe('ostc: Bluetooth mode', () => {
-  it('C5: repeats a first command that went unheard', async () => {
+  it('repeats a first command that went unheard', async () => {
     const rig = await createRig(ostc());
     rig.atPacket(0, 'drop', isWrite);
     expect(await rig.pair()).toMatchObject({ serial: '15342' });
   });
 
-  it('C6: pairs, waits, downloads and sets the time with one wake-up, then says goodbye', async () => {
+  it('pairs, waits, downloads and sets the time with one wake-up, then says goodbye', async () => {
     const rig = await createRig(ostc(1, { modelNumber: 67 }));
     rig.radio.wakesComputers = false;
     await rig.pair();

@@ -62,7 +62,7 @@ describe('ostc: the header', () => {
     expect(() => build([], { header: { 8: [0x25] } })).toThrow(/format 25/);
   });
 
-  it('T2: takes the surface time-out off no dive time twice', () => {
+  it('takes the surface time-out off no dive time twice', () => {
     const [bytes] = ostc().logDives(1, { durationSec: 1501 }).dives;
     const dive = decodeDive('ostc', { bytes, modelNumber: 0 });
     expect([dive.durationSec, dive.samples.at(-1).tSec]).toEqual([1501, 1560]);

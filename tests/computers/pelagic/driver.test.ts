@@ -30,7 +30,7 @@ async function rigWithDiver(...answers) {
 
 const mistype = () => '111111';
 
-describe('pelagic: C1 pairing', () => {
+describe('pelagic: pairing', () => {
   it('opens as a real i330R did, asks for the PIN once, and keeps the access code', async () => {
     const rig = await rigWithDiver();
     const recorded = ['cdc0fa600201a1', 'cdc0faae020200'];
@@ -169,7 +169,7 @@ describe('pelagic: download', () => {
     return rig.link.connectionLog().match(/> read/g).length;
   }
 
-  it('C4: refuses an MTU that cannot carry the access code', async () => {
+  it('refuses an MTU that cannot carry the access code', async () => {
     const rig = await createRig(make('i330R'), { mtu: 23 });
     expect(await faultOf(rig.pair())).toMatchObject({ kind: 'mtu-too-small' });
   });
@@ -186,7 +186,7 @@ describe('pelagic: download', () => {
   });
 
   it.each(['i330R Console', 'DSX'])(
-    'D7: reads unaligned profiles across the seam on a %s',
+    'reads unaligned profiles across the seam on a %s',
     async (product) => {
       const computer = make(product, { firstSlot: -3, profileOffset: -5003, payloadSize: 64 });
       computer.logDives(5).profileOffset += 0x1231;
@@ -194,19 +194,19 @@ describe('pelagic: download', () => {
     },
   );
 
-  it('D7: reads a full i330R index, sharing reads between neighbours', async () => {
+  it('reads a full i330R index, sharing reads between neighbours', async () => {
     const computer = make('i330R').logDives(258, { durationSec: 30 });
     expect(await downloadAll(computer, { newCount: 256 }, computer.dives.slice(2))).toBe(4 + 10);
   });
 
-  it.each(['i330R', 'DSX'])('D7: knows an empty %s after one read', async (product) => {
+  it.each(['i330R', 'DSX'])('knows an empty %s after one read', async (product) => {
     expect(await downloadAll(make(product), { newCount: 0 })).toBe(1);
   });
 
   it.each([
     ['outside the ring', 0x10],
     ['beyond the greatest length', 0x1f00000],
-  ])('D7: steps over an entry that ends %s', async (_where, end) => {
+  ])('steps over an entry that ends %s', async (_where, end) => {
     const computer = make('DSX').logDives(3, SHORT);
     const [oldest, damaged, newest] = computer.dives;
     damaged.set(littleEndian(end, 4), 12);
@@ -214,7 +214,7 @@ describe('pelagic: download', () => {
   });
 
   it.each([9000, 14_000, 19_000, 30_000])(
-    'L3: takes no read that is %i ms late for the next',
+    'takes no read that is %i ms late for the next',
     async (delayMs) => {
       const rig = await createRig(make('DSX').logDives(3));
       await rig.pair();
@@ -229,7 +229,7 @@ describe('pelagic: download', () => {
   );
 
   it.each([0, 1, 2])(
-    'L3: mixes up no reads when the link stalls again while getting back in step, after %i reads',
+    'mixes up no reads when the link stalls again while getting back in step, after %i reads',
     async (punctualCount) => {
       const rig = await createRig(make('DSX').logDives(3));
       await rig.pair();

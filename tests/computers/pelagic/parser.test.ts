@@ -72,7 +72,7 @@ describe('pelagic: fields', () => {
     expect(usual.salinity).toBe('salt');
   });
 
-  it('T2: leaves the ten minutes that a DSX runs on out of the dive time', () => {
+  it('leaves the ten minutes that a DSX runs on out of the dive time', () => {
     expect(decode('DSX')).toMatchObject({ rawDurationSec: 58 * 60, durationSec: 48 * 60 });
   });
 

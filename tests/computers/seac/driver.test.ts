@@ -29,14 +29,14 @@ describeFamily('Seac Tablet', () => new SimulatedSeac(), { mtus: [23, 131, 517] 
 
 describe('seac: names', () => {
   it.each(['Tablet002009', 'TABLET002009', 'Seac Tablet 2009', 'Tablet E-2009'])(
-    'S2: takes %s',
+    'takes %s',
     (name) => {
       expect(recognise(name)).toMatchObject({ label: 'Seac Tablet', isSupported: true });
     },
   );
 
   it.each(['Tablet', 'Tablet de Ana', 'Seac Tablet', 'My Tablet 2', 'Galaxy Tab S9'])(
-    'S2: leaves %s',
+    'leaves %s',
     (name) => expect(recognise(name)).toBeNull(),
   );
 });
@@ -76,7 +76,7 @@ describe('seac: protocol', () => {
     await expectInList(rig);
   });
 
-  it.each([5600, 20_000])('L3: waits out reads of %i ms, and repeats nothing', async (ms) => {
+  it.each([5600, 20_000])('waits out reads of %i ms, and repeats nothing', async (ms) => {
     const slow = await createRig(tablet(2, { thinkingMs: ms }));
     const usual = await createRig(tablet(2));
     expect(await commandsOf(slow, 'full')).toEqual(await commandsOf(usual, 'full'));
@@ -91,7 +91,7 @@ describe('seac: protocol', () => {
     expect(rig.radio.violations).toEqual([]);
   });
 
-  it('L3: never takes a late reply for the next one of the same size', async () => {
+  it('never takes a late reply for the next one of the same size', async () => {
     const create = () => new SimulatedSeac().logDives(2, { durationSec: 600 });
     const { length } = await commandsOf(await createRig(create()), 'full');
     for (let late = 1; late <= length; late++) {
@@ -115,7 +115,7 @@ describe('seac: protocol', () => {
     await expectInList(rig);
   });
 
-  it('C5: fails when reads give back the command, as a cache does', async () => {
+  it('fails when reads give back the command, as a cache does', async () => {
     const rig = await createRig(tablet());
     let written;
     rig.radio.interfere = ({ direction, bytes }) =>
@@ -139,7 +139,7 @@ describe('seac: protocol', () => {
 });
 
 describe('seac: the ring', () => {
-  it('D7: reads the same dives wherever the seam and the padding fall', async () => {
+  it('reads the same dives wherever the seam and the padding fall', async () => {
     const layouts = fc.record({
       rowsBeforeSeam: fc.integer({ min: 1, max: 300 }),
       paddingRows: fc.constantFrom(0, 1, 7, 42),
@@ -161,33 +161,33 @@ describe('seac: the ring', () => {
   /** Four of these fill the ring exactly. */
   const quarters = (count) => tablet(count, { paddingSize: 0x160000 / 4 - 1728 });
 
-  it('D7: counts the dives that newer ones have overwritten', async () => {
+  it('counts the dives that newer ones have overwritten', async () => {
     const rig = await createRig(quarters(7));
     expect(await rig.download()).toMatchObject({ newCount: 4, goneCount: 3, unreadableCount: 0 });
     await expectInList(rig, rig.computer.dives.slice(3));
   });
 
-  it('D7: knows an overwritten dive by its rows when the newest length is unknown', async () => {
+  it('knows an overwritten dive by its rows when the newest length is unknown', async () => {
     const rig = await createRig(quarters(6));
     rig.computer.dives[5][64 + 5] ^= 1;
     expect(await rig.download()).toMatchObject({ newCount: 3, goneCount: 2, unreadableCount: 1 });
   });
 
-  it('D7: steps over a number whose address is refused', async () => {
+  it('steps over a number whose address is refused', async () => {
     const rig = await createRig(tablet(3));
     rig.computer.dives.splice(1, 1);
     expect(await rig.download()).toMatchObject({ newCount: 2, goneCount: 1 });
     await expectInList(rig);
   });
 
-  it('D8: goes on past a number that has the address of the next dive', async () => {
+  it('goes on past a number that has the address of the next dive', async () => {
     const rig = await createRig(tablet(4));
     rig.computer.unwritten.add(rig.computer.dives[2]);
     expect(await rig.download()).toMatchObject({ newCount: 3, goneCount: 1 });
     await expectInList(rig, rig.computer.dives.toSpliced(2, 1));
   });
 
-  it.each([0, 1, 2])('D8: goes on past the damaged header of dive %i', async (damaged) => {
+  it.each([0, 1, 2])('goes on past the damaged header of dive %i', async (damaged) => {
     const rig = await createRig(tablet(3));
     const { dives } = rig.computer;
     dives[damaged][0x44] ^= 0x40;
@@ -195,7 +195,7 @@ describe('seac: the ring', () => {
     await expectInList(rig, dives.toSpliced(damaged, 1));
   });
 
-  it('D8: calls a dive damaged whose count runs into the next', async () => {
+  it('calls a dive damaged whose count runs into the next', async () => {
     const rig = await createRig(tablet(3));
     rig.computer.dives[1] = rig.computer.dives[1].slice(0, -64);
     expect(await rig.download()).toMatchObject({ newCount: 2, unreadableCount: 1 });
@@ -211,7 +211,7 @@ describe('seac: the ring', () => {
     expect(await rig.download()).toMatchObject({ error: { kind: 'bad-reply' } });
   });
 
-  it.each([2, 3, 5])('D5: keeps all when the counter restarts and climbs to %i', async (count) => {
+  it.each([2, 3, 5])('keeps all when the counter restarts and climbs to %i', async (count) => {
     const rig = await createRig(tablet(3));
     await rig.download();
     const earlier = rig.computer.dives;

@@ -49,7 +49,7 @@ describe('seac: fields', () => {
     [15, '2025-07-24T08:52:43+00:00'],
     [0, '2025-07-23T20:52:43-12:00'],
     [42, '2025-07-24T08:52:43'],
-  ])('T1: starts in zone %i at %s', (zone, startTime) => {
+  ])('starts in zone %i at %s', (zone, startTime) => {
     expect(read('deco', { 0x0a: [zone] }).startTime).toBe(startTime);
   });
 

@@ -102,7 +102,7 @@ describe('shearwater: protocol', () => {
     expect(rig.computer.sentDives).toHaveLength(2);
   });
 
-  it('D7: loses no dive to the deleted slots before it', async () => {
+  it('loses no dive to the deleted slots before it', async () => {
     const rig = await createRig(perdix(60));
     const deleted = [59, 57, 30, 12, 11].map((at) => rig.computer.dives[at]);
     deleted.forEach((dive) => rig.computer.deleted.add(dive));
@@ -110,7 +110,7 @@ describe('shearwater: protocol', () => {
   });
 
   it.each([true, false])(
-    'D7: ends an index of exactly one page (refusing more: %s)',
+    'ends an index of exactly one page (refusing more: %s)',
     async (refuses) => {
       const rig = await createRig(perdix(48));
       rig.computer.refusesEmptyPage = refuses;
@@ -176,14 +176,14 @@ describe('shearwater: the Close after a dive', () => {
     return rig;
   }
 
-  it('D7: hides no index page from the next download if it is lost', async () => {
+  it('hides no index page from the next download if it is lost', async () => {
     const rig = await withOneNewDive();
     rig.atPacket(1, 'drop', isClose);
     expect(await rig.download('smart')).toMatchObject({ newCount: 1 });
     expect(await rig.download('full')).toMatchObject({ state: 'done', skippedCount: 51 });
   });
 
-  it('D7: hides none either if it is never sent, as no Open was answered', async () => {
+  it('hides none either if it is never sent, as no Open was answered', async () => {
     const rig = await withOneNewDive();
     let isReplyLost = false;
     rig.radio.interfere = (packet) => {
@@ -198,7 +198,7 @@ describe('shearwater: the Close after a dive', () => {
 });
 
 describe('shearwater: clock', () => {
-  it.each([0, 345, -210, 780])('T3: sets a Teric in a zone of %i minutes', async (utcOffsetMin) => {
+  it.each([0, 345, -210, 780])('sets a Teric in a zone of %i minutes', async (utcOffsetMin) => {
     const rig = await createRig(teric(), { utcOffsetMin });
     const device = await rig.pair();
     await rig.link.writeClock(device);
@@ -207,21 +207,21 @@ describe('shearwater: clock', () => {
     expect(Math.abs(clockDriftSec)).toBeLessThanOrEqual(2);
   });
 
-  it("T3: calls the result unknown if the link falls between the Teric's writes", async () => {
+  it("calls the result unknown if the link falls between the Teric's writes", async () => {
     const rig = await createRig(teric());
     const device = await rig.pair();
     rig.atPacket(1, 'lose-link', toComputer);
     expect(await faultOf(rig.link.writeClock(device))).toMatchObject({ kind: 'clock-unknown' });
   });
 
-  it('T4: measures the drift of a clock that ticks', async () => {
+  it('measures the drift of a clock that ticks', async () => {
     const rig = await createRig(perdix(), { utcOffsetMin: 60 });
     rig.computer.clockShiftMs = 3_600_000 - 95_000;
     const status = await readDeviceStatus(rig.context, await rig.pair());
     expect(status).toEqual({ batteryVolts: null, clockDriftSec: -95 });
   });
 
-  it('T4: reports no drift when the read is refused, unanswered, early or stuck', async () => {
+  it('reports no drift when the read is refused, unanswered, early or stuck', async () => {
     const driftAfter = async (prepare) => {
       const rig = await createRig(perdix());
       const device = await rig.pair();

@@ -12,7 +12,7 @@ const TARGET = { ...PLACE, withResponse: false };
 const packets = (...firsts) => firsts.map((first) => Uint8Array.of(first));
 
 describe.each(PLATFORMS)('ble gatt on %s: connecting', (platform) => {
-  it('C4: asks for priority and a large MTU apart from the connect, and uses what is granted', async () => {
+  it('asks for priority and a large MTU apart from the connect, and uses what is granted', async () => {
     const rig = await createPhoneRig(platform);
     const gatt = await rig.connect();
     expect(
@@ -27,7 +27,7 @@ describe.each(PLATFORMS)('ble gatt on %s: connecting', (platform) => {
     expect([gatt.hasService(CLASSIC.service), gatt.hasService('other')]).toEqual([true, false]);
   });
 
-  it('C4: connects when both requests are refused, or the MTU is not asked for', async () => {
+  it('connects when both requests are refused, or the MTU is not asked for', async () => {
     const rig = await createPhoneRig(platform);
     const systemsOwn = platform === 'android' ? 23 : 247;
     rig.manager.mishaps = { priority: [bleError(4)], mtu: [bleError(206)] };
@@ -41,7 +41,7 @@ describe.each(PLATFORMS)('ble gatt on %s: connecting', (platform) => {
   it.each([
     ['connect', 'connect-failed', 15],
     ['discover', 'stale-pairing', 10],
-  ])('C1: takes a hanging %s for %s after %i s', async (step, kind, seconds) => {
+  ])('takes a hanging %s for %s after %i s', async (step, kind, seconds) => {
     const rig = await createPhoneRig(platform);
     rig.manager.mishaps[step] = ['hang'];
     expect((await faultOf(rig.connect())).kind).toBe(kind);
@@ -61,7 +61,7 @@ describe.each(PLATFORMS)('ble gatt on %s: connecting', (platform) => {
     expect(rig.onLost).not.toHaveBeenCalled();
   });
 
-  it.each([0, 2, 100, 303, 312, 322])('C2: obeys a Cancel at %i ms at once', async (ms) => {
+  it.each([0, 2, 100, 303, 312, 322])('obeys a Cancel at %i ms at once', async (ms) => {
     const rig = await createPhoneRig(platform);
     const cancel = new AbortController();
     if (ms === 0) cancel.abort();
@@ -79,7 +79,7 @@ describe.each(PLATFORMS)('ble gatt on %s: operations', (platform) => {
     return Object.assign(rig, { gatt: await rig.connect() });
   }
 
-  it('C2: runs one operation at a time, and the packets of one write in one tick', async () => {
+  it('runs one operation at a time, and the packets of one write in one tick', async () => {
     const { gatt, manager } = await connected();
     const [, , value] = await Promise.all([
       gatt.subscribe(SOURCE, jest.fn()),
@@ -100,7 +100,7 @@ describe.each(PLATFORMS)('ble gatt on %s: operations', (platform) => {
     expect(value).toEqual(Uint8Array.of(1, 2, 3));
   });
 
-  it('C5: uses the write type and receive mode that the driver names', async () => {
+  it('uses the write type and receive mode that the driver names', async () => {
     const { gatt, manager, computer } = await connected();
     computer.services[PLACE.service][PLACE.uuid].push('write');
     await gatt.subscribe(SOURCE, jest.fn());
@@ -161,7 +161,7 @@ describe.each(PLATFORMS)('ble gatt on %s: operations', (platform) => {
     });
   });
 
-  it('C2: does not call its own disconnect a loss, nor end a later link with it', async () => {
+  it('does not call its own disconnect a loss, nor end a later link with it', async () => {
     const rig = await connected();
     await rig.gatt.subscribe(SOURCE, jest.fn());
     rig.manager.mishaps.read = ['hang'];

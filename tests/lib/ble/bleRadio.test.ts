@@ -55,7 +55,7 @@ describe('ble radio: permission and state', () => {
 });
 
 describe.each(PLATFORMS)('ble radio on %s: scanning', (platform) => {
-  it('S1: scans unfiltered, at low latency, with repeats, and passes on both names', async () => {
+  it('scans unfiltered, at low latency, with repeats, and passes on both names', async () => {
     const rig = await createPhoneRig(platform);
     const onSeen = jest.fn();
     const stop = rig.phone.scan(onSeen, jest.fn());
@@ -83,7 +83,7 @@ describe.each(PLATFORMS)('ble radio on %s: scanning', (platform) => {
     [601, 'location-off'],
     [600, 'scan-failed'],
     [101, 'permission-denied'],
-  ])('S3: takes scan error %i for %s', async (code, kind) => {
+  ])('takes scan error %i for %s', async (code, kind) => {
     const rig = await createPhoneRig(platform);
     rig.manager.mishaps.scan = [bleError(code)];
     const onFault = jest.fn();
@@ -107,7 +107,7 @@ describe.each(PLATFORMS)('ble radio on %s: scanning', (platform) => {
     expect(await rig.leftovers()).toBe(0);
   });
 
-  it('S3: lists the devices that the system holds, or none if it will not say', async () => {
+  it('lists the devices that the system holds, or none if it will not say', async () => {
     const { phone, manager } = await createPhoneRig(platform);
     manager.held = [{ id: 'held', name: 'Teric', localName: null, rssi: null }];
     expect(await phone.connectedDevices(['service'])).toEqual([

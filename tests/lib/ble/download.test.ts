@@ -19,7 +19,7 @@ describe.each(PLATFORMS)('a download through the ble adapter on %s', (platform) 
     expect(rig.computer.isAwake).toBe(false);
   });
 
-  it('S3: scans for a saved computer, and stops the scan before it connects', async () => {
+  it('scans for a saved computer, and stops the scan before it connects', async () => {
     const rig = await createPhoneRig(platform, 3);
     await rig.pair();
     await rig.link.disconnect();
@@ -29,7 +29,7 @@ describe.each(PLATFORMS)('a download through the ble adapter on %s', (platform) 
     expect([scan.name, connect.args[2]]).toEqual(['scan', { isScanning: false }]);
   });
 
-  it('C2: connects at the third try after status 133, with the service cache refreshed', async () => {
+  it('connects at the third try after status 133, with the service cache refreshed', async () => {
     const rig = await createPhoneRig(platform, 3);
     rig.manager.mishaps.connect = [133, 147].map((androidErrorCode) =>
       bleError(201, { androidErrorCode }),
@@ -47,7 +47,7 @@ describe.each(PLATFORMS)('a download through the ble adapter on %s', (platform) 
     ],
     ['iOS code 14', () => ({ connect: [bleError(200, { iosErrorCode: 14 })] })],
     ['a discovery that hangs', () => ({ discover: ['hang'] })],
-  ])('C3: takes %s for a stale pairing, and tries no more', async (_shape, mishaps) => {
+  ])('takes %s for a stale pairing, and tries no more', async (_shape, mishaps) => {
     const rig = await createPhoneRig(platform);
     rig.manager.mishaps = mishaps(rig.manager);
     expect((await faultOf(rig.pair())).kind).toBe('stale-pairing');
@@ -55,7 +55,7 @@ describe.each(PLATFORMS)('a download through the ble adapter on %s', (platform) 
     expect(await rig.leftovers()).toBe(0);
   });
 
-  it('C5: gets through a subscription that is live 1.5 s late, and a failed write', async () => {
+  it('gets through a subscription that is live 1.5 s late, and a failed write', async () => {
     const rig = await createPhoneRig(platform, 3);
     rig.manager.subscribeMs = 1500;
     rig.manager.mishaps.write = [undefined, bleError(401)];

@@ -30,7 +30,7 @@ async function exportAll(rig) {
 
 describe('download: duplicates', () => {
   it.each([[[4]], [[2]], [[0, 1, 2, 3, 4]]])(
-    'D2: leaves deleted dives %j out of Smart, and brings them back with Full',
+    'leaves deleted dives %j out of Smart, and brings them back with Full',
     async (places) => {
       const rig = await rigWith(5);
       await rig.download();
@@ -47,7 +47,7 @@ describe('download: duplicates', () => {
     },
   );
 
-  it('D2: does not let an interrupted Full bring a deleted dive back through Smart', async () => {
+  it('does not let an interrupted Full bring a deleted dive back through Smart', async () => {
     const rig = await rigWith(5);
     await rig.download();
     await rig.store.dives.delete([(await storedDives(rig))[4].id]);
@@ -57,7 +57,7 @@ describe('download: duplicates', () => {
     await expectInList(rig, rig.computer.dives.slice(0, 4));
   });
 
-  it('D3: relinks the dives of a device that is removed and added again', async () => {
+  it('relinks the dives of a device that is removed and added again', async () => {
     const rig = await rigWith(7);
     await rig.download();
     await rig.store.devices.rename(rig.device.id, 'Main');
@@ -70,7 +70,7 @@ describe('download: duplicates', () => {
     expect(await rig.download('full')).toMatchObject({ newCount: 0, skippedCount: 7 });
   });
 
-  it("D4: goes by the computer's order, not by date", async () => {
+  it("goes by the computer's order, not by date", async () => {
     const rig = await rigWith();
     for (const year of [2025, 2037, 2000, 2026]) {
       rig.goDiving(1, inYear(year));
@@ -84,7 +84,7 @@ describe('download: duplicates', () => {
   });
 
   it.each(['one download', 'two downloads'])(
-    'D5: keeps two dives of one fingerprint from %s',
+    'keeps two dives of one fingerprint from %s',
     async (how) => {
       const rig = await rigWith();
       rig.goDiving(1, inYear(2000));
@@ -98,7 +98,7 @@ describe('download: duplicates', () => {
     },
   );
 
-  it('D5: takes a dive whose header was rewritten for the same dive, and keeps the first copy', async () => {
+  it('takes a dive whose header was rewritten for the same dive, and keeps the first copy', async () => {
     const rig = await rigWith(1);
     await rig.download();
     const original = rig.computer.dives[0].slice();
@@ -108,7 +108,7 @@ describe('download: duplicates', () => {
     await expectInList(rig, [original]);
   });
 
-  it('D6: stores and exports one dive from each of two computers', async () => {
+  it('stores and exports one dive from each of two computers', async () => {
     const rig = await rigWith(1);
     await rig.download();
     await rig.pair(rig.radio.place(perdix(1, { serial: 'B0000002' })));
@@ -122,7 +122,7 @@ describe('download: duplicates', () => {
 });
 
 describe('download: wrapped memory', () => {
-  it('D7: steps over deleted entries, and counts those that are refused', async () => {
+  it('steps over deleted entries, and counts those that are refused', async () => {
     const rig = await rigWith(10);
     const { dives, overwritten, deleted } = rig.computer;
     dives.slice(0, 5).forEach((dive) => overwritten.add(dive));
@@ -134,7 +134,7 @@ describe('download: wrapped memory', () => {
     );
   });
 
-  it('D7: falls back on any known dive, then on the end, and keeps what the computer lost', async () => {
+  it('falls back on any known dive, then on the end, and keeps what the computer lost', async () => {
     const rig = await rigWith(4);
     const { computer } = rig;
     await rig.download();
@@ -149,7 +149,7 @@ describe('download: wrapped memory', () => {
     await expectInList(rig, [...lost, ...computer.dives]);
   });
 
-  it('D7: fails if every dive is refused', async () => {
+  it('fails if every dive is refused', async () => {
     const rig = await rigWith(3);
     rig.computer.dives.forEach((dive) => rig.computer.overwritten.add(dive));
     expect((await rig.download()).error.kind).toBe('all-dives-refused');
@@ -168,7 +168,7 @@ describe('download: one bad dive', () => {
     };
   }
 
-  it('D8: saves the rest around a dive that does not parse, and keeps its bytes', async () => {
+  it('saves the rest around a dive that does not parse, and keeps its bytes', async () => {
     const rig = await rigWith(5);
     const { dives } = rig.computer;
     // An oxygen share of 200 % in its first sample.
@@ -182,22 +182,19 @@ describe('download: one bad dive', () => {
   it.each([
     ['lose-link', ['failed', 'failed', 'done']],
     ['drop', ['failed', 'done']],
-  ])(
-    'D8: sets aside a dive that always meets %s, until Full asks again',
-    async (mishap, states) => {
-      const rig = await rigWith(5);
-      spoilThirdDive(rig, mishap);
-      let session;
-      for (const state of states) expect((session = await rig.download('smart')).state).toBe(state);
-      expect(session).toMatchObject({ newCount: 4, setAsideCount: 1 });
-      rig.radio.interfere = null;
-      expect(await rig.download('smart')).toMatchObject({ newCount: 0, setAsideCount: 1 });
-      expect(await rig.download('full')).toMatchObject({ newCount: 1, setAsideCount: 0 });
-      await expectInList(rig);
-    },
-  );
+  ])('sets aside a dive that always meets %s, until Full asks again', async (mishap, states) => {
+    const rig = await rigWith(5);
+    spoilThirdDive(rig, mishap);
+    let session;
+    for (const state of states) expect((session = await rig.download('smart')).state).toBe(state);
+    expect(session).toMatchObject({ newCount: 4, setAsideCount: 1 });
+    rig.radio.interfere = null;
+    expect(await rig.download('smart')).toMatchObject({ newCount: 0, setAsideCount: 1 });
+    expect(await rig.download('full')).toMatchObject({ newCount: 1, setAsideCount: 0 });
+    await expectInList(rig);
+  });
 
-  it('D8: does not stop early while a fault hides older dives', async () => {
+  it('does not stop early while a fault hides older dives', async () => {
     let visible = 2;
     changeDriver((driver) => ({
       walk(visitor) {

@@ -11,7 +11,7 @@ afterEach(() => void jest.restoreAllMocks());
 
 describe('download: a link that keeps falling', () => {
   it.each(['the same run', 'a new run'])(
-    'L2: brings 200 dives 15 at a time, none twice, with each retry in %s',
+    'brings 200 dives 15 at a time, none twice, with each retry in %s',
     async (run) => {
       const rig = await rigWith(200);
       const { computer } = rig;
@@ -31,7 +31,7 @@ describe('download: a link that keeps falling', () => {
     },
   );
 
-  it('D1: does not stop at the dives of an interrupted first download', async () => {
+  it('does not stop at the dives of an interrupted first download', async () => {
     const rig = await rigWith(49);
     rig.loseLinkAfterDives(26);
     expect((await rig.download('smart')).state).toBe('failed');
@@ -40,7 +40,7 @@ describe('download: a link that keeps falling', () => {
     await expectInList(rig);
   });
 
-  it.each([0, 5])('D1: distrusts an index that is not rewound after %i dives', async (count) => {
+  it.each([0, 5])('distrusts an index that is not rewound after %i dives', async (count) => {
     const rig = await rigWith(2);
     await rig.download();
     rig.goDiving(20, SHORT);
@@ -55,7 +55,7 @@ describe('download: a link that keeps falling', () => {
   });
 
   it.each(['drop', 'repeat', { delayMs: 3000 }, { delayMs: 9000 }])(
-    'L3: needs no Retry when a packet of a dive meets %j',
+    'needs no Retry when a packet of a dive meets %j',
     async (mishap) => {
       const rig = await pairedRig(3);
       const isMidway = () => rig.computer.sentDives.length === 2;
@@ -68,7 +68,7 @@ describe('download: a link that keeps falling', () => {
   it.each([
     ['alive', 'done'],
     ['dropped', 'failed'],
-  ])('L1: after 60 s of frozen timers with the link %s, ends %s', async (link, state) => {
+  ])('after 60 s of frozen timers with the link %s, ends %s', async (link, state) => {
     const rig = await pairedRig(3);
     const isMidway = ({ direction }) => direction === 'to-phone' && rig.computer.sentDives.length;
     const freeze = () => {
@@ -110,7 +110,7 @@ describe('download: every ending', () => {
   ];
 
   it.each(ENDINGS)(
-    'L1, L2: %s changes nothing, and lets the screen sleep',
+    '%s changes nothing, and lets the screen sleep',
     async (_name, ending, arrange) => {
       const hook: any = {};
       const rig = await rigWith(2, { wrapSql: hookedSql(hook) });
@@ -144,7 +144,7 @@ describe('download: every ending', () => {
   );
 
   it.each(['INTO staged', 'INTO dives', 'SET last_f'])(
-    'L2: loses nothing if the app is killed at "%s"',
+    'loses nothing if the app is killed at "%s"',
     async (step) => {
       const folder = mkdtempSync(join(tmpdir(), 'dives-'));
       const [live, killed] = ['live.db', 'killed.db'].map((name) => join(folder, name));
@@ -204,7 +204,7 @@ describe('download: every ending', () => {
     expect(await rig.download()).toMatchObject({ state: 'done', skippedCount: 3 });
   });
 
-  it('L4: reports each stage in order, and progress a few times a second, never backwards', async () => {
+  it('reports each stage in order, and progress a few times a second, never backwards', async () => {
     const rig = await pairedRig(20);
     rig.radio.latencyMs = 20;
     rig.atPacket(120, 'drop');

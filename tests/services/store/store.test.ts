@@ -19,7 +19,7 @@ const countOf = async ({ sql }, table) => (await sql.all(`SELECT count(*) n FROM
 
 const COPY_DIVE = (id, fingerprint, more = '') => `
   INSERT INTO dives SELECT ${id}, device_id, computer_key, ${fingerprint}, start_time, duration_sec,
-    max_depth_m, firmware, assumed_offset_min, parser_version, downloaded_at, '{}'
+    max_depth_m, firmware, assumed_offset_min, parser_version, downloaded_at, '{}', number, was_exported
   FROM (SELECT * FROM dives LIMIT 1) ${more}`;
 
 describe('store: dives and devices', () => {

@@ -140,6 +140,6 @@ export class FlashLogbook {
 function entryOf({ layout, fields, recordLength }: Trailer): DiveEntry {
   return {
     fingerprint: bytesToHex(fields.slice(layout.startTime, START_TIME_SIZE)),
-    facts: `${recordLength}:${fields.u16le(layout.maxDepth)}`,
+    tiebreaker: `${recordLength}:${fields.u16le(layout.maxDepth)}`,
   };
 }

@@ -1,7 +1,7 @@
 import { Fault, isFault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { hex, littleEndian } from '@/wire/bytes';
-import { HICCUPS, nullOn, retry } from '@/wire/retry';
+import { REPLY_FAULTS, nullOn, retry } from '@/wire/retry';
 
 import { TRIES, type Channel } from '../channel';
 
@@ -46,7 +46,7 @@ export class FlashReader {
       return reply.u32le(0);
     };
     return nullOn(
-      HICCUPS,
+      REPLY_FAULTS,
       retry({ tries: FLASH_SIZE_TRIES }, () => this.attempt(ask)),
     );
   }

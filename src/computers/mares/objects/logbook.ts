@@ -86,10 +86,13 @@ export class ObjectLogbook {
   }
 }
 
-/** A firmware update recomposes old headers, so the facts are only what the dive itself measured. */
+/** A firmware update recomposes old headers, so the tiebreaker is only what the dive itself measured. */
 function entryOf(header: ByteReader): DiveEntry {
-  const facts = isSession(header)
+  const measured = isSession(header)
     ? [SESSION.wetSeconds, SESSION.maxDepth].map((at) => header.u16le(at))
     : [SCUBA.sampleCount, SCUBA.maxDepth].map((at) => scubaFields(header).u16le(at));
-  return { fingerprint: bytesToHex(header.slice(COMMON.startTime, 4)), facts: facts.join(':') };
+  return {
+    fingerprint: bytesToHex(header.slice(COMMON.startTime, 4)),
+    tiebreaker: measured.join(':'),
+  };
 }
