@@ -135,7 +135,7 @@ describe('export: the file', () => {
       WITH RECURSIVE copies (n) AS (SELECT 2 UNION ALL SELECT n + 1 FROM copies WHERE n < 20000)
       INSERT INTO dives SELECT id || n, device_id, computer_key, fingerprint || n, start_time,
         duration_sec, max_depth_m, firmware, assumed_offset_min, parser_version, downloaded_at,
-        summary FROM dives, copies`);
+        summary, number, was_exported FROM dives, copies`);
     await rig.sql.run('INSERT OR REPLACE INTO dive_samples SELECT id, ? FROM dives', [
       packProfile(toProfile(samples({}))),
     ]);
