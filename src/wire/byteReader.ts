@@ -65,6 +65,15 @@ export class ByteReader {
     return this.u32be(at) | 0;
   }
 
+  s32le(at: number): number {
+    return this.u32le(at) | 0;
+  }
+
+  f32le(at: number): number {
+    const { buffer, byteOffset } = this.slice(at, 4);
+    return new DataView(buffer).getFloat32(byteOffset, true);
+  }
+
   bcd(at: number, mask = 0xff): number {
     return fromBcd(this.u8(at) & mask);
   }

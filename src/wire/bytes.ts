@@ -42,6 +42,24 @@ export function fromBcd(byte: number): number {
   return (byte >> 4) * 10 + (byte & 0x0f);
 }
 
+export function toBcd(value: number): number {
+  return (Math.floor(value / 10) << 4) | (value % 10);
+}
+
+/** `width` bits of a value, from bit `from` upwards. */
+export function bits(value: number, from: number, width: number): number {
+  return (value << (32 - from - width)) >>> (32 - width);
+}
+
+/** The same, read as two's complement. */
+export function signedBits(value: number, from: number, width: number): number {
+  return (value << (32 - from - width)) >> (32 - width);
+}
+
+export function textOf(utf8: Uint8Array): string {
+  return new TextDecoder().decode(utf8);
+}
+
 export function asciiBytes(text: string): Uint8Array {
   return new TextEncoder().encode(text);
 }

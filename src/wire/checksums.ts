@@ -33,6 +33,31 @@ export function crc8(polynomial: number): Checksum {
   return (bytes) => wide(bytes) >> 8;
 }
 
+/** Lowest bit first, up to 32 bits wide. The polynomial is given reflected. */
+export function reflectedCrc(polynomial: number, initial: number, finalXor = 0): Checksum {
+  const table = Int32Array.from({ length: 256 }, (_, byte) => {
+    let value = byte;
+    for (let bit = 0; bit < 8; bit++) value = (value >>> 1) ^ (value & 1 ? polynomial : 0);
+    return value;
+  });
+  return (bytes) => {
+    let value = initial;
+    for (let at = 0, end = bytes.length; at < end; at++) {
+      value = (value >>> 8) ^ table[(value ^ bytes[at]) & 0xff];
+    }
+    return (value ^ finalXor) >>> 0;
+  };
+}
+
+/** As in zip. */
+export const crc32: Checksum = reflectedCrc(0xedb88320, 0xffffffff, 0xffffffff);
+
+export const crc16X25: Checksum = reflectedCrc(0x8408, 0xffff, 0xffff);
+
+export const crc16Modbus: Checksum = reflectedCrc(0xa001, 0xffff);
+
+export const crc16Xmodem: Checksum = crc16(0x1021, 0);
+
 /** CRC-16/CCITT-FALSE. */
 export const crc16Ccitt: Checksum = crc16(0x1021, 0xffff);
 

@@ -2,8 +2,16 @@ import { describe, expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
 
 import { ByteReader } from '@/wire/byteReader';
-import { asciiBytes, joinBytes, splitBytes } from '@/wire/bytes';
-import { byteSum, crc16, crc16Ccitt, crc8 } from '@/wire/checksums';
+import { asciiBytes, bits, fromBcd, joinBytes, signedBits, splitBytes, toBcd } from '@/wire/bytes';
+import {
+  byteSum,
+  crc16Ccitt,
+  crc16Modbus,
+  crc16X25,
+  crc16Xmodem,
+  crc32,
+  crc8,
+} from '@/wire/checksums';
 import { Ring } from '@/wire/ring';
 
 const READS = {
@@ -16,6 +24,8 @@ const READS = {
   u32le: 'readUInt32LE',
   u32be: 'readUInt32BE',
   s32be: 'readInt32BE',
+  s32le: 'readInt32LE',
+  f32le: 'readFloatLE',
 };
 
 describe('bytes', () => {
@@ -39,9 +49,31 @@ describe('bytes', () => {
     expect(Buffer.compare(joinBytes(splitBytes(bytes, 2)), bytes)).toBe(0);
   });
 
-  it('gives the published check values of its checksums', () => {
-    const checksums = [crc16Ccitt, crc16(0x1021, 0), crc8(0x07), byteSum];
-    expect(checksums.map((of) => of(asciiBytes('123456789')))).toEqual([0x29b1, 0x31c3, 0xf4, 477]);
+  it.each([
+    ['CRC-16/CCITT-FALSE', crc16Ccitt, 0x29b1],
+    ['CRC-16/XMODEM', crc16Xmodem, 0x31c3],
+    ['CRC-16/X-25', crc16X25, 0x906e],
+    ['CRC-16/MODBUS', crc16Modbus, 0x4b37],
+    ['CRC-32', crc32, 0xcbf43926],
+    ['CRC-8', crc8(0x07), 0xf4],
+    ['the sum', byteSum, 477],
+  ])('gives the published check value of %s', (_, checksum, value) => {
+    expect(checksum(asciiBytes('123456789'))).toBe(value);
+  });
+
+  it('takes any run of bits out of a word, with or without its sign', () => {
+    const runs = fc.tuple(fc.nat(0xffffffff), fc.nat(31), fc.integer({ min: 1, max: 32 }));
+    const property = fc.property(runs, ([word, from, most]) => {
+      const width = Math.min(most, 32 - from);
+      const rest = BigInt(word) >> BigInt(from);
+      expect(bits(word, from, width)).toBe(Number(BigInt.asUintN(width, rest)));
+      expect(signedBits(word, from, width)).toBe(Number(BigInt.asIntN(width, rest)));
+    });
+    fc.assert(property, { seed: 3 });
+  });
+
+  it('writes and reads two decimal digits in a byte', () => {
+    expect([toBcd(59), toBcd(7), fromBcd(0x59)]).toEqual([0x59, 0x07, 59]);
   });
 
   it.each([
