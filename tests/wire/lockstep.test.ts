@@ -1,3 +1,5 @@
+import { describe, expect, it } from '@jest/globals';
+
 import { Fault, type FaultKind } from '@/models/fault';
 import { Lockstep } from '@/wire/lockstep';
 
