@@ -16,11 +16,16 @@ export interface PacketSource extends Characteristic {
   mode: 'notify' | 'indicate';
 }
 
+export type Property = 'read' | 'write' | 'write-without-response' | 'notify' | 'indicate';
+
+/** Service, then characteristic. */
+export type GattTable = Record<string, Record<string, Property[]>>;
+
 /** One open connection. Its calls reject with a `Fault`. */
 export interface Gatt {
   /** As granted. A packet holds three bytes fewer. */
   readonly mtu: number;
-  hasService(uuid: string): boolean;
+  readonly services: GattTable;
   /** Resolves once the subscription should be live. `onPacket` must only queue. */
   subscribe(source: PacketSource, onPacket: (packet: Uint8Array) => void): Promise<void>;
   /** Several packets are queued in one tick, with nothing between them. */

@@ -1,6 +1,5 @@
-import { Fault } from '@/models/fault';
-
-import type { Characteristic, Gatt, PacketSource, WriteTarget } from './gatt';
+import type { Characteristic, Gatt, PacketSource, Property, WriteTarget } from './gatt';
+import { asListenable, asWritable, pickLayout, placed, propertiesOf, type Layout } from './layout';
 import { PacketQueue } from './packetQueue';
 import type { Timer } from './timer';
 import type { Trace } from './trace';
@@ -32,11 +31,14 @@ export class Wire {
     return this.gatt.mtu;
   }
 
-  /** The first of the choices whose service the computer has. */
-  pickService<Choice extends { service: string }>(...choices: Choice[]): Choice {
-    const found = choices.find(({ service }) => this.gatt.hasService(service));
-    if (!found) throw new Fault('service-missing', 'The dive computer service is missing');
-    return found;
+  /** The layout that the computer has. If it is under another service, every call follows it. */
+  pickService<Choice extends Layout>(...choices: Choice[]): Choice {
+    return pickLayout(this.gatt.services, choices);
+  }
+
+  /** What the computer allows on a characteristic: nothing if it has no such one. */
+  properties(characteristic: Characteristic): readonly Property[] {
+    return propertiesOf(this.gatt.services, characteristic);
   }
 
   /** `onPacket` runs as each packet arrives, for flow control. It must be quick. */
@@ -44,7 +46,7 @@ export class Wire {
     const queue = new PacketQueue(this.waits);
     this.note(`subscribe ${source.uuid}`);
     await this.operate(() =>
-      this.gatt.subscribe(source, (packet) => {
+      this.gatt.subscribe(asListenable(this.gatt.services, source), (packet) => {
         this.noteReceived(packet);
         queue.push(packet);
         onPacket?.();
@@ -57,12 +59,14 @@ export class Wire {
   send(target: WriteTarget, label: string, ...packets: Uint8Array[]): Promise<void> {
     return this.operate(() => {
       this.note(`> ${label} (${packets.map((packet) => packet.length).join(' + ')} bytes)`);
-      return this.gatt.write(target, packets);
+      return this.gatt.write(asWritable(this.gatt.services, target), packets);
     });
   }
 
   async read(characteristic: Characteristic): Promise<Uint8Array> {
-    const value = await this.operate(() => this.gatt.read(characteristic));
+    const value = await this.operate(() =>
+      this.gatt.read(placed(this.gatt.services, characteristic)),
+    );
     this.noteReceived(value);
     return value;
   }

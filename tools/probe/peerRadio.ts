@@ -3,7 +3,14 @@ import { createInterface } from 'node:readline';
 
 import { Fault } from '@/models/fault';
 import { bytesToHex, hexToBytes } from '@/wire/bytes';
-import type { Advertisement, ConnectOptions, Gatt, Radio, RadioState } from '@/wire/gatt';
+import type {
+  Advertisement,
+  ConnectOptions,
+  Gatt,
+  GattTable,
+  Radio,
+  RadioState,
+} from '@/wire/gatt';
 import type { Cancel } from '@/wire/timer';
 
 import type { VirtualTimer } from '../node/virtualTimer';
@@ -13,7 +20,7 @@ const PEER_ID = 'peer';
 interface Reply {
   name: string;
   mtu: number;
-  services: Record<string, unknown>;
+  services: GattTable;
   data: string;
   pin: string | null;
   notify?: { char: string; data: string }[];
@@ -65,7 +72,7 @@ export class PeerRadio implements Radio {
     this.onLost = onLost;
     return {
       mtu,
-      hasService: (uuid) => uuid in services,
+      services,
       subscribe: async ({ uuid }, onPacket) => {
         this.listeners.set(uuid, onPacket);
         await this.ask({ op: 'subscribe', char: uuid });

@@ -2,16 +2,23 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import type { BleManager, Subscription } from 'react-native-ble-plx';
 
 import { Fault, isFault } from '@/models/fault';
-import type { Characteristic, ConnectOptions, Gatt, PacketSource, WriteTarget } from '@/wire/gatt';
-import { nullOn } from '@/wire/retry';
+import type {
+  Characteristic,
+  ConnectOptions,
+  Gatt,
+  GattTable,
+  PacketSource,
+  WriteTarget,
+} from '@/wire/gatt';
 import { createSerialQueue } from '@/wire/serialQueue';
 import type { Timer } from '@/wire/timer';
 import { cancellable, Waits } from '@/wire/waits';
 
 import { codesOf, isOperationFailure, RADIO_STATES, toBleFault } from './bleFaults';
+import { listServices } from './bleServices';
 
 const CONNECT_TIMEOUT_MS = 15_000;
-const DISCOVERY_TIMEOUT_MS = 10_000;
+const DISCOVERY_TIMEOUT_MS = 30_000;
 const DISCONNECT_TIMEOUT_MS = 3000;
 // The library never says that a subscription is live.
 const SETTLE_MS = 500;
@@ -25,6 +32,7 @@ const ignore = (): null => null;
 /** One connection through react-native-ble-plx. */
 export class BleGatt implements Gatt {
   mtu = 0;
+  services: GattTable = {};
   private readonly manager: BleManager;
   private readonly timer: Timer;
   private readonly bleId: string;
@@ -32,7 +40,7 @@ export class BleGatt implements Gatt {
   private readonly inTurn = createSerialQueue();
   private readonly subscriptions: Subscription[] = [];
   private readonly causes: Fault[] = [];
-  private services: string[] | null = null;
+  private isDiscovered = false;
   private onLost: ConnectOptions['onLost'] | null = null;
   private loss: Promise<Fault> | null = null;
   private closing: Promise<unknown> | null = null;
@@ -58,10 +66,6 @@ export class BleGatt implements Gatt {
       await this.disconnect();
       throw error;
     }
-  }
-
-  hasService(uuid: string): boolean {
-    return this.services?.includes(uuid) ?? false;
   }
 
   subscribe(source: PacketSource, onPacket: (packet: Uint8Array) => void): Promise<void> {
@@ -130,16 +134,17 @@ export class BleGatt implements Gatt {
     this.subscriptions.push(this.manager.onDeviceDisconnected(this.bleId, () => void this.fall()));
   }
 
+  /** If it hangs, the fault is a `no-answer`. */
   private async discover(): Promise<void> {
-    const discovery = this.waits.within(DISCOVERY_TIMEOUT_MS, () =>
-      this.manager
-        .discoverAllServicesAndCharacteristicsForDevice(this.bleId)
-        .catch((error: unknown) => this.failLink(error)),
+    const { manager, bleId } = this;
+    const discovery = async (): Promise<void> => {
+      this.mtu = (await manager.discoverAllServicesAndCharacteristicsForDevice(bleId)).mtu;
+      this.services = await listServices(manager, bleId);
+      this.isDiscovered = true;
+    };
+    await this.waits.within(DISCOVERY_TIMEOUT_MS, () =>
+      discovery().catch((error: unknown) => this.failLink(error)),
     );
-    const device = await nullOn(['no-answer'], discovery);
-    if (!device) throw new Fault('stale-pairing', 'The discovery of services hangs');
-    this.services = device.serviceUUIDs ?? [];
-    this.mtu = device.mtu;
   }
 
   /**
@@ -173,7 +178,8 @@ export class BleGatt implements Gatt {
 
   /** One fall is reported many times and in any order. This gives the one fault for them all. */
   private fall(error?: unknown): Promise<Fault> {
-    if (error) this.causes.push(toBleFault(error, this.services ? 'link-lost' : 'connect-failed'));
+    if (error)
+      this.causes.push(toBleFault(error, this.isDiscovered ? 'link-lost' : 'connect-failed'));
     return (this.loss ??= this.findCause().then((fault) => {
       if (this.closing) return fault;
       this.waits.lose(fault);

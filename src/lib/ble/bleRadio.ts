@@ -1,6 +1,6 @@
 import type { BleManager, Device } from 'react-native-ble-plx';
 
-import type { Fault } from '@/models/fault';
+import { Fault, isFault } from '@/models/fault';
 import type { Advertisement, ConnectOptions, Gatt, Radio, RadioState } from '@/wire/gatt';
 import type { Cancel, Timer } from '@/wire/timer';
 
@@ -34,6 +34,7 @@ export class BleRadio implements Radio {
   private readonly parts: BleRadioParts;
   private asking: Promise<boolean> | null = null;
   private stopScan: Cancel | null = null;
+  private lastHungId: string | null = null;
 
   constructor(parts: BleRadioParts) {
     this.parts = parts;
@@ -93,8 +94,17 @@ export class BleRadio implements Radio {
       );
   }
 
-  connect(bleId: string, options: ConnectOptions): Promise<Gatt> {
-    return new BleGatt(this.parts.manager(), this.parts.timer, bleId).open(options);
+  /** One discovery that hangs is a computer still waking. Two in a row are a stale pairing. */
+  async connect(bleId: string, options: ConnectOptions): Promise<Gatt> {
+    const hungBefore = this.lastHungId === bleId;
+    this.lastHungId = null;
+    try {
+      return await new BleGatt(this.parts.manager(), this.parts.timer, bleId).open(options);
+    } catch (error) {
+      if (!isFault(error, 'no-answer')) throw error;
+      if (!hungBefore) this.lastHungId = bleId;
+      throw new Fault(hungBefore ? 'stale-pairing' : 'connect-failed', 'Discovery hangs');
+    }
   }
 
   private async askPermission(): Promise<boolean> {

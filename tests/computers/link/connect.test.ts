@@ -158,6 +158,13 @@ describe('link: connecting', () => {
     expect(rig.radio.openLinks[0].mtu).toBe(247);
   });
 
+  it('downloads from a computer that has its characteristics under another service', async () => {
+    const rig = await rigWith(1);
+    rig.computer.services = { other: Object.assign({}, ...Object.values(rig.computer.services)) };
+    expect(await rig.download()).toMatchObject({ newCount: 1 });
+    await expectInList(rig);
+  });
+
   it('passes over a decoy service, and repeats a command that came too early', async () => {
     const rig = await rigWith(1);
     const decoy = { firmware: ['write-without-response', 'notify'] };

@@ -24,7 +24,7 @@ describe.each(PLATFORMS)('ble gatt on %s: connecting', (platform) => {
       ['mtu', [512]],
     ]);
     expect(gatt.mtu).toBe(247);
-    expect([gatt.hasService(CLASSIC.service), gatt.hasService('other')]).toEqual([true, false]);
+    expect(gatt.services).toEqual(rig.computer.services);
   });
 
   it('connects when both requests are refused, or the MTU is not asked for', async () => {
@@ -40,13 +40,36 @@ describe.each(PLATFORMS)('ble gatt on %s: connecting', (platform) => {
 
   it.each([
     ['connect', 'connect-failed', 15],
-    ['discover', 'stale-pairing', 10],
+    ['discover', 'connect-failed', 30],
   ])('takes a hanging %s for %s after %i s', async (step, kind, seconds) => {
     const rig = await createPhoneRig(platform);
     rig.manager.mishaps[step] = ['hang'];
     expect((await faultOf(rig.connect())).kind).toBe(kind);
     expect(Math.floor(rig.timer.now() / 1000)).toBe(seconds);
     expect(await rig.leftovers()).toBe(0);
+  });
+
+  it('blames the pairing only when discovery hangs twice in a row', async () => {
+    const rig = await createPhoneRig(platform);
+    rig.manager.mishaps.discover = ['hang', bleError(300), 'hang', 'hang', 'hang'];
+    const kinds = [];
+    for (let tries = 0; tries < 5; tries++) {
+      kinds.push((await faultOf(rig.connect())).kind);
+      await rig.timer.advance(1000);
+    }
+    expect(kinds.map((kind) => kind === 'stale-pairing')).toEqual([
+      false,
+      false,
+      false,
+      true,
+      false,
+    ]);
+  });
+
+  it('pairs with a computer whose first discovery hangs', async () => {
+    const rig = await createPhoneRig(platform);
+    rig.manager.mishaps.discover = ['hang'];
+    expect(await rig.pair()).toMatchObject({ model: 'Perdix 2' });
   });
 
   it.each([

@@ -156,6 +156,23 @@ export class FakeManager {
     });
   }
 
+  async servicesForDevice() {
+    if (!this.link) throw bleError(205);
+    return Object.keys(this.link.gatt.services).map((uuid) => ({ uuid }));
+  }
+
+  async characteristicsForDevice(_id, service) {
+    if (!this.link) throw bleError(205);
+    return Object.entries<string[]>(this.link.gatt.services[service]).map(([uuid, allows]) => ({
+      uuid,
+      isReadable: allows.includes('read'),
+      isWritableWithResponse: allows.includes('write'),
+      isWritableWithoutResponse: allows.includes('write-without-response'),
+      isNotifiable: allows.includes('notify'),
+      isIndicatable: allows.includes('indicate'),
+    }));
+  }
+
   requestConnectionPriorityForDevice(_id, priority) {
     return this.operate('priority', [priority], async ({ mtu }) => ({ mtu }));
   }
