@@ -16,17 +16,22 @@ export interface RecordedTank {
   index: number;
   gasIndex?: number | null;
   role?: TankRole | null;
+  /** The water that it would hold. */
   volumeL?: number | null;
+  workingBar?: number | null;
   startBar?: number | null;
+  /** Only where the record stores one. Otherwise it is the last reading under water. */
   endBar?: number | null;
 }
 
 /**
  * What a parser finds in a record. It leaves out, or gives null for, what the record lacks;
- * `completeDive` derives the rest. A tank that has readings need not be listed.
+ * `possibleDive` drops what cannot be true, and `completeDive` derives the rest.
+ * A tank that has readings need not be listed.
  */
 export interface RecordedDive {
   startTime: WallClock;
+  isStartTimeGuessed?: boolean;
   mode: DiveMode;
   rawDurationSec: number;
   /** True where the record rounds its duration to minutes, so that it must not cap the dive time. */
@@ -64,6 +69,7 @@ export interface Tank {
   gasIndex: number | null;
   role: TankRole | null;
   volumeL: number | null;
+  workingBar: number | null;
   startBar: number | null;
   endBar: number | null;
   /** Null for a tank that is known only from the record's summary. */
@@ -74,6 +80,8 @@ export interface Tank {
 export interface DiveSummary {
   number: number | null;
   startTime: WallClock;
+  /** The record's date was impossible, and `startTime` is the nearest real one. */
+  isStartTimeGuessed: boolean;
   durationSec: number;
   rawDurationSec: number;
   maxDepthM: number;
@@ -89,6 +97,8 @@ export interface DiveSummary {
   gfLow: number | null;
   gfHigh: number | null;
   gases: GasMix[];
+  /** Part of the dive was on a gas whose recorded mix is impossible, and which `gases` lacks. */
+  hasUnknownGas: boolean;
   tanks: Tank[];
   cellCount: number;
 }

@@ -1,6 +1,9 @@
 export type DiveMode = 'oc' | 'ccr' | 'scr' | 'gauge' | 'freedive' | 'unknown';
 export type StopKind = 'deco' | 'safety' | 'deep';
 
+/** In place of a gas index: a switch to a gas whose recorded mix is impossible. */
+export const UNKNOWN_GAS = -1;
+
 export interface TankReading {
   tankIndex: number;
   bar: number;

@@ -16,7 +16,8 @@ export interface CalendarTime {
   second?: number;
 }
 
-const END_OF_YEAR_9999_SEC = 253_402_300_800;
+/** The end of the year 9999. */
+export const LAST_SECOND = 253_402_300_799;
 
 /** Seconds since 1970, counting the given time as if it were UTC. */
 export function secondsOf(time: CalendarTime): number {
@@ -48,7 +49,7 @@ export function calendarTimeOf(seconds: number): Required<CalendarTime> {
 
 /** `localSec` is the wall time counted as if it were UTC. The offset is attached, not added. */
 export function wallClock(localSec: number, offsetMin: number | null = null): WallClock {
-  if (!(localSec >= 0 && localSec < END_OF_YEAR_9999_SEC)) {
+  if (!(localSec >= 0 && localSec <= LAST_SECOND)) {
     throw new Fault('bad-record', 'The start time is no real date');
   }
   const digits = new Date(localSec * 1000).toISOString().slice(0, 19);

@@ -3,6 +3,7 @@ import { completeDive } from '@/models/completeDive';
 import type { Identity } from '@/models/device';
 import type { DiveSummary } from '@/models/dive';
 import { Fault, toFault } from '@/models/fault';
+import { possibleDive } from '@/models/possibleDive';
 import { packProfile, toProfile } from '@/models/profile';
 import type { Sample } from '@/models/sample';
 import { MAX_TRANSFER_BYTES } from '@/wire/packetQueue';
@@ -30,10 +31,11 @@ export function decode(record: RawRecord, timer: Timer): DecodedDive {
     throw new Fault('bad-record', `The record is longer than ${MAX_TRANSFER_BYTES} bytes`);
   }
   let assumedOffsetMin = record.assumedOffsetMin ?? null;
-  const dive = familyById(record.computer.family).parse(record.bytes, {
+  const recorded = familyById(record.computer.family).parse(record.bytes, {
     modelNumber: record.computer.modelNumber,
     assumeOffsetMin: (utcSec) => (assumedOffsetMin ??= timer.utcOffsetMin(utcSec * 1000)),
   });
+  const dive = possibleDive(recorded);
   return { summary: completeDive(dive), samples: dive.samples, assumedOffsetMin };
 }
 
