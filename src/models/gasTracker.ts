@@ -1,5 +1,6 @@
 import type { RecordedGas } from './dive';
 import type { DiveMode, Sample } from './sample';
+import { isSameMix } from './tankGas';
 
 /**
  * Follows what the diver breathes, and marks a sample only where that changes. Tell it in the
@@ -45,5 +46,5 @@ export class GasTracker {
 }
 
 export function isSameGas(a: RecordedGas, b: RecordedGas): boolean {
-  return a.o2Pct === b.o2Pct && a.hePct === b.hePct && !a.isDiluent === !b.isDiluent;
+  return isSameMix(a, b) && !a.isDiluent === !b.isDiluent;
 }

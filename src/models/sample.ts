@@ -37,6 +37,10 @@ export interface Sample {
 
 const NONE: readonly never[] = Object.freeze([]);
 
+export function isLoop(mode: DiveMode): boolean {
+  return mode === 'ccr' || mode === 'scr';
+}
+
 export function newSample(tSec: number, depthM: number): Sample {
   return {
     tSec,

@@ -1,5 +1,6 @@
 import type { RecordedDive, Tank } from './dive';
 import { lastUnderWater } from './diveTime';
+import { inferTankGases } from './inferTankGas';
 
 interface Span {
   firstSec: number;
@@ -12,9 +13,9 @@ export function listTanks(dive: RecordedDive): Tank[] {
   const { tanks = [] } = dive;
   const spans = spansOfReadings(dive);
   const indexes = new Set([...tanks.map((tank) => tank.index), ...Object.keys(spans).map(Number)]);
-  return [...indexes]
+  const all = [...indexes]
     .sort((a, b) => a - b)
-    .map((index) => {
+    .map((index): Tank => {
       const listed = tanks.find((tank) => tank.index === index);
       const span = spans[index];
       return {
@@ -28,6 +29,8 @@ export function listTanks(dive: RecordedDive): Tank[] {
         firstReadingSec: span?.firstSec ?? null,
       };
     });
+  inferTankGases(all, dive);
+  return all;
 }
 
 /** A tank ends at its last reading under water: by a later one the valve may be shut. */

@@ -1,18 +1,21 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { describe, expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
 
+import { familyById } from '@/computers/catalog';
 import { Fault } from '@/models/fault';
 import { packProfile, toProfile } from '@/models/profile';
 import { decode } from '@/services/decode';
 
 import { VirtualTimer } from '../../tools/node/virtualTimer';
+import { impossibleValues, inventedFields } from './parserChecks';
 
 const FIXTURES = join(__dirname, '..', 'fixtures');
 // The fixtures of logs in bare UTC assume a phone at +05:30.
-const PHONE = new VirtualTimer({ utcOffsetMin: 330 });
+const PHONE_OFFSET_MIN = 330;
+const PHONE = new VirtualTimer({ utcOffsetMin: PHONE_OFFSET_MIN });
 // The fixtures name these in their own way; each family's tests check them directly.
 const NOT_COMPARED = ['usage', 'cells', 'events', 'water', 'decoModel'];
 
@@ -37,19 +40,47 @@ function like(expected) {
   return Object.fromEntries(fields.map(([name, value]) => [name, like(value)]));
 }
 
-/** Holds a family's parser against all of its fixtures, and fuzzes it with them. */
-export function describeParser(family) {
-  const names = readdirSync(join(FIXTURES, family))
+function namesIn(family, folder = '') {
+  const path = join(FIXTURES, family, folder);
+  return (existsSync(path) ? readdirSync(path) : [])
     .filter((file) => file.endsWith('.bin'))
-    .map((file) => file.slice(0, -4));
+    .map((file) => join(folder, file.slice(0, -4)));
+}
+
+/**
+ * Holds a family's parser against all of its fixtures, and fuzzes it with them. Those in `odd/` have
+ * one impossible field, and list only what must still be read. `beyondFixtures` names the fields,
+ * such as `gfLow` or `samples.ttsSec`, that the records hold and the fixtures leave out: the family
+ * tests those itself.
+ */
+export function describeParser(family, { beyondFixtures = [] as string[] } = {}) {
+  const names = namesIn(family);
 
   describe(`${family}: records`, () => {
-    it.each(names)('reads %s', (name) => {
+    it.each(names)('reads %s, and nothing that it lacks', (name) => {
       const record = fixture(family, name);
-      expect(decodeDive(family, record)).toMatchObject(like(record.expected));
+      const { bytes, modelNumber, expected } = record;
+      expect(decodeDive(family, record)).toMatchObject({
+        ...like(expected),
+        isStartTimeGuessed: false,
+        hasUnknownGas: false,
+      });
+      const context = { modelNumber, assumeOffsetMin: () => PHONE_OFFSET_MIN };
+      const invented = inventedFields(familyById(family).parse(bytes, context), expected);
+      expect(invented.filter((field) => !beyondFixtures.includes(field))).toEqual([]);
     });
 
-    it('gives a dive or a typed error for cut, flipped and random bytes', () => {
+    for (const name of namesIn(family, 'odd')) {
+      it(`keeps the dive of ${name}, without its impossible field`, () => {
+        const record = fixture(family, name);
+        const dive = decodeDive(family, record);
+        expect(dive).toMatchObject(like(record.expected));
+        expect(dive.isStartTimeGuessed).toBe(!record.expected.startTime);
+        expect(impossibleValues(dive)).toEqual([]);
+      });
+    }
+
+    it('gives a possible dive or a typed error for cut, flipped and random bytes', () => {
       const records = names.map((name) => fixture(family, name));
       const damage = fc.record({
         record: fc.constantFrom(...records),
@@ -71,12 +102,7 @@ export function describeParser(family) {
           if (!(error instanceof Fault)) throw error;
           return expect(error.kind).toBe('bad-record');
         }
-        const numbers = [];
-        JSON.stringify(
-          dive,
-          (_key, value) => (typeof value === 'number' && numbers.push(value), value),
-        );
-        expect(numbers.every(Number.isFinite)).toBe(true);
+        expect(impossibleValues(dive)).toEqual([]);
         expect(packProfile(toProfile(dive.samples)).length).toBeLessThan(200 * length + 10_000);
       });
       fc.assert(property, { seed: 11, numRuns: 600 });
