@@ -130,6 +130,8 @@ export interface DiveListItem {
   id: string;
   deviceId: string | null;
   deviceName: string;
+  number: number | null;
+  downloadedAt: string;
   startTime: WallClock;
   durationSec: number;
   maxDepthM: number;

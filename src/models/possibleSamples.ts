@@ -19,7 +19,11 @@ export function possibleSamples(
     const next = samples[at + 1] as Sample | undefined;
     const { tSec, depthM } = sample;
     // Kept, one time that leaps ahead would make all the later ones look too early.
-    const leapsAhead = next !== undefined && next.tSec < tSec && next.tSec >= previousSec;
+    const leapsAhead =
+      next !== undefined &&
+      next.tSec < tSec &&
+      next.tSec >= previousSec &&
+      (samples[at + 2] ?? next).tSec < tSec;
     const isTimely = tSec >= previousSec && tSec <= lastSec && !leapsAhead;
     if (!isTimely || !(depthM >= shallowestM && depthM <= deepestM)) {
       if (next) handOn(sample, next);

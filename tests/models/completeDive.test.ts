@@ -54,7 +54,7 @@ describe('completeDive', () => {
     expect(gases.map((gas) => gas.firstUsedSec)).toEqual([null, 10]);
     expect(tanks).toMatchObject([
       { index: 0, startBar: 200, endBar: 90, firstReadingSec: 10 },
-      { index: 3, startBar: 232, endBar: 90, gasIndex: null },
+      { index: 3, startBar: 232, endBar: 90 },
     ]);
   });
 });

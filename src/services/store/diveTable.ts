@@ -32,7 +32,8 @@ export class DiveTable {
   /** Newest first. It reads no samples and no records. */
   list(): Promise<DiveListItem[]> {
     return this.database.all(
-      `SELECT id, device_id AS deviceId, name AS deviceName, start_time AS startTime,
+      `SELECT id, device_id AS deviceId, name AS deviceName, number,
+         downloaded_at AS downloadedAt, start_time AS startTime,
          duration_sec AS durationSec, max_depth_m AS maxDepthM
        FROM dives JOIN computers ON key = computer_key
        ORDER BY start_time DESC, dives.rowid DESC`,
