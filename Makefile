@@ -17,8 +17,9 @@ e2e: web
 web: node_modules
 	npm run web
 
+# Hermes has no compiler for Linux on Arm.
 bundles: node_modules
-	npm run bundles
+	npm run bundles -- $(if $(findstring Linux aarch64,$(shell uname -sm)),--no-bytecode)
 
 node_modules: package-lock.json
 	npm ci

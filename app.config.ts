@@ -33,6 +33,10 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     './plugins/withOfflineRelease',
+    // Built with Xcode 27, an app without a scene manifest closes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The text is English only, so a Hebrew or Arabic phone must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     [
       'react-native-ble-plx',
       {

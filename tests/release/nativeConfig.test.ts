@@ -77,7 +77,25 @@ describe('the Android release manifest', () => {
   });
 });
 
+describe('a phone set to Hebrew or Arabic', () => {
+  it('does not mirror the English screens', () => {
+    const { ios, android } = config._internal.modResults;
+    expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+    expect(android.strings.resources.string).toContainEqual({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
+    });
+  });
+});
+
 describe('the iOS Info.plist', () => {
+  it('has a scene manifest, without which an app built with Xcode 27 closes at launch', () => {
+    const { UIApplicationSceneManifest: manifest } = config._internal.modResults.ios.infoPlist;
+    expect(manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: expect.stringContaining('SceneDelegate') },
+    ]);
+  });
+
   it('says why Bluetooth is used, and keeps it running in the background', () => {
     expect(config._internal.modResults.ios.infoPlist).toMatchObject({
       NSBluetoothAlwaysUsageDescription:
