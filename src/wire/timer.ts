@@ -30,6 +30,23 @@ export const systemTimer: Timer = {
   whenIdle: after,
 };
 
+// A timer that fires this late was frozen with the app, and packets may be queued behind it.
+const FROZEN_MS = 1000;
+
+export function wasFrozen(timer: Timer, due: number): boolean {
+  return timer.now() - due > FROZEN_MS;
+}
+
+/** A time-out that gets its whole time again if it ran out while the app was frozen. */
+export function timeOut(timer: Timer, ms: number, action: () => void): Cancel {
+  const due = timer.now() + ms;
+  let stop = timer.after(ms, () => {
+    if (wasFrozen(timer, due)) stop = timeOut(timer, ms, action);
+    else action();
+  });
+  return () => stop();
+}
+
 export interface PhoneTime {
   utcSec: number;
   offsetMin: number;

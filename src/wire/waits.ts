@@ -1,9 +1,6 @@
 import { cancelled, Fault, stopIfCancelled } from '@/models/fault';
 
-import type { Cancel, Timer } from './timer';
-
-// A time-out that fires this late was frozen with the app, and packets may be queued behind it.
-const SUSPENDED_MS = 1000;
+import { timeOut, type Cancel, type Timer } from './timer';
 
 /** Every wait on one link goes through here, so that a lost link or Cancel ends it at once. */
 export class Waits {
@@ -53,16 +50,13 @@ export class Waits {
         finish();
         reject(error);
       };
-      const startTimer = (ms: number): void => {
-        const due = this.timer.now() + ms;
-        stopTimer = this.timer.after(ms, () => {
-          if (this.timer.now() - due > SUSPENDED_MS) startTimer(ms);
-          else abort(new Fault('no-answer', `Nothing came for ${ms} ms`));
-        });
-      };
       // Before the work starts, since its very first step can lose the link.
       this.pending.add(abort);
-      if (timeoutMs !== null) startTimer(timeoutMs);
+      if (timeoutMs !== null) {
+        stopTimer = timeOut(this.timer, timeoutMs, () =>
+          abort(new Fault('no-answer', `Nothing came for ${timeoutMs} ms`)),
+        );
+      }
       try {
         start().then((result) => {
           finish();

@@ -1,6 +1,7 @@
 import type { Characteristic, Gatt, PacketSource, Property, WriteTarget } from './gatt';
 import { asListenable, asWritable, pickLayout, placed, propertiesOf, type Layout } from './layout';
 import { PacketQueue } from './packetQueue';
+import { whileTimersRun } from './stoppedTimers';
 import type { Timer } from './timer';
 import type { Trace } from './trace';
 import type { Waits } from './waits';
@@ -73,6 +74,11 @@ export class Wire {
 
   pause(ms: number): Promise<void> {
     return this.waits.within(null, () => this.timer.pause(ms));
+  }
+
+  /** A pause that only spares the radio, as between polls. A locked Android phone goes without. */
+  rest(ms: number): Promise<void> {
+    return this.waits.within(null, () => whileTimersRun(() => this.timer.pause(ms)));
   }
 
   /** Waits for something else on the same terms. With a null time-out no timer runs. */

@@ -1,5 +1,6 @@
 import type { Address } from '@/models/device';
 import type { Gatt, Radio } from '@/wire/gatt';
+import { whileTimersRun } from '@/wire/stoppedTimers';
 import type { Timer } from '@/wire/timer';
 import type { Trace } from '@/wire/trace';
 import { cancellable, Waits } from '@/wire/waits';
@@ -98,7 +99,7 @@ export class Connection {
       this.waits.resume();
       try {
         await this.waits.within(GOODBYE_TIMEOUT_MS, () => goodbye.call(this.driver));
-        await new Promise<void>((done) => timer.after(GOODBYE_FLUSH_MS, done));
+        await whileTimersRun(() => new Promise((done) => timer.after(GOODBYE_FLUSH_MS, done)));
       } catch {
         trace.note('the goodbye did not get through');
       }

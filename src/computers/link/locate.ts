@@ -1,7 +1,7 @@
 import type { Address } from '@/models/device';
 import { cancelled, stopIfCancelled, type Fault } from '@/models/fault';
 import type { Radio } from '@/wire/gatt';
-import type { Cancel, Timer } from '@/wire/timer';
+import { timeOut, type Cancel, type Timer } from '@/wire/timer';
 
 import type { Family } from '../family';
 import type { Scanner } from './scanner';
@@ -62,7 +62,7 @@ function listen(
     };
     const finishIn = (ms: number): void => {
       stopTimer?.();
-      stopTimer = timer.after(ms, finish);
+      stopTimer = timeOut(timer, ms, finish);
     };
     const onAbort = (): void => {
       reject(cancelled());

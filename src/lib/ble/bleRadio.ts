@@ -2,7 +2,7 @@ import type { BleManager, Device } from 'react-native-ble-plx';
 
 import { Fault, isFault } from '@/models/fault';
 import type { Advertisement, ConnectOptions, Gatt, Radio, RadioState } from '@/wire/gatt';
-import type { Cancel, Timer } from '@/wire/timer';
+import { timeOut, type Cancel, type Timer } from '@/wire/timer';
 
 import { RADIO_STATES, toBleFault } from './bleFaults';
 import { BleGatt } from './bleGatt';
@@ -51,7 +51,7 @@ export class BleRadio implements Radio {
         resolve(state);
       };
       const stopWatching = this.watchState(finish, true);
-      const stopTimer = this.parts.timer.after(STATE_TIMEOUT_MS, () => finish('bluetooth-off'));
+      const stopTimer = timeOut(this.parts.timer, STATE_TIMEOUT_MS, () => finish('bluetooth-off'));
     });
   }
 
