@@ -3,9 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
+import { useRoom } from '@/hooks/useRoom';
+
 import { Captioned } from './Captioned';
 import { Icon, IconTile, type TileTone } from './Icon';
 import { Text } from './Text';
+
+const ROOM_FOR_ICON = 250;
 
 interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'disabled'> {
   icon?: LucideIcon;
@@ -32,10 +36,11 @@ export function Row(props: RowProps): ReactElement {
     onPress,
     ...access
   } = props;
+  const room = useRoom();
   const frame = 'min-h-[56px] flex-row items-center gap-3 py-3';
   const contents = (
     <>
-      {icon && <IconTile of={icon} tone={tone} />}
+      {icon && room >= ROOM_FOR_ICON && <IconTile of={icon} tone={tone} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Captioned
           look="control"

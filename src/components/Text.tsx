@@ -9,8 +9,14 @@ const LOOKS = {
   body: 'font-regular text-[15px] leading-[22px]',
   small: 'font-regular text-[13px] leading-[18px]',
   label: 'font-strong text-[13px] leading-[18px]',
+  tiny: 'font-strong text-[11px] leading-[15px]',
   section: 'font-heavy text-[11px] leading-[16px] uppercase tracking-[1px]',
 };
+
+// Text grows to twice its size, and headings and a chart's labels less, so that the longest word
+// still fits the narrowest phone.
+const MOST_GROWTH = 2;
+const LESS_GROWTH: Partial<Record<keyof typeof LOOKS, number>> = { title: 1.5, heading: 1.7, tiny: 1.2 };
 
 const TONES = {
   ink: 'text-ink',
@@ -35,5 +41,5 @@ export function Text({
   className = '',
   ...props
 }: Props): ReactElement {
-  return <PlainText className={`${LOOKS[look]} ${TONES[tone]} ${className}`} {...props} />;
+  return <PlainText maxFontSizeMultiplier={LESS_GROWTH[look] ?? MOST_GROWTH} className={`${LOOKS[look]} ${TONES[tone]} ${className}`} {...props} />;
 }

@@ -9,6 +9,13 @@ export function celsiusFromFahrenheit(fahrenheit: number): number {
   return (fahrenheit - 32) / 1.8;
 }
 
+const BAR_PER_ATMOSPHERE = 1.01325;
+
+/** What a diver means by a tank's cubic feet: the gas that it holds at its working pressure. */
+export function cubicFeetHeld(volumeL: number, workingBar: number): number {
+  return (volumeL * workingBar) / BAR_PER_ATMOSPHERE / LITRES_PER_CUBIC_FOOT;
+}
+
 export type Quantity = 'depth' | 'temperature' | 'pressure' | 'volume';
 
 interface DisplayUnit {

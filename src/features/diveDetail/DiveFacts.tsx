@@ -1,28 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Group } from '@/components/Card';
-import { Fact } from '@/components/Fact';
 import { useFormat } from '@/hooks/useFormat';
 import { fullModelName } from '@/models/device';
-import { gasName, type Dive, type GasMix, type Tank } from '@/models/dive';
+import type { Dive } from '@/models/dive';
 import type { Profile } from '@/models/profile';
 import { peakOf } from '@/models/series';
 import { offsetOf } from '@/models/wallClock';
 
-type Facts = (readonly [label: string, value: string | false | null])[];
-
-function joined(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(', ');
-}
-
-/** What the computer did not record is left out, and so is a group with nothing in it. */
-function FactGroup({ title, facts }: { title: string; facts: Facts }): ReactElement | null {
-  const rows = facts.flatMap(([label, value]) =>
-    value ? <Fact key={label} label={label} value={value} /> : [],
-  );
-  return rows.length > 0 ? <Group title={title}>{rows}</Group> : null;
-}
+import { FactGroup, type Facts } from './FactGroup';
+import { joined } from './gasText';
 
 export function DiveFacts({ dive, profile }: { dive: Dive; profile: Profile }): ReactElement {
   const { t } = useTranslation();
@@ -62,38 +49,5 @@ export function DiveFacts({ dive, profile }: { dive: Dive; profile: Profile }): 
     [t('device.model'), fullModelName(source)],
   ];
 
-  // Where the samples never name a gas, nothing can be said of which were used.
-  const knowsUse = dive.gases.some((gas) => gas.firstUsedSec !== null);
-  function gasFact(gas: GasMix): Facts[number] {
-    const name = joined(gasName(gas), gas.isDiluent && t('detail.tankRoles.diluent'));
-    const isUnused = knowsUse && gas.firstUsedSec === null;
-    return [
-      t('detail.gas', { number: gas.index + 1 }),
-      isUnused ? t('detail.unusedGas', { gas: name }) : name,
-    ];
-  }
-
-  function tankFact({ index, gasIndex, role, volumeL, startBar, endBar }: Tank): Facts[number] {
-    const [start, end] = [startBar, endBar].map((bar) => bar !== null && measure('pressure', bar));
-    const pressures = start && end ? 'tankRange' : start ? 'tankStart' : end && 'tankEnd';
-    return [
-      joined(
-        t('detail.tank', { number: index + 1 }),
-        role && t(`detail.tankRoles.${role}`),
-        gasIndex !== null && gasName(dive.gases[gasIndex]),
-      ),
-      joined(
-        pressures && t(`detail.${pressures}`, { start, end }),
-        volumeL !== null && measure('volume', volumeL),
-      ),
-    ];
-  }
-
-  return (
-    <>
-      <FactGroup title={t('detail.details')} facts={details} />
-      <FactGroup title={t('detail.gases')} facts={dive.gases.map(gasFact)} />
-      <FactGroup title={t('detail.tanks')} facts={dive.tanks.map(tankFact)} />
-    </>
-  );
+  return <FactGroup title={t('detail.details')} facts={details} />;
 }

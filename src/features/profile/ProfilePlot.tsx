@@ -5,34 +5,36 @@ import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { useFormat } from '@/hooks/useFormat';
 import { usePalette } from '@/hooks/usePalette';
 import type { Profile } from '@/models/profile';
-import { rangeOf, type Range } from '@/models/series';
+import { rangeOf } from '@/models/series';
 
 import { outlineOf, plotOf, scale, ticksUpTo, type Scale } from './geometry';
-import type { Trace } from './traces';
-import { colourOf, useTraceText } from './useTraceText';
+import { TankBadge } from './TankBadge';
+import { rangeOfOverlay, type Trace } from './traces';
 
-export const PLOT = { height: 250, left: 30, right: 4, top: 20, bottom: 22 };
+export const PLOT = { left: 30, right: 4, top: 20, bottom: 22 };
 const LONGEST_IN_SECONDS = 240;
 const LABEL = { fontSize: 11, fontFamily: 'Inter_400Regular' };
+const TANK_DASHES = [undefined, [7, 4], [1, 4], [9, 4, 1, 4], [4, 7], [14, 5]];
 const STROKE = { fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
 
 interface Props {
   profile: Profile;
-  /** Those switched on. The last with a scale of its own has its range written above. */
+  /** Those switched on. */
   traces: Trace[];
   width: number;
+  height: number;
 }
 
 export const ProfilePlot = memo(function ProfilePlot({
   profile,
   traces,
   width,
+  height,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const format = useFormat();
-  const traceText = useTraceText();
-  const [right, bottom] = [width - PLOT.right, PLOT.height - PLOT.bottom];
+  const [right, bottom] = [width - PLOT.right, height - PLOT.bottom];
   const endSec = profile.tSec[profile.tSec.length - 1];
   const x = scale([0, endSec], [PLOT.left, right]);
   const plot = plotOf(profile.tSec, x);
@@ -43,16 +45,13 @@ export const ProfilePlot = memo(function ProfilePlot({
   const unitsPerMetre = format.convert('depth', 1);
   const secondsPerTick = endSec > LONGEST_IN_SECONDS ? 60 : 1;
 
-  // The tanks share one scale, and the ceiling and stops share the depth's.
-  const rangeFor = ({ overlay }: Trace): Range =>
-    rangeOf(...traces.filter((other) => other.overlay === overlay).map(({ values }) => values));
-  const yFor = (trace: Trace): Scale =>
-    trace.overlay === 'deco' ? depthY : scale(rangeFor(trace), [bottom - 6, PLOT.top + 6]);
-  const labelled = traces.findLast(({ overlay }) => overlay !== 'deco');
+  const yFor = ({ overlay }: Trace): Scale =>
+    overlay === 'deco' ? depthY : scale(rangeOfOverlay(traces, overlay), [bottom - 8, PLOT.top + 8]);
+  const tanks = traces.filter(({ overlay }) => overlay === 'tank');
   const label = { ...LABEL, fill: palette.muted };
 
   return (
-    <Svg width={width} height={PLOT.height}>
+    <Svg width={width} height={height}>
       <SvgText {...label} x={PLOT.left - 6} y={9} textAnchor="end">
         {format.symbol('depth')}
       </SvgText>
@@ -74,21 +73,21 @@ export const ProfilePlot = memo(function ProfilePlot({
             key={tick}
             {...label}
             x={x(tick * secondsPerTick)}
-            y={PLOT.height - 5}
+            y={height - 5}
             textAnchor="middle"
           >
             {String(tick)}
           </SvgText>
         ))}
-      <SvgText {...label} x={right} y={PLOT.height - 5} textAnchor="end">
+      <SvgText {...label} x={right} y={height - 5} textAnchor="end">
         {t(secondsPerTick === 1 ? 'units.secondAxis' : 'units.minuteAxis')}
       </SvgText>
 
       <Path d={depth.area} fill={palette.link} fillOpacity={0.14} />
       <Path testID="trace-depth" {...STROKE} d={depth.line} stroke={palette.link} strokeWidth={2} />
       {traces.map((trace) => {
-        const { line, area } = outlineOf(plot, trace.values, trace.stride, yFor(trace));
-        const colour = palette[colourOf(trace.overlay)];
+        const { line, area } = outlineOf(plot, trace.values, trace.reach, yFor(trace));
+        const colour = palette[trace.overlay];
         return (
           <G key={`${trace.kind}${trace.tankIndex}`} testID={`trace-${trace.kind}`}>
             {trace.overlay === 'deco' && <Path d={area} fill={colour} fillOpacity={0.14} />}
@@ -96,24 +95,19 @@ export const ProfilePlot = memo(function ProfilePlot({
               {...STROKE}
               d={line}
               stroke={colour}
+              strokeDasharray={TANK_DASHES[tanks.indexOf(trace)]}
               strokeWidth={trace.kind === 'stop' ? 0.8 : 1.6}
             />
           </G>
         );
       })}
-      {labelled && (
-        <SvgText
-          {...LABEL}
-          fill={palette[colourOf(labelled.overlay)]}
-          x={right}
-          y={11}
-          textAnchor="end"
-        >
-          {rangeFor(labelled)
-            .map((value) => traceText(labelled.kind, value))
-            .join(' – ')}
-        </SvgText>
-      )}
+      {tanks.map((trace, place) => {
+        // Spread along the dive, so that the badges of lines that run together stay apart.
+        const read = [...trace.values.keys()].filter((at) => trace.values[at] !== null);
+        const at = read[Math.floor((read.length * (place + 1)) / (tanks.length + 1))];
+        const y = yFor(trace)(trace.values[at] as number);
+        return <TankBadge key={place} number={(trace.tankIndex ?? 0) + 1} x={plot.xs[at]} y={y} />;
+      })}
     </Svg>
   );
 });

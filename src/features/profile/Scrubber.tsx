@@ -8,6 +8,9 @@ import { usePalette } from '@/hooks/usePalette';
 
 import { PLOT } from './ProfilePlot';
 
+const SLOP = 8;
+const LONGEST_TAP_MS = 10_000;
+
 interface Props {
   width: number;
   /** From 0 at the start of the dive to 1 at its last sample. */
@@ -15,7 +18,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The cursor follows the finger on the UI thread. An upward drag still scrolls the page. */
+/** The cursor follows the finger on the UI thread. An upright drag only scrolls the page. */
 export function Scrubber({ width, onScrub, children }: Props): ReactElement {
   const { ink } = usePalette();
   const fraction = useSharedValue(-1);
@@ -28,22 +31,26 @@ export function Scrubber({ width, onScrub, children }: Props): ReactElement {
     scheduleOnRN(onScrub, fraction.get());
   };
   const pan = Gesture.Pan()
-    .activeOffsetX([-4, 4])
-    .failOffsetY([-12, 12])
-    .onBegin(follow)
+    .activeOffsetX([-SLOP, SLOP])
+    .failOffsetY([-SLOP, SLOP])
+    .onStart(follow)
     .onUpdate(follow);
+  const tap = Gesture.Tap().maxDistance(SLOP).maxDuration(LONGEST_TAP_MS).onStart(follow);
+  // It is laid out in the middle, which is the same place on a phone that mirrors its layouts.
+  const middle = width / 2;
   const cursor = useAnimatedStyle(() => ({
     opacity: fraction.get() < 0 ? 0 : 0.7,
-    transform: [{ translateX: fraction.get() * span }],
+    transform: [{ translateX: left + fraction.get() * span - middle }],
   }));
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
       <View collapsable={false}>
         {children}
         <Animated.View
+ testID="cursor"
           style={[
-            { position: 'absolute', left, top, bottom, width: 1, backgroundColor: ink },
+            { position: 'absolute', left: middle - 0.5, top, bottom, width: 1, backgroundColor: ink },
             cursor,
           ]}
         />

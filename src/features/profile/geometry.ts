@@ -19,7 +19,7 @@ export function ticksUpTo(limit: number, mostSteps: number): number[] {
  * The unbroken runs of a series, as sample positions. Of the samples in one pixel column only the
  * lowest and the highest stay, so a long dive draws quickly and keeps its peaks.
  */
-export function runsOf(columns: readonly number[], values: Series, stride: number): number[][] {
+export function runsOf(columns: readonly number[], values: Series, reach: number): number[][] {
   const runs: number[][] = [];
   let [last, lowest, highest] = [-1, -1, -1];
 
@@ -33,7 +33,7 @@ export function runsOf(columns: readonly number[], values: Series, stride: numbe
   for (let at = 0; at < values.length; at++) {
     const value = values[at];
     if (value === null) continue;
-    const isAfterGap = last < 0 || at - last > stride * 1.5;
+    const isAfterGap = last < 0 || at - last > reach;
     if (isAfterGap || columns[at] !== columns[last]) {
       closeColumn();
       if (isAfterGap) runs.push([]);
@@ -66,11 +66,11 @@ export interface Outline {
 export function outlineOf(
   { xs, columns }: Plot,
   values: Series,
-  stride: number,
+  reach: number,
   y: Scale,
 ): Outline {
   const outline = { line: '', area: '' };
-  for (const run of runsOf(columns, values, stride)) {
+  for (const run of runsOf(columns, values, reach)) {
     const points = run.map((at) => `${xs[at].toFixed(1)} ${y(values[at] as number).toFixed(1)}`);
     // The closing stub gives a lone reading a dot.
     outline.line += `M${points.join('L')}h0`;

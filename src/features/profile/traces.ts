@@ -1,22 +1,25 @@
 import { realNdl } from '@/models/ndl';
 import type { Profile } from '@/models/profile';
 import type { DiveMode } from '@/models/sample';
-import { usualStride, type Series } from '@/models/series';
+import { paceOf, rangeOf, type Pace, type Range, type Series } from '@/models/series';
 
 export type Overlay = 'temperature' | 'ndl' | 'ppo2' | 'cns' | 'deco' | 'tts' | 'tank';
 
 /** One line that can be laid over the depth. An overlay can have several. */
-export interface Trace {
+export interface Trace extends Pace {
   overlay: Overlay;
   kind: Exclude<Overlay, 'deco'> | 'ceiling' | 'stop';
   tankIndex?: number;
   values: Series;
-  stride: number;
 }
+
+// A computer always has these, and some log them only when they change.
+const NEVER_DROP_OUT: Overlay[] = ['temperature', 'cns'];
+const UNBROKEN: Pace = { stride: Infinity, reach: Infinity };
 
 /** Only what the samples hold. */
 export function tracesOf(profile: Profile, mode: DiveMode): Trace[] {
-  const candidates: (Omit<Trace, 'values' | 'stride'> & { values?: Series })[] = [
+  const candidates: (Omit<Trace, 'values' | keyof Pace> & { values?: Series })[] = [
     { overlay: 'temperature', kind: 'temperature', values: profile.tempC },
     { overlay: 'ndl', kind: 'ndl', values: realNdl(profile, mode) },
     { overlay: 'ppo2', kind: 'ppo2', values: profile.ppo2Bar },
@@ -29,15 +32,41 @@ export function tracesOf(profile: Profile, mode: DiveMode): Trace[] {
         ({ overlay: 'tank', kind: 'tank', tankIndex: Number(index), values }) as const,
     ),
   ];
-  return candidates.flatMap(({ values, ...trace }) =>
-    values ? [{ ...trace, values, stride: usualStride(values) }] : [],
-  );
+  return candidates.flatMap(({ values, ...trace }) => {
+    if (!values) return [];
+    const pace = NEVER_DROP_OUT.includes(trace.overlay) ? UNBROKEN : paceOf(values);
+    return [{ ...trace, ...pace, values }];
+  });
 }
 
-/** The sample whose reading still holds at this one; null in a gap. */
-export function readingAt({ values, stride }: Trace, sample: number): number | null {
-  for (let at = sample; at > sample - stride && at >= 0; at--) if (values[at] !== null) return at;
-  return null;
+/** The tanks share one scale. */
+export function rangeOfOverlay(traces: Trace[], overlay: Overlay): Range {
+  return rangeOf(...traces.filter((trace) => trace.overlay === overlay).map(({ values }) => values));
+}
+
+/** The sample whose reading still holds at this one; null in a drop-out. */
+export function readingAt({ values, stride, reach }: Trace, sample: number): number | null {
+  let last = sample;
+  while (last >= 0 && values[last] === null) last--;
+  if (last < 0) return null;
+  if (sample - last < stride) return last;
+  return values.slice(sample, last + reach + 1).some((value) => value !== null) ? last : null;
+}
+
+function lastChange<Value>(changes: Record<number, Value>, sample: number): Value | undefined {
+  const at = Object.keys(changes).findLast((position) => Number(position) <= sample);
+  return at === undefined ? undefined : changes[Number(at)];
+}
+
+/** The index of the gas breathed; undefined before the samples name one. */
+export function gasAt({ gasSwitches }: Profile, sample: number): number | undefined {
+  return lastChange(gasSwitches, sample);
+}
+
+/** The last one chosen, since some computers log only its changes. There is none off the loop. */
+export function setpointAt(profile: Profile, mode: DiveMode, sample: number): number | null {
+  if ((lastChange(profile.modeChanges, sample) ?? mode) === 'oc') return null;
+  return profile.setpointBar?.findLast((bar, at) => at <= sample && bar !== null) ?? null;
 }
 
 export function nearestSample(times: readonly number[], tSec: number): number {

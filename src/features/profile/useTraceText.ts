@@ -1,34 +1,36 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/useFormat';
-import type { Token } from '@/hooks/usePalette';
+import type { Quantity } from '@/models/units';
 
-import type { Overlay, Trace } from './traces';
+import type { Trace } from './traces';
 
-export function colourOf(overlay: Overlay): Token {
-  return overlay === 'deco' ? 'dangerInk' : overlay;
-}
-
-/** A trace's value in the diver's units. */
-export function useTraceText(): (kind: Trace['kind'], value: number) => string {
+/** A trace's value in the diver's units, or a range of them, such as `19.0 – 27.0 °C`. */
+export function useTraceText(): (kind: Trace['kind'], ...values: number[]) => string {
   const { t } = useTranslation();
   const format = useFormat();
-  return (kind, value) => {
+  return (kind, ...values) => {
+    const each = (digits: (value: number) => string | number): string =>
+      [...new Set(values.map(digits))].join(' – ');
+    const measure = (quantity: Quantity): string =>
+      `${each((value) => format.digits(quantity, value))} ${format.symbol(quantity)}`;
     switch (kind) {
       case 'temperature':
-        return format.measure('temperature', value);
+        return measure('temperature');
+      // In whole minutes, each rounded to the safe side, as a computer shows them.
       case 'ndl':
+        return t('units.minutes', { minutes: each((sec) => Math.floor(sec / 60)) });
       case 'tts':
-        return format.duration(value);
+        return t('units.minutes', { minutes: each((sec) => Math.ceil(sec / 60)) });
       case 'ppo2':
-        return t('units.oxygenPressure', { bar: value.toFixed(2) });
+        return t('units.oxygenPressure', { bar: each((bar) => bar.toFixed(2)) });
       case 'cns':
-        return t('units.percent', { percent: Math.round(value) });
+        return t('units.percent', { percent: each(Math.round) });
       case 'ceiling':
       case 'stop':
-        return format.measure('depth', value);
+        return measure('depth');
       case 'tank':
-        return format.measure('pressure', value);
+        return measure('pressure');
     }
   };
 }

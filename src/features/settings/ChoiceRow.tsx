@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/Card';
 import { Row } from '@/components/Row';
@@ -7,8 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { Tick } from '@/components/Tick';
 import type { Settings } from '@/models/settings';
 import { changeSetting, useSettings } from '@/stores/settings';
-
-import { toastFault } from '../faults/faultText';
+import { showToast } from '@/stores/toast';
 
 interface Props<Name extends keyof Settings> {
   setting: Name;
@@ -21,10 +21,13 @@ interface Props<Name extends keyof Settings> {
 
 /** A settings row that opens a sheet of its choices. */
 export function ChoiceRow<Name extends keyof Settings>(props: Props<Name>): ReactElement {
+  const { t } = useTranslation();
   const { setting, choices, ...row } = props;
   const current = useSettings((settings) => settings[setting]);
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
+  const sayUnsaved = (): void =>
+    showToast({ tone: 'danger', title: t('settings.unsaved'), message: t('settings.unsavedAdvice') });
   return (
     <>
       <Row {...row} onPress={() => setIsOpen(true)} />
@@ -39,7 +42,7 @@ export function ChoiceRow<Name extends keyof Settings>(props: Props<Name>): Reac
                 title={title}
                 subtitle={subtitle}
                 trailing={<Tick isOn={value === current} />}
-                onPress={() => changeSetting(setting, value).then(close, toastFault)}
+                onPress={() => changeSetting(setting, value).then(close, sayUnsaved)}
               />
             ))}
           </Group>

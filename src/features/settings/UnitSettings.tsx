@@ -23,6 +23,7 @@ const QUANTITIES = [
 export function UnitSettings(): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
+  const system = t(`settings.systems.${settings.unitSystem}`);
   return (
     <Group title={t('settings.units')}>
       <ChoiceRow
@@ -30,7 +31,7 @@ export function UnitSettings(): ReactElement {
         icon={Scale}
         title={t('settings.unitSystem')}
         subtitle={t('settings.unitSystemHint')}
-        value={t(`settings.systems.${settings.unitSystem}`)}
+        value={system}
         choices={SYSTEMS.map((value) => ({ value, title: t(`settings.systems.${value}`) }))}
       />
       {QUANTITIES.map(({ quantity, icon }) => {
@@ -41,10 +42,10 @@ export function UnitSettings(): ReactElement {
             setting={setting}
             icon={icon}
             title={t(`settings.quantities.${quantity}`)}
-            subtitle={t(settings[setting] ? 'settings.overridden' : 'settings.followsSystem')}
+            subtitle={settings[setting] ? t('settings.overridden') : t('settings.systemDefault', { system })}
             value={t(`units.${unitFor(quantity, settings)}`)}
             choices={[
-              { value: null, title: t('settings.followSystem') },
+              { value: null, title: t('settings.systemDefault', { system }), subtitle: t('settings.systemDefaultHint') },
               ...[metric, imperial].map((value) => ({ value, title: t(`units.${value}`) })),
             ]}
           />

@@ -7,10 +7,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { BackHeader } from '@/components/Header';
+import { Notice } from '@/components/Notice';
 import { PageTitle, ScrollPage } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { DiveFacts } from '@/features/diveDetail/DiveFacts';
 import { DiveFigures } from '@/features/diveDetail/DiveFigures';
+import { GasFacts } from '@/features/diveDetail/GasFacts';
+import { meaningful } from '@/features/diveDetail/meaningful';
 import { confirmAndDelete } from '@/features/diveList/confirmAndDelete';
 import { ExportButton } from '@/features/export/ExportButton';
 import { FaultNotice } from '@/features/faults/FaultNotice';
@@ -23,7 +26,7 @@ import { loadDive } from '@/stores/library';
 export function DiveDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { result: found, fault } = useAttempt(() => loadDive(id));
+  const { result: found, fault } = useAttempt(() => loadDive(id).then(meaningful));
   const number = found?.dive.number;
   const header = (
     <BackHeader title={number ? t('detail.numbered', { number }) : t('detail.title')} />
@@ -37,9 +40,12 @@ export function DiveDetailScreen(): ReactElement {
         title={dateOf(dive.startTime)}
         subtitle={`${timeOf(dive.startTime)} · ${dive.source.name}`}
       />
+      {dive.isStartTimeGuessed && (
+        <Notice tone="warn" title={t('detail.guessedDate')} message={t('detail.guessedDateWhy')} />
+      )}
       <DiveFigures dive={dive} />
       {profile.tSec.length > 0 ? (
-        <ProfileChart profile={profile} mode={dive.mode} />
+        <ProfileChart dive={dive} profile={profile} />
       ) : (
         <Card>
           <Text tone="muted" className="py-6 text-center">
@@ -58,6 +64,7 @@ export function DiveDetailScreen(): ReactElement {
         />
       </View>
       <DiveFacts dive={dive} profile={profile} />
+      <GasFacts dive={dive} />
     </ScrollPage>
   );
 }
