@@ -3,7 +3,8 @@ import type { Fault } from '@/models/fault';
 import type { RadioState } from '@/wire/gatt';
 import type { Cancel } from '@/wire/timer';
 
-import type { ClockOutcome, ComputerStatus, DiveVisitor } from './family';
+import type { MemoryReading } from './diveVisitor';
+import type { ClockOutcome, ComputerStatus } from './family';
 
 /** With a key, it is a saved computer: it is looked for first, and no other will do. */
 export interface Target extends Address {
@@ -32,7 +33,11 @@ export interface Scan {
 export interface DiveComputerLink {
   scan(listener: (scan: Scan) => void): Cancel;
   connect(target: Target, signal?: AbortSignal): Promise<ReachedComputer>;
-  readMemory(target: Target, visitor: DiveVisitor, signal?: AbortSignal): Promise<ReachedComputer>;
+  readMemory(
+    target: Target,
+    reading: MemoryReading,
+    signal?: AbortSignal,
+  ): Promise<ReachedComputer>;
   readStatus(target: Target): Promise<ReachedComputer & ComputerStatus>;
   writeClock(target: Target): Promise<ClockOutcome>;
   /** Says goodbye and closes the connection, unless a job is using it. */

@@ -1,15 +1,25 @@
 import type { Identity } from '@/models/device';
 import type { RecordedDive } from '@/models/dive';
-import type { DiveEntry } from '@/models/fingerprint';
 import type { Wire } from '@/wire/wire';
+
+import type { DiveOrder, DiveVisitor } from './diveVisitor';
 
 /** One protocol, with every model that speaks it. See docs/architecture.md for adding one. */
 export interface Family {
   id: string;
   /** The rows of Supported Devices. */
   products: readonly Product[];
+  /** The makers' Bluetooth computers that it cannot read, for Supported Devices to say so. */
+  unreadable?: readonly Pick<Product, 'brand' | 'model'>[];
+  order: DiveOrder;
+  /** True if two dives can share both fingerprint and tiebreaker: one match then stops no walk. */
+  hasWeakIdentity?: boolean;
   /** For finding a computer that the system has already connected. */
   services: readonly string[];
+  /** Those that nothing else uses: advertised under a new name, they still name the brand. */
+  ownServices?: readonly string[];
+  /** What Device Info can read from that model. Left out, it is nothing. */
+  reports?(modelNumber: number): readonly ('battery' | 'clock')[];
   /** Whether a download works at an MTU of 23, for phones whose link dies at a larger one. */
   worksAtSmallestMtu(advertisedName: string): boolean;
   /** The name is trimmed, but in the case that it was advertised in. */
@@ -24,6 +34,8 @@ export interface Product {
   brand: string;
   model: string;
   supportsClockSet: boolean;
+  /** Where the computer has no radio of its own. */
+  needs?: 'clip' | 'interface';
 }
 
 export interface NameMatch {
@@ -63,7 +75,7 @@ export interface Driver {
   identity(): Identity;
   /** Asks the computer for its serial again, before a link that has been idle is reused. */
   isSameComputer(): Promise<boolean>;
-  /** Shows the visitor the dives, newest first. It can be called again on the same link. */
+  /** Shows the visitor the dives, in the family's order. It can be called again on the same link. */
   walk(visitor: DiveVisitor): Promise<void>;
   /** For Device Info. Absent where neither battery nor clock can be read. */
   readStatus?(): Promise<ComputerStatus>;
@@ -77,29 +89,13 @@ export interface Driver {
 
 export interface ComputerStatus {
   batteryVolts: number | null;
+  batteryPct?: number | null;
   /** What the computer's clock shows less what the phone's shows. */
   clockDriftSec: number | null;
 }
 
-/** `set-in-nearest-zone`: the wall time is right, but the computer lacks the phone's zone. */
-export type ClockOutcome = 'set' | 'set-in-nearest-zone';
-
-export type Verdict = 'fetch' | 'pass' | 'stop';
-
-/** The caller's side of a walk. */
-export interface DiveVisitor {
-  /** Ask once a dive, in the computer's own order, newest first. After `stop`, ask no more. */
-  decide(entry: DiveEntry): Verdict;
-  /**
-   * Runs the transfer of a wanted dive and keeps the record. The transfer does its own retries.
-   * If it throws `dive-gone` or `dive-damaged`, the dive is counted and the walk goes on. The walk
-   * can also go on after a transfer that ran out of retries, so the next must get back in step.
-   */
-  take(entry: DiveEntry, transfer: () => Promise<Uint8Array>): Promise<void>;
-  /** Counts a listed dive that cannot even be asked for. */
-  miss(reason: 'dive-gone' | 'dive-damaged'): void;
-  /** Says that the walk ends at a fault which may hide older dives. */
-  leaveUnfinished(): void;
-  /** 0 to 1. Cheap, and it may go backwards: the caller smooths it. */
-  progress(fraction: number): void;
-}
+/**
+ * `set-in-nearest-zone`: the wall time is right, but the computer lacks the phone's zone.
+ * `unconfirmed`: the time was sent to a model that never answers.
+ */
+export type ClockOutcome = 'set' | 'set-in-nearest-zone' | 'unconfirmed';

@@ -1,4 +1,5 @@
 import type { Fault } from './fault';
+import type { WallClock } from './wallClock';
 
 export type DownloadMode = 'full' | 'smart';
 
@@ -12,32 +13,43 @@ export interface DownloadCounts {
   skippedCount: number;
   /** Damaged on the computer, or read but not understood. */
   unreadableCount: number;
-  /** Listed by the computer, which no longer holds them. */
+  /** Overwritten or erased on the computer before they could be read. */
   goneCount: number;
-  /** Failed to transfer on two attempts. Full Download asks for them again. */
-  setAsideCount: number;
+  /** Listed by the computer and not yet here. Every download asks for them. */
+  owedCount: number;
+  /** Deleted by the diver, left out by Smart Download, and known to be on the computer still. */
+  deletedCount: number;
 }
 
-export const NO_COUNTS: DownloadCounts = {
-  newCount: 0,
-  skippedCount: 0,
-  unreadableCount: 0,
-  goneCount: 0,
-  setAsideCount: 0,
-};
+export interface ReadingProgress {
+  /** Earlier attempts at this download included. */
+  readCount: number;
+  /** Null while it is not known how many dives there are to read. */
+  totalCount: number | null;
+  secondsLeft: number | null;
+}
 
-export interface DownloadSession extends DownloadCounts {
+export interface DownloadSession extends DownloadCounts, ReadingProgress {
   deviceId: string;
   mode: DownloadMode;
   state: DownloadState;
   /** Of the current stage. */
   progressPct: number;
-  /** Dives that the diver deleted, and that this Smart Download therefore left out. */
-  deletedCount: number;
-  /** Older dives may be unread, so the next Smart Download will not stop early. */
+  newDiveIds: string[];
+  /** Of the dives whose transfers failed, where the computer's index has them. Oldest first. */
+  failedStartTimes: WallClock[];
+  /** After a failure or Cancel: new dives that have been read, and wait outside the list. */
+  unsavedCount: number;
+  /** Part of the computer's index is unseen, so it may hold more dives. */
   isUnfinished: boolean;
   error: Fault | null;
 }
+
+/** What is left to do for one computer. */
+export type Backlog = Pick<
+  DownloadSession,
+  'owedCount' | 'failedStartTimes' | 'unsavedCount' | 'isUnfinished'
+>;
 
 export function isRunning({ state }: DownloadSession): boolean {
   return state !== 'done' && state !== 'failed' && state !== 'cancelled';

@@ -74,8 +74,8 @@ export function download(command: string, storeFile: string, mode: DownloadMode)
         const sha256 = createHash('sha256').update(bytes).digest('hex');
         dives.push({ fingerprint: origin.fingerprint, startTime, sha256 });
       }
-      const { skippedCount, unreadableCount, goneCount, setAsideCount } = session;
-      const counts = { skippedCount, unreadableCount, goneCount, setAsideCount };
+      const { skippedCount, unreadableCount, goneCount, owedCount } = session;
+      const counts = { skippedCount, unreadableCount, goneCount, owedCount };
       const { modelNumber: model, serial } = device;
       const totals = { storedCount: listed.length, sleepMs: timer.pausedMs };
       console.log(JSON.stringify({ model, serial, ...counts, ...totals, dives }));

@@ -1,12 +1,10 @@
 import { Fault } from '@/models/fault';
-import type { DiveEntry } from '@/models/fingerprint';
 import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex, isFilledWith, joinBytes } from '@/wire/bytes';
 import { MAX_TRANSFER_BYTES } from '@/wire/packetQueue';
 import type { Ring } from '@/wire/ring';
 
-import type { DiveVisitor } from '../family';
-import { takeAll } from '../walk';
+import type { DiveVisitor, ReportProgress } from '../diveVisitor';
 import type { BlockMemory } from './blockMemory';
 
 export interface Rings {
@@ -35,12 +33,6 @@ export interface Logbook {
   locate(entry: ByteReader): ProfilePlace;
 }
 
-interface ListedDive extends DiveEntry {
-  entry: Uint8Array;
-  start: number;
-  length: number;
-}
-
 /** For an index that is written forwards. A senseless `oldest` is common, and means every slot. */
 export function slotsBackFrom(
   { index, entrySize }: Rings,
@@ -63,31 +55,29 @@ function isBlank(entry: Uint8Array): boolean {
 }
 
 /** A record is an entry followed by its profile. */
-export async function walkLogbook(logbook: Logbook, visitor: DiveVisitor): Promise<void> {
-  const { rings, profileMemory } = logbook;
-  await takeAll(
-    visitor,
-    await chooseDives(logbook, visitor),
-    ({ length }) => length,
-    async ({ entry, start, length }, report) => {
-      let received = 0;
-      const onBytes = (count: number): void => report((received += count) / length);
-      const parts: Uint8Array[] = [];
-      for (const stretch of rings.profiles.stretches(start, length).reverse()) {
-        parts.unshift(await profileMemory.read(stretch.address, stretch.length, onBytes));
-      }
-      return joinBytes([entry, ...parts]);
-    },
-  );
+async function readRecord(
+  { rings, profileMemory }: Logbook,
+  entry: Uint8Array,
+  start: number,
+  length: number,
+  report: ReportProgress,
+): Promise<Uint8Array> {
+  let received = 0;
+  const onBytes = (count: number): void => report((received += count) / length);
+  const parts: Uint8Array[] = [];
+  for (const stretch of rings.profiles.stretches(start, length).reverse()) {
+    parts.unshift(await profileMemory.read(stretch.address, stretch.length, onBytes));
+  }
+  return joinBytes([entry, ...parts]);
 }
 
-async function chooseDives(logbook: Logbook, visitor: DiveVisitor): Promise<ListedDive[]> {
+export async function walkLogbook(logbook: Logbook, visitor: DiveVisitor): Promise<void> {
   const { entrySize, profiles } = logbook.rings;
-  const wanted: ListedDive[] = [];
   let newerStart: number | null = null;
   let spannedBytes = 0;
   let blankCount = 0;
   for (const [age, slot] of logbook.slots.entries()) {
+    if (!visitor.wantsOlder()) break;
     if (blankCount === age && age === logbook.blanksMeaningEmpty) break;
     const entry = await logbook.indexMemory.read(slot, entrySize);
     if (isBlank(entry)) {
@@ -103,14 +93,18 @@ async function chooseDives(logbook: Logbook, visitor: DiveVisitor): Promise<List
     }
     spannedBytes += size + (newerStart === null ? 0 : profiles.distance(end, newerStart));
     newerStart = start;
-    // The entry holds its profile's address, so two dives of the same minute still differ.
-    const dive = { fingerprint: bytesToHex(entry), tiebreaker: '' };
-    const verdict = visitor.decide(dive);
-    if (verdict === 'stop') break;
-    if (verdict === 'pass') continue;
     // Entries outlive their profiles, and only this sum shows that one has been overwritten.
-    if (spannedBytes > profiles.size) visitor.miss('dive-gone');
-    else wanted.push({ ...dive, entry, start, length: Math.min(size, mostBytes) });
+    const isOverwritten = spannedBytes > profiles.size;
+    const length = Math.min(size, mostBytes);
+    visitor.show({
+      // The entry holds its profile's address, so two dives of the same minute still differ.
+      fingerprint: bytesToHex(entry),
+      tiebreaker: '',
+      size: isOverwritten ? 0 : length,
+      async read(report) {
+        if (isOverwritten) throw new Fault('dive-gone', 'Newer dives have taken its place');
+        return readRecord(logbook, entry, start, length, report);
+      },
+    });
   }
-  return wanted;
 }

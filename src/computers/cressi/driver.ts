@@ -3,7 +3,6 @@ import { ByteReader } from '@/wire/byteReader';
 import { bigEndian, bytesToHex, joinBytes, sameBytes, splitBytes } from '@/wire/bytes';
 
 import type { Driver, DriverContext } from '../family';
-import { choose, takeAll } from '../walk';
 import { Channel } from './channel';
 import { ENTRY, formatOf, indexLayoutOf, NAMEPLATE, START_SIZE, type IndexLayout } from './formats';
 import { toIdentity } from './identify';
@@ -45,10 +44,12 @@ export async function openDriver({ wire }: DriverContext): Promise<Driver> {
 
     async walk(visitor) {
       const index = await channel.fetch({ label: 'index', command: INDEX_COMMAND });
-      const { wanted } = choose(visitor, listDives(index, layout));
+      const dives = listDives(index, layout);
+      const wanted = dives.filter((dive) =>
+        visitor.show({ ...dive, read: (report) => readDive(dive, report) }),
+      );
       // The index does not say whose it is, and the pause before it is time enough for a swap.
       if (wanted.length > 0) await channel.requireSameComputer();
-      await takeAll(visitor, wanted, () => 1, readDive);
     },
   };
 }

@@ -7,6 +7,7 @@ import { parse } from './parser';
 export const cressi: Family = {
   id: FAMILY,
   products: [...MODELS.values()].map((model) => ({ brand: BRAND, model, supportsClockSet: false })),
+  order: 'newest-first',
   services: [SERVICE],
   worksAtSmallestMtu: () => true,
   recognise,

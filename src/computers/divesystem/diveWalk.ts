@@ -3,7 +3,8 @@ import type { DiveEntry } from '@/models/fingerprint';
 import type { ByteReader } from '@/wire/byteReader';
 import { bytesToHex, joinBytes } from '@/wire/bytes';
 
-import type { DiveVisitor } from '../family';
+import type { DiveVisitor } from '../diveVisitor';
+import { walkByPosition, type Place } from '../walkByPosition';
 import type { Channel } from './channel';
 import { isApos3, LONG_RECORD_SIZE, SHORT_RECORD_SIZE, SUMMARY, SUMMARY_SIZE } from './layout';
 
@@ -29,23 +30,29 @@ export async function walkDives(
     throw new Fault('bad-reply', `The computer lists dives ${oldest} to ${newest}`);
   }
   const batch = isApos3(firmwareNumber) ? APOS3_BATCH : APOS4_BATCH;
-  for (let number = newest; number >= oldest; number--) {
-    // Learning the sizes first would take every summary twice, so each dive has an equal share.
-    const report = (fraction: number): void =>
-      visitor.progress((newest - number + fraction) / (newest - oldest + 1));
+  // Records are read from the dive whose summary was asked for last.
+  let chosen: number | null = null;
+  const choose = async (number: number): Promise<ByteReader | null> => {
+    chosen = null;
     const summary = await channel.summary(number);
-    if (summary) {
-      const entry = toEntry(summary);
-      const verdict = visitor.decide(entry);
-      if (verdict === 'stop') return;
-      if (verdict === 'fetch') {
-        await visitor.take(entry, () => readDive(channel, summary, batch, report));
-      }
-    } else {
-      visitor.miss('dive-damaged');
-    }
-    report(1);
-  }
+    chosen = number;
+    return summary;
+  };
+  const entryAt = async (position: number): Promise<Place> => {
+    const number = newest - position;
+    const summary = await choose(number);
+    if (!summary) return 'dive-damaged';
+    return {
+      ...toEntry(summary),
+      async read(report) {
+        if (chosen !== number && !(await choose(number))) {
+          throw new Fault('dive-damaged', 'The computer cannot read the dive');
+        }
+        return readDive(channel, summary, batch, report);
+      },
+    };
+  };
+  await walkByPosition({ count: newest - oldest + 1, entryAt }, visitor);
 }
 
 function toEntry(summary: ByteReader): DiveEntry {

@@ -8,6 +8,7 @@ import { parse } from './parser';
 export const divesystem: Family = {
   id: FAMILY,
   products: PRODUCTS,
+  order: 'newest-first',
   services: [SERVICE],
   worksAtSmallestMtu: () => true,
   recognise,

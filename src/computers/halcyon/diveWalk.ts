@@ -2,8 +2,7 @@ import type { DiveEntry } from '@/models/fingerprint';
 import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex, splitBytes } from '@/wire/bytes';
 
-import type { DiveVisitor } from '../family';
-import { choose, takeAll } from '../walk';
+import type { DiveVisitor } from '../diveVisitor';
 import type { Channel } from './channel';
 import { readDiveFile, readIndexFile } from './files';
 
@@ -15,13 +14,9 @@ interface Listing extends DiveEntry {
 
 /** A dive's size is known only once its file is opened, so each has an equal share of the progress. */
 export async function walkDives(channel: Channel, visitor: DiveVisitor): Promise<void> {
-  const { wanted } = choose(visitor, listDives(await readIndexFile(channel)));
-  await takeAll(
-    visitor,
-    wanted,
-    () => 1,
-    ({ fileId }, report) => readDiveFile(channel, fileId, report),
-  );
+  for (const dive of listDives(await readIndexFile(channel))) {
+    visitor.show({ ...dive, read: (report) => readDiveFile(channel, dive.fileId, report) });
+  }
 }
 
 /** Newest first. The index runs from the oldest, with any remainder at its front. */

@@ -7,6 +7,8 @@ import { parse } from './parser';
 export const halcyon: Family = {
   id: FAMILY,
   products: [...MODELS.values()].map((model) => ({ brand: BRAND, model, supportsClockSet: true })),
+  order: 'newest-first',
+  hasWeakIdentity: true,
   services: [SERVICE],
   worksAtSmallestMtu: () => false,
   recognise,

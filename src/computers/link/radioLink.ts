@@ -13,7 +13,8 @@ import type {
   Scan,
   Target,
 } from '../diveComputerLink';
-import type { ClockOutcome, ComputerStatus, DiveVisitor } from '../family';
+import type { MemoryReading } from '../diveVisitor';
+import type { ClockOutcome, ComputerStatus } from '../family';
 import type { Connection } from './connection';
 import { Connector } from './connector';
 import { watchNearby } from './nearby';
@@ -63,23 +64,21 @@ export class RadioLink implements DiveComputerLink {
     return this.run(target, signal, async (connection) => connection.computer);
   }
 
-  readMemory(target: Target, visitor: DiveVisitor, signal?: AbortSignal): Promise<ReachedComputer> {
+  readMemory(
+    target: Target,
+    reading: MemoryReading,
+    signal?: AbortSignal,
+  ): Promise<ReachedComputer> {
     return this.run(target, signal, async (connection) => {
-      let hasCarriedDive = false;
-      const take: DiveVisitor['take'] = (entry, transfer) =>
-        visitor.take(entry, async () => {
-          const record = await transfer();
-          hasCarriedDive = true;
-          this.connector.noteDiveCarried(target.advertisedName);
-          return record;
-        });
       try {
-        await connection.driver.walk({ ...visitor, take });
+        await reading.run((visitor) => connection.driver.walk(visitor));
       } catch (error) {
-        if (!hasCarriedDive && isFault(error, ...REPLY_FAULTS_OR_LINK_LOSS)) {
+        if (!reading.hasCarriedDive && isFault(error, ...REPLY_FAULTS_OR_LINK_LOSS)) {
           this.connector.noteFailure(target.advertisedName);
         }
         throw error;
+      } finally {
+        if (reading.hasCarriedDive) this.connector.noteDiveCarried(target.advertisedName);
       }
       return connection.computer;
     });

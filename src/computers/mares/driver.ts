@@ -1,6 +1,7 @@
 import { Fault } from '@/models/fault';
 
-import type { DiveVisitor, Driver, DriverContext } from '../family';
+import type { DiveVisitor } from '../diveVisitor';
+import type { Driver, DriverContext } from '../family';
 import { identityOf } from '../identity';
 import { Channel } from './channel';
 import { setClock } from './clock';

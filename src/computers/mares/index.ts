@@ -11,6 +11,7 @@ import { parseObjectRecord } from './objects/parser';
 export const mares: Family = {
   id: FAMILY,
   products: PRODUCTS,
+  order: 'newest-first',
   services: [SERVICE],
   worksAtSmallestMtu: (name) => !advertisesAsModern(name),
   recognise,

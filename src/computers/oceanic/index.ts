@@ -8,6 +8,7 @@ import { parse } from './parser';
 export const oceanic: Family = {
   id: FAMILY,
   products: listProducts(MODELS),
+  order: 'newest-first',
   services: [SERVICE],
   worksAtSmallestMtu: () => true,
   recognise,

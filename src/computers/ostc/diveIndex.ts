@@ -52,17 +52,12 @@ export interface ListedDive extends DiveEntry {
 /** A corrupt entry has an impossible length. Asking for its dive would stall the download. */
 export type Slot = ListedDive | 'corrupt' | 'unused';
 
-/** Every slot, newest first. `report` is told how much of the index is in, from 0 to 1. */
-export async function readIndex(
-  channel: Channel,
-  line: FirmwareLine,
-  report: (fraction: number) => void,
-): Promise<Slot[]> {
+/** Every slot, newest first. */
+export async function readIndex(channel: Channel, line: FirmwareLine): Promise<Slot[]> {
   const request = (layout: IndexLayout): Request<Slot[]> => ({
     command: layout.command,
     async answer(read) {
-      const size = SLOTS * layout.entrySize;
-      const index = await read(size, (received) => report(received / size));
+      const index = await read(SLOTS * layout.entrySize);
       return splitBytes(index, layout.entrySize).map((entry, at) => readSlot(entry, at, layout));
     },
   });

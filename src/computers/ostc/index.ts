@@ -7,6 +7,7 @@ import { parse } from './parser';
 export const ostc: Family = {
   id: FAMILY,
   products: PRODUCTS.map((model) => ({ brand: BRAND, model, supportsClockSet: true })),
+  order: 'newest-first',
   services: RADIO_MODULES.map(({ service }) => service),
   worksAtSmallestMtu: () => true,
   recognise,

@@ -8,6 +8,7 @@ import { parse } from './parser';
 export const pelagic: Family = {
   id: FAMILY,
   products: listProducts(MODELS),
+  order: 'newest-first',
   services: [SERVICE],
   worksAtSmallestMtu: () => false,
   recognise: (name) => matchName(MODELS, name),

@@ -4,7 +4,7 @@ import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex } from '@/wire/bytes';
 import { nullOn } from '@/wire/retry';
 
-import type { DiveVisitor } from '../family';
+import type { DiveVisitor } from '../diveVisitor';
 import { LARGEST_READ, type Channel } from './channel';
 import { Memory, RING } from './memory';
 import { HEADER, HEADER_SIZE, isHeaderOf, isIntact, recordSize, ROW } from './rows';
@@ -49,11 +49,11 @@ class DiveWalk {
   }
 
   async run(): Promise<void> {
+    this.visitor.expect(this.newest - this.oldest + 1);
     let step: Step = 'go-on';
     for (let number = this.newest; number >= this.oldest && step !== 'stop'; number--) {
       if (step === 'go-on') step = await this.visit(number);
       if (step === 'overwritten') this.visitor.miss('dive-gone');
-      else this.report(number, 1);
     }
   }
 
@@ -76,15 +76,13 @@ class DiveWalk {
     this.spareSize -= room ?? (isSound ? size : 0);
     if (!isSound) return this.miss('dive-damaged');
 
-    const entry = toEntry(header);
-    const verdict = this.visitor.decide(entry);
-    this.wantedInARow = verdict === 'fetch' ? this.wantedInARow + 1 : 0;
-    if (verdict === 'fetch') {
-      await this.visitor.take(entry, () =>
-        this.memory.read(address, size, (fraction) => this.report(number, fraction)),
-      );
-    }
-    return verdict === 'stop' ? 'stop' : 'go-on';
+    const isDue = this.visitor.show({
+      ...toEntry(header),
+      read: (report) => this.memory.read(address, size, report),
+    });
+    this.wantedInARow = isDue ? this.wantedInARow + 1 : 0;
+    await this.visitor.fetchShown();
+    return this.visitor.wantsOlder() ? 'go-on' : 'stop';
   }
 
   /**
@@ -109,11 +107,6 @@ class DiveWalk {
   private miss(reason: 'dive-gone' | 'dive-damaged'): Step {
     this.visitor.miss(reason);
     return 'go-on';
-  }
-
-  /** Sizes are known only as the walk gets there, so every listed dive has an equal share. */
-  private report(number: number, fraction: number): void {
-    this.visitor.progress((this.newest - number + fraction) / (this.newest - this.oldest + 1));
   }
 }
 

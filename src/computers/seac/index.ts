@@ -13,6 +13,7 @@ function recognise(name: string): NameMatch | null {
 export const seac: Family = {
   id: FAMILY,
   products: [{ brand: BRAND, model: MODEL, supportsClockSet: false }],
+  order: 'newest-first',
   services: [DATA.service],
   worksAtSmallestMtu: () => false,
   recognise,

@@ -1,10 +1,9 @@
 import { REPLY_FAULTS, nullOn } from '@/wire/retry';
 
 import type { Driver, DriverContext } from '../family';
-import { choose, takeAll } from '../walk';
 import { Channel } from './channel';
 import { readClockDrift, setClock } from './clock';
-import { DiveIndex, type Slot } from './diveIndex';
+import { DiveIndex } from './diveIndex';
 import { DiveReader } from './diveReader';
 import { identify, readBaseAddress, readFirmware, readSerial } from './identify';
 
@@ -27,21 +26,24 @@ export async function openDriver(context: DriverContext): Promise<Driver> {
     isSameComputer: async () => (await readSerial(channel)) === identity.serial,
 
     async walk(visitor) {
-      const wanted: Slot[] = [];
-      for (let number = 0, slots; (slots = await index.page(number)); number++) {
-        const choice = choose(visitor, slots);
-        wanted.push(...choice.wanted);
-        if (choice.isStopped) break;
+      let reader: DiveReader | undefined;
+      for (
+        let number = 0, slots;
+        visitor.wantsOlder() && (slots = await index.page(number));
+        number++
+      ) {
+        for (const slot of slots) {
+          visitor.show({
+            ...slot,
+            size: slot.durationSec,
+            async read(report) {
+              await refreshFirmware();
+              reader ??= new DiveReader(channel, await readBaseAddress(channel));
+              return reader.read(slot, report);
+            },
+          });
+        }
       }
-      if (wanted.length === 0) return;
-      await refreshFirmware();
-      const reader = new DiveReader(channel, await readBaseAddress(channel));
-      await takeAll(
-        visitor,
-        wanted,
-        (slot) => slot.durationSec,
-        (slot, report) => reader.read(slot, report),
-      );
     },
 
     async readStatus() {

@@ -7,6 +7,7 @@ import { parse } from './parser';
 export const shearwater: Family = {
   id: FAMILY,
   products: MODELS.map(({ product }) => ({ brand: BRAND, model: product, supportsClockSet: true })),
+  order: 'newest-first',
   services: FRAMINGS.map(({ service }) => service),
   worksAtSmallestMtu: () => true,
   recognise,

@@ -15,7 +15,7 @@ import type { DownloadSession } from '@/models/download';
 const OTHER_DIVES = [
   { kind: 'skipped', icon: CopyCheck, tone: 'link' },
   { kind: 'unreadable', icon: FileX, tone: 'dangerInk' },
-  { kind: 'setAside', icon: TriangleAlert, tone: 'dangerInk' },
+  { kind: 'owed', icon: TriangleAlert, tone: 'dangerInk' },
   { kind: 'gone', icon: CircleDashed, tone: 'link' },
   { kind: 'deleted', icon: Trash, tone: 'link' },
 ] as const;

@@ -1,8 +1,9 @@
-import { NO_COUNTS, type DownloadMode, type DownloadSession } from '@/models/download';
+import type { DownloadMode, DownloadSession } from '@/models/download';
 import { Fault, toFault } from '@/models/fault';
 
 import type { Context } from '../context';
-import { readDives } from './readDives';
+import { readBacklog } from './backlog';
+import { readDives, type Findings } from './readDives';
 import { saveDives } from './saveDives';
 
 const REPORT_EVERY_MS = 200;
@@ -15,7 +16,9 @@ export interface DownloadRequest {
   onChange?(session: DownloadSession): void;
 }
 
-/** Runs one download at a time. */
+type Update = (changes: Partial<DownloadSession>) => DownloadSession;
+
+/** Runs one job at a time. Each gives the session as it ended; only a second job rejects. */
 export class Downloader {
   private readonly context: Context;
   private isBusy = false;
@@ -24,12 +27,35 @@ export class Downloader {
     this.context = context;
   }
 
-  /** Gives the session as it ended: done, failed or cancelled. Only a second download rejects. */
-  async download(request: DownloadRequest): Promise<DownloadSession> {
+  download(request: DownloadRequest): Promise<DownloadSession> {
+    return this.run(request, (update) => read(this.context, request, update));
+  }
+
+  /** Saves what a failed or cancelled download has read. The rest stays owed. */
+  saveWhatWasRead(request: DownloadRequest): Promise<DownloadSession> {
+    return this.run(request, async () => null);
+  }
+
+  private async run(
+    request: DownloadRequest,
+    find: (update: Update) => Promise<Findings | null>,
+  ): Promise<DownloadSession> {
     if (this.isBusy) throw new Fault('busy', 'A download is running');
     this.isBusy = true;
+    const { context } = this;
+    const update = reporter(context, request);
     try {
-      return await this.context.keepAwake(() => runSession(this.context, request));
+      return await context.keepAwake(async () => {
+        const ending = await find(update)
+          .then((findings) => save(context, request, findings, update))
+          .catch(toEnding);
+        // The ending is what matters: it stands even if the store can no longer be read.
+        const backlog = await context.store.devices
+          .get(request.deviceId)
+          .then(({ key }) => readBacklog(context.store, key, request.mode))
+          .catch(() => null);
+        return update({ ...ending, ...backlog });
+      });
     } finally {
       this.isBusy = false;
     }
@@ -38,58 +64,85 @@ export class Downloader {
 
 export function newSession(deviceId: string, mode: DownloadMode): DownloadSession {
   return {
-    ...NO_COUNTS,
     deviceId,
     mode,
     state: 'connecting',
     progressPct: 0,
+    readCount: 0,
+    totalCount: null,
+    secondsLeft: null,
+    newCount: 0,
+    skippedCount: 0,
+    unreadableCount: 0,
+    goneCount: 0,
+    owedCount: 0,
     deletedCount: 0,
+    unsavedCount: 0,
+    newDiveIds: [],
+    failedStartTimes: [],
     isUnfinished: false,
     error: null,
   };
 }
 
-async function runSession(context: Context, request: DownloadRequest): Promise<DownloadSession> {
-  const { link, store, timer } = context;
-  const { deviceId, mode, signal } = request;
+function reporter({ timer }: Context, { deviceId, mode, onChange }: DownloadRequest): Update {
   let session = newSession(deviceId, mode);
   let reportedAt = -Infinity;
-
-  function update(changes: Partial<DownloadSession>): DownloadSession {
+  return (changes) => {
     const isNewStage = changes.state !== session.state;
     session = { ...session, ...changes };
     if (isNewStage || timer.now() - reportedAt >= REPORT_EVERY_MS) {
       reportedAt = timer.now();
-      request.onChange?.(session);
+      onChange?.(session);
     }
     return session;
-  }
+  };
+}
 
-  const percent = (fraction: number): number => Math.floor(fraction * 100);
-  try {
-    update({ state: 'connecting' });
-    await store.devices.refresh(await link.connect(await store.devices.get(deviceId), signal));
-    const reading = await readDives(context, {
-      device: await store.devices.get(deviceId),
-      mode,
-      signal,
-      onProgress: (done, counts) =>
-        update({ ...counts, state: 'reading', progressPct: percent(done) }),
-    });
-    update({ ...reading.counts, state: 'parsing', progressPct: 0 });
-    const saved = await saveDives(context, {
-      // The walk may have brought the firmware up to date.
-      device: await store.devices.get(deviceId),
-      mode,
-      reading,
-      signal,
-      onProgress: (done) => update({ state: 'parsing', progressPct: percent(done) }),
-      onCommit: () => update({ state: 'saving', progressPct: 100 }),
-    });
-    return update({ ...saved, state: 'done', isUnfinished: reading.isUnfinished });
-  } catch (error) {
-    const fault = toFault(error);
-    if (fault.kind === 'cancelled') return update({ state: 'cancelled' });
-    return update({ state: 'failed', error: fault });
-  }
+function percent(fraction: number): number {
+  return Math.floor(fraction * 100);
+}
+
+async function read(context: Context, request: DownloadRequest, update: Update): Promise<Findings> {
+  const { link, store } = context;
+  const { deviceId, mode, signal } = request;
+  update({ state: 'connecting' });
+  await store.devices.refresh(await link.connect(await store.devices.get(deviceId), signal));
+  return readDives(context, {
+    device: await store.devices.get(deviceId),
+    mode,
+    signal,
+    onProgress: (done, report) =>
+      update({ ...report, state: 'reading', progressPct: percent(done) }),
+  });
+}
+
+async function save(
+  context: Context,
+  { deviceId, mode, signal }: DownloadRequest,
+  findings: Findings | null,
+  update: Update,
+): Promise<Partial<DownloadSession>> {
+  update({ state: 'parsing', progressPct: 0, secondsLeft: null });
+  const saved = await saveDives(context, {
+    // The walk may have brought the firmware up to date.
+    device: await context.store.devices.get(deviceId),
+    mode,
+    findings,
+    signal,
+    onProgress: (done) => update({ state: 'parsing', progressPct: percent(done) }),
+    onCommit: () => update({ state: 'saving', progressPct: 100 }),
+  });
+  return {
+    ...findings?.counts,
+    ...saved,
+    newCount: saved.newDiveIds.length,
+    unreadableCount: saved.unreadableCount + (findings?.counts.unreadableCount ?? 0),
+    state: 'done',
+  };
+}
+
+function toEnding(error: unknown): Partial<DownloadSession> {
+  const fault = toFault(error);
+  return fault.kind === 'cancelled' ? { state: 'cancelled' } : { state: 'failed', error: fault };
 }

@@ -1,43 +1,49 @@
+import { familyById } from '@/computers/catalog';
 import type { Device } from '@/models/device';
-import type { DownloadCounts, DownloadMode } from '@/models/download';
+import type { DownloadMode, DownloadSession } from '@/models/download';
 import { Fault, stopIfCancelled } from '@/models/fault';
 import { distinctFingerprint, entryKey } from '@/models/fingerprint';
 
 import { timestamp, type Context } from '../context';
 import { parseForStore } from '../decode';
 import { createPacer } from '../pacer';
-import type { Reading } from './readDives';
-import { byEntryKey, outlook } from './walkPlan';
+import { Ledger } from './ledger';
+import type { Findings } from './readDives';
 
 export interface SavingJob {
   device: Device;
   mode: DownloadMode;
-  reading: Reading;
+  /** Null saves what has been read so far, and leaves the download unfinished. */
+  findings: Findings | null;
   signal: AbortSignal | undefined;
   onProgress(fraction: number): void;
   onCommit(): void;
 }
 
-export type Saved = DownloadCounts & { deletedCount: number };
+export type Saved = Pick<DownloadSession, 'newDiveIds' | 'skippedCount' | 'unreadableCount'>;
 
-/** Moves the staged records into the list, one at a time, in one transaction. */
+/** Moves the staged records into the list, oldest first and one at a time, in one transaction. */
 export function saveDives(context: Context, job: SavingJob): Promise<Saved> {
-  const { device, mode, reading } = job;
+  const { device, mode, findings } = job;
   return context.store.downloads.save(device, timestamp(context.timer), async (save) => {
     const history = await save.history();
-    const saved = byEntryKey(history.saved);
-    const fingerprints = new Map([...saved].map(([key, entry]) => [key, entry.savedAs]));
+    const ledger = new Ledger(mode, history);
+    const fingerprints = new Map([...ledger.saved].map(([key, entry]) => [key, entry.savedAs]));
     const taken = new Set(fingerprints.values());
-    const counts = { ...reading.counts, newCount: 0, skippedCount: 0 };
+    const saved: Saved = { newDiveIds: [], skippedCount: 0, unreadableCount: 0 };
+    const staged = history.staged.filter(
+      (entry) => findings || ledger.tally(entryKey(entry)) === 'new',
+    );
+    if (familyById(device.family).order !== 'oldest-first-stream') staged.reverse();
     const pace = createPacer();
 
-    for (const [done, entry] of history.staged.entries()) {
+    for (const [done, entry] of staged.entries()) {
       stopIfCancelled(job.signal);
-      job.onProgress(done / history.staged.length);
+      job.onProgress(done / staged.length);
       const key = entryKey(entry);
-      const expected = outlook(mode, saved.get(key));
-      if (expected === 'skipped') counts.skippedCount++;
-      if (expected === 'new') {
+      const tally = ledger.tally(key);
+      if (tally === 'skipped') saved.skippedCount++;
+      if (tally === 'new') {
         const fingerprint =
           fingerprints.get(key) ??
           (taken.has(entry.fingerprint) ? distinctFingerprint(entry) : entry.fingerprint);
@@ -49,9 +55,11 @@ export function saveDives(context: Context, job: SavingJob): Promise<Saved> {
         );
         if (parsed instanceof Fault) {
           await save.keepUnreadable(entry, fingerprint, parsed.message);
-          counts.unreadableCount++;
+          saved.unreadableCount++;
         } else {
-          counts[(await save.addDive(entry, fingerprint, parsed)) ? 'newCount' : 'skippedCount']++;
+          const id = await save.addDive(entry, fingerprint, parsed);
+          if (id) saved.newDiveIds.push(id);
+          else saved.skippedCount++;
         }
       }
       await save.unstage(entry);
@@ -59,15 +67,12 @@ export function saveDives(context: Context, job: SavingJob): Promise<Saved> {
     }
 
     job.onCommit();
-    const newest = reading.plan.shown.map(entryKey).find((key) => fingerprints.has(key));
-    const setAside = reading.plan.divesSetAside();
-    await save.end({
-      lastFingerprint: (!reading.isUnfinished && newest && fingerprints.get(newest)) || null,
-      setAside,
-      hasUnreadDives: reading.isUnfinished,
-    });
-    const deleted =
-      mode === 'smart' ? history.saved.filter(({ state }) => state === 'deleted') : [];
-    return { ...counts, setAsideCount: setAside.length, deletedCount: deleted.length };
+    if (findings) {
+      const { newestFirst, departed, isIndexUnseen } = findings;
+      const newest = newestFirst.find((key) => fingerprints.has(key));
+      const lastFingerprint = (!isIndexUnseen && newest && fingerprints.get(newest)) || null;
+      await save.end({ lastFingerprint, departed, isSettled: !isIndexUnseen });
+    }
+    return saved;
   });
 }

@@ -1,5 +1,6 @@
 import type { DiveEntry } from '@/models/fingerprint';
 import type { SqlConnection } from '@/models/sql';
+import type { WallClock } from '@/models/wallClock';
 
 export interface SavedEntry extends DiveEntry {
   /** The fingerprint that the dive has in the list. */
@@ -11,18 +12,29 @@ export interface StagedEntry extends DiveEntry {
   id: number;
 }
 
-export interface FailedTransfer extends DiveEntry {
-  /** Since the last finished download. */
-  attempts: number;
-  isSetAside: 0 | 1;
+/** A dive that the computer has listed. One that is neither saved, staged nor gone is owed. */
+export interface IndexEntry extends DiveEntry {
+  /** Kept only once a transfer has failed. */
+  startTime: WallClock | null;
+  /** The key of the entry that was listed directly behind it. */
+  olderKey: string | null;
+  /** The key of the newest entry when it was last seen. Any newer dive may have overwritten it. */
+  seenUnder: string | null;
+  failures: number;
+  /** Listed, but the computer no longer has its record. */
+  isGone: 0 | 1;
+  /** A finished download has seen every dive behind it. */
+  isSettled: 0 | 1;
 }
 
-/** All that earlier downloads from one computer have left behind. */
+/** All that earlier downloads from one computer have left behind, in the order of arrival. */
 export interface DownloadHistory {
   saved: SavedEntry[];
   staged: StagedEntry[];
-  failed: FailedTransfer[];
-  hasUnreadDives: boolean;
+  index: IndexEntry[];
+  /** The computer may list dives that no walk has come to. */
+  isIndexUnseen: boolean;
+  driverNote: string | null;
 }
 
 export async function readHistory(sql: SqlConnection, key: string): Promise<DownloadHistory> {
@@ -32,18 +44,25 @@ export async function readHistory(sql: SqlConnection, key: string): Promise<Down
     `SELECT fingerprint, tiebreaker, saved_as AS savedAs,
        CASE WHEN ${isIn('dives')} THEN 'listed'
          WHEN ${isIn('unreadable_records')} THEN 'unreadable' ELSE 'deleted' END AS state
-     FROM saved_entries WHERE computer_key = ?1`,
+     FROM saved_entries WHERE computer_key = ?1 ORDER BY rowid`,
     [key],
   );
   const staged = await sql.all<StagedEntry>(
-    'SELECT id, fingerprint, tiebreaker FROM staged_records WHERE computer_key = ? ORDER BY id DESC',
+    'SELECT id, fingerprint, tiebreaker FROM staged_records WHERE computer_key = ? ORDER BY id',
     [key],
   );
-  const failed = await sql.all<FailedTransfer>(
-    `SELECT fingerprint, tiebreaker, attempts, is_set_aside AS isSetAside
-     FROM failed_transfers WHERE computer_key = ?`,
+  const index = await sql.all<IndexEntry>(
+    `SELECT fingerprint, tiebreaker, start_time AS startTime, older_key AS olderKey,
+       seen_under AS seenUnder, failures, is_gone AS isGone, is_settled AS isSettled
+     FROM index_entries WHERE computer_key = ?`,
     [key],
   );
-  const unread = await sql.all('SELECT 1 FROM computers WHERE key = ? AND has_unread_dives', [key]);
-  return { saved, staged, failed, hasUnreadDives: unread.length > 0 };
+  const [{ isIndexUnseen, driverNote }] = await sql.all<{
+    isIndexUnseen: 0 | 1;
+    driverNote: string | null;
+  }>(
+    'SELECT is_index_unseen AS isIndexUnseen, driver_note AS driverNote FROM computers WHERE key = ?',
+    [key],
+  );
+  return { saved, staged, index, isIndexUnseen: isIndexUnseen === 1, driverNote };
 }

@@ -4,10 +4,10 @@ import type { Device } from '@/models/device';
 import type { DiveEntry } from '@/models/fingerprint';
 
 import type { Database } from './database';
-import { readHistory, type DownloadHistory } from './downloadHistory';
+import { readHistory, type DownloadHistory, type IndexEntry } from './downloadHistory';
 import { Save } from './save';
 
-/** Staging, and the one transaction that ends a download. */
+/** What is known of each computer's index, staging, and the one transaction that ends a download. */
 export class DownloadTables {
   private readonly database: Database;
   private readonly newId: () => string;
@@ -33,12 +33,26 @@ export class DownloadTables {
     );
   }
 
-  async noteFailedTransfer(key: string, { fingerprint, tiebreaker }: DiveEntry): Promise<void> {
+  async keepIndexEntries(key: string, entries: IndexEntry[]): Promise<void> {
     await this.database.run(
-      `INSERT INTO failed_transfers VALUES (?, ?, ?, 1, 0)
-       ON CONFLICT DO UPDATE SET attempts = attempts + 1`,
-      [key, fingerprint, tiebreaker],
+      `INSERT OR REPLACE INTO index_entries
+       SELECT ?, value ->> 'fingerprint', value ->> 'tiebreaker', value ->> 'startTime',
+         value ->> 'olderKey', value ->> 'seenUnder', value ->> 'failures', value ->> 'isGone',
+         value ->> 'isSettled'
+       FROM json_each(?)`,
+      [key, JSON.stringify(entries)],
     );
+  }
+
+  async markIndexUnseen(key: string, isUnseen: boolean): Promise<void> {
+    await this.database.run('UPDATE computers SET is_index_unseen = ? WHERE key = ?', [
+      Number(isUnseen),
+      key,
+    ]);
+  }
+
+  async keepDriverNote(key: string, note: string | null): Promise<void> {
+    await this.database.run('UPDATE computers SET driver_note = ? WHERE key = ?', [note, key]);
   }
 
   /** If the job throws, nothing of it is kept, and staging is as it was. */

@@ -91,7 +91,23 @@ export const MIGRATIONS: readonly string[] = [
   `
   ALTER TABLE saved_entries RENAME COLUMN facts TO tiebreaker;
   ALTER TABLE staged_records RENAME COLUMN facts TO tiebreaker;
-  ALTER TABLE failed_transfers RENAME COLUMN facts TO tiebreaker;
+  ALTER TABLE computers RENAME COLUMN has_unread_dives TO is_index_unseen;
+  ALTER TABLE computers ADD COLUMN driver_note TEXT;
+  CREATE TABLE index_entries (
+    computer_key TEXT NOT NULL REFERENCES computers,
+    fingerprint TEXT NOT NULL,
+    tiebreaker TEXT NOT NULL,
+    start_time TEXT,
+    older_key TEXT,
+    seen_under TEXT,
+    failures INTEGER NOT NULL,
+    is_gone INTEGER NOT NULL DEFAULT 0,
+    is_settled INTEGER NOT NULL DEFAULT 0,
+    PRIMARY KEY (computer_key, fingerprint, tiebreaker)
+  ) WITHOUT ROWID;
+  INSERT INTO index_entries (computer_key, fingerprint, tiebreaker, failures)
+    SELECT computer_key, fingerprint, facts, attempts + 2 * is_set_aside FROM failed_transfers;
+  DROP TABLE failed_transfers;
   ALTER TABLE dives ADD COLUMN number INTEGER;
   ALTER TABLE dives ADD COLUMN was_exported INTEGER DEFAULT 0;
   UPDATE dives SET was_exported = NULL,

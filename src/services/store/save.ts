@@ -10,8 +10,10 @@ import { readHistory, type DownloadHistory, type StagedEntry } from './downloadH
 export interface DownloadEnding {
   /** Null leaves it as it is. */
   lastFingerprint: string | null;
-  setAside: DiveEntry[];
-  hasUnreadDives: boolean;
+  /** Whether every dive on the computer is now accounted for, if only as owed. */
+  isSettled: boolean;
+  /** Entries that the computer no longer lists. */
+  departed: DiveEntry[];
 }
 
 /** The steps of a save, inside its transaction. */
@@ -40,14 +42,19 @@ export class Save {
     return toByteArray(raw);
   }
 
-  /** Gives false if the dive was in the list after all. */
-  async addDive(entry: StagedEntry, fingerprint: string, parsed: ParsedDive): Promise<boolean> {
+  /** Gives the dive's id, or null if it was in the list after all. */
+  async addDive(
+    entry: StagedEntry,
+    fingerprint: string,
+    parsed: ParsedDive,
+  ): Promise<string | null> {
     const { key: computerKey, firmware } = this.device;
     const origin = { computerKey, fingerprint, firmware, downloadedAt: this.now };
     const record = { table: 'staged_records', id: entry.id } as const;
-    const isAdded = await insertDive(this.sql, this.newId(), origin, parsed, record);
+    const id = this.newId();
+    const isAdded = await insertDive(this.sql, id, origin, parsed, record);
     await this.markSaved(entry, fingerprint);
-    return isAdded;
+    return isAdded ? id : null;
   }
 
   async keepUnreadable(entry: StagedEntry, fingerprint: string, reason: string): Promise<void> {
@@ -65,20 +72,19 @@ export class Save {
     await this.sql.run('DELETE FROM staged_records WHERE id = ?', [id]);
   }
 
-  async end({ lastFingerprint, setAside, hasUnreadDives }: DownloadEnding): Promise<void> {
+  async end({ lastFingerprint, isSettled, departed }: DownloadEnding): Promise<void> {
     const { sql, device } = this;
-    await sql.run('DELETE FROM failed_transfers WHERE computer_key = ?', [device.key]);
-    for (const { fingerprint, tiebreaker } of setAside) {
-      await sql.run('INSERT INTO failed_transfers VALUES (?, ?, ?, 0, 1)', [
-        device.key,
-        fingerprint,
-        tiebreaker,
-      ]);
+    await sql.run(
+      `DELETE FROM index_entries WHERE computer_key = ? AND (fingerprint, tiebreaker) IN
+         (SELECT value ->> 'fingerprint', value ->> 'tiebreaker' FROM json_each(?))`,
+      [device.key, JSON.stringify(departed)],
+    );
+    if (isSettled) {
+      await sql.run(
+        'UPDATE index_entries SET is_settled = 1 WHERE computer_key = ? AND NOT is_settled',
+        [device.key],
+      );
     }
-    await sql.run('UPDATE computers SET has_unread_dives = ? WHERE key = ?', [
-      Number(hasUnreadDives),
-      device.key,
-    ]);
     await sql.run(
       `UPDATE devices SET last_fingerprint = coalesce(?, last_fingerprint), last_download_at = ?
        WHERE id = ?`,

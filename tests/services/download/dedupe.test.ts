@@ -187,10 +187,10 @@ describe('download: one bad dive', () => {
     spoilThirdDive(rig, mishap);
     let session;
     for (const state of states) expect((session = await rig.download('smart')).state).toBe(state);
-    expect(session).toMatchObject({ newCount: 4, setAsideCount: 1 });
+    expect(session).toMatchObject({ newCount: 4, owedCount: 1 });
     rig.radio.interfere = null;
-    expect(await rig.download('smart')).toMatchObject({ newCount: 0, setAsideCount: 1 });
-    expect(await rig.download('full')).toMatchObject({ newCount: 1, setAsideCount: 0 });
+    expect(await rig.download('smart')).toMatchObject({ newCount: 0, owedCount: 1 });
+    expect(await rig.download('full')).toMatchObject({ newCount: 1, owedCount: 0 });
     await expectInList(rig);
   });
 

@@ -23,7 +23,7 @@ describe('download: a link that keeps falling', () => {
           expect(await rig.store.dives.list()).toHaveLength(listed);
           if (run === 'a new run') await rig.restart();
         }
-        const counts = { newCount: 200 - listed, skippedCount: listed, setAsideCount: 0 };
+        const counts = { newCount: 200 - listed, skippedCount: listed, owedCount: 0 };
         expect(await rig.download()).toMatchObject({ state: 'done', ...counts });
         expect(asSortedHex(computer.sentDives)).toEqual(asSortedHex(computer.dives));
         await expectInList(rig);

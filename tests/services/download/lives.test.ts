@@ -61,7 +61,7 @@ async function download(model: Model, rig, mode, trouble = 'none', at = 0) {
     .filter((hex) => !model.listed.has(hex) && (mode === 'full' || !model.deleted.has(hex)));
   const missing = due.filter((hex) => !stored.has(hex));
   // Only two lost links can set a dive aside, and the result must own up to each.
-  expect(missing.length).toBeLessThanOrEqual(Math.min(session.setAsideCount, rig.drops >> 1));
+  expect(missing.length).toBeLessThanOrEqual(Math.min(session.owedCount, rig.drops >> 1));
   expect(session.newCount).toBe(due.length - missing.length);
   for (const hex of due.filter((arrived) => stored.has(arrived))) {
     model.listed.add(hex);

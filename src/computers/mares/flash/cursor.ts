@@ -48,6 +48,11 @@ export class Cursor {
     return new ByteReader(word, 'reply').u32le(0);
   }
 
+  /** Another cursor, at a place where this one has been. */
+  at(remaining: number): Cursor {
+    return Object.assign(new Cursor(this.flash, this.ring, this.pointer), { remaining });
+  }
+
   moveBack(count: number): void {
     this.remaining -= count;
     this.held = this.held.subarray(0, Math.max(0, this.held.length - count));

@@ -4,7 +4,7 @@ import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex } from '@/wire/bytes';
 import type { Ring } from '@/wire/ring';
 
-import type { DiveVisitor } from '../../family';
+import type { DiveVisitor } from '../../diveVisitor';
 import type { Channel } from '../channel';
 import { QUAD } from '../models';
 import { Cursor } from './cursor';
@@ -45,45 +45,45 @@ export class FlashLogbook {
     const report = (received = 0): void =>
       visitor.progress(1 - (cursor.remaining - received) / cursor.ring.size);
 
-    for (let trailer; (trailer = await this.nextWholeDive(cursor));) {
-      const verdict = visitor.decide(entryOf(trailer));
-      if (verdict === 'stop') return;
+    for (let trailer; visitor.wantsOlder() && (trailer = await this.nextWholeDive(cursor));) {
+      const dive = trailer;
+      const { remaining } = cursor;
+      let isLengthTrusted = true;
+      const read = async (): Promise<Uint8Array> => {
+        const at = cursor.remaining === remaining ? cursor : cursor.at(remaining);
+        return this.readDive(at, dive, report, (isTrusted) => (isLengthTrusted = isTrusted));
+      };
+      visitor.show({ ...entryOf(trailer), read });
+      await visitor.fetchShown();
       // Only its length leads to the dive before it.
-      if (verdict === 'fetch' && !(await this.take(visitor, cursor, trailer, report))) {
-        return visitor.leaveUnfinished();
-      }
+      if (!isLengthTrusted) return visitor.leaveUnfinished();
       cursor.moveBack(trailer.recordLength);
       report();
     }
   }
 
-  /** Fetches the dive before the cursor. Gives false if that leaves its length in doubt. */
-  private async take(
-    visitor: DiveVisitor,
+  /** Fetches the dive before the cursor. */
+  private async readDive(
     cursor: Cursor,
     trailer: Trailer,
     onProgress: (received: number) => void,
-  ): Promise<boolean> {
+    onLengthTrust: (isTrusted: boolean) => void,
+  ): Promise<Uint8Array> {
     const { recordLength } = trailer;
-    const entry = entryOf(trailer);
-    let isLengthTrusted = true;
-    await visitor.take(entry, async () => {
-      const record = await this.readRecord(cursor, recordLength, onProgress);
-      if (record.u32le(0) === recordLength) return record.bytes;
-      isLengthTrusted = false;
-      cursor.forget();
-      const again = await this.readRecord(cursor, recordLength, onProgress);
-      const trailerAgain = readTrailer(again, this.modelNumber);
-      if (!trailerAgain || entryKey(entryOf(trailerAgain)) !== entryKey(entry)) {
-        throw new Fault('bad-reply', 'A trailer read differently the second time');
-      }
-      if (again.u32le(0) !== recordLength) {
-        throw new Fault('dive-damaged', "A record's length disagrees with its trailer");
-      }
-      isLengthTrusted = true;
-      return again.bytes;
-    });
-    return isLengthTrusted;
+    const record = await this.readRecord(cursor, recordLength, onProgress);
+    if (record.u32le(0) === recordLength) return record.bytes;
+    onLengthTrust(false);
+    cursor.forget();
+    const again = await this.readRecord(cursor, recordLength, onProgress);
+    const trailerAgain = readTrailer(again, this.modelNumber);
+    if (!trailerAgain || entryKey(entryOf(trailerAgain)) !== entryKey(entryOf(trailer))) {
+      throw new Fault('bad-reply', 'A trailer read differently the second time');
+    }
+    if (again.u32le(0) !== recordLength) {
+      throw new Fault('dive-damaged', "A record's length disagrees with its trailer");
+    }
+    onLengthTrust(true);
+    return again.bytes;
   }
 
   /** Null if the computer is empty. */

@@ -3,7 +3,8 @@ import type { DiveEntry } from '@/models/fingerprint';
 import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex, joinBytes } from '@/wire/bytes';
 
-import type { DiveVisitor } from '../../family';
+import type { DiveVisitor } from '../../diveVisitor';
+import { walkByPosition, type Place } from '../../walkByPosition';
 import { isProfileSound } from './blocks';
 import { COMMON, isSession, isWholeHeader, SCUBA, scubaFields, SESSION } from './header';
 import type { ObjectName, ObjectReader } from './reader';
@@ -38,22 +39,15 @@ export class ObjectLogbook {
   async walk(visitor: DiveVisitor): Promise<void> {
     const count = (await this.require(DIVE_COUNT, 'number of dives')).u16le(0);
     if (count > MOST_DIVES) throw new Fault('bad-reply', `The computer announces ${count} dives`);
-    for (let done = 0; done < count; done++) {
-      const report = (fraction: number): void => visitor.progress((done + fraction) / count);
-      const index = NEWEST_DIVE + done;
-      const header = await this.readHeader(index);
-      if (header && isWholeHeader(header)) {
-        const entry = entryOf(header);
-        const verdict = visitor.decide(entry);
-        if (verdict === 'stop') return;
-        if (verdict === 'fetch') {
-          await visitor.take(entry, () => this.readRecord(index, header, report));
-        }
-      } else {
-        visitor.miss(header ? 'dive-damaged' : 'dive-gone');
-      }
-      report(1);
-    }
+    const entryAt = (position: number): Promise<Place> => this.entryAt(NEWEST_DIVE + position);
+    await walkByPosition({ count, entryAt }, visitor);
+  }
+
+  private async entryAt(index: number): Promise<Place> {
+    const header = await this.readHeader(index);
+    if (!header) return 'dive-gone';
+    if (!isWholeHeader(header)) return 'dive-damaged';
+    return { ...entryOf(header), read: (report) => this.readRecord(index, header, report) };
   }
 
   private async require(name: ObjectName, what: string): Promise<ByteReader> {
