@@ -1,28 +1,25 @@
 import { Fault } from '@/models/fault';
 
 import type { Family, NameMatch } from './family';
+import { cosmiq } from './cosmiq';
 import { cressi } from './cressi';
+import { deepsix } from './deepsix';
+import { divesoft } from './divesoft';
 import { divesystem } from './divesystem';
 import { halcyon } from './halcyon';
 import { mares } from './mares';
+import { mclean } from './mclean';
 import { oceanic } from './oceanic';
+import { oceans } from './oceans';
 import { ostc } from './ostc';
 import { pelagic } from './pelagic';
+import { scubapro } from './scubapro';
 import { seac } from './seac';
 import { shearwater } from './shearwater';
+import { suunto } from './suunto';
 
 /** The one list behind the scan, the drivers, the parsers and Supported Devices. */
-export const FAMILIES: readonly Family[] = [
-  cressi,
-  divesystem,
-  halcyon,
-  mares,
-  oceanic,
-  ostc,
-  pelagic,
-  seac,
-  shearwater,
-];
+export const FAMILIES: readonly Family[] = [cosmiq,cressi,deepsix,divesoft,divesystem,halcyon,mares,mclean,oceanic,oceans,ostc,pelagic,scubapro,seac,shearwater,suunto];
 
 export interface Recognition extends NameMatch {
   family: Family;

@@ -1,0 +1,9 @@
+import { Fault } from '@/models/fault';
+
+import type { Family } from '../family';
+
+function refuse(): never {
+  throw new Fault('unsupported-model', 'This family has no driver yet');
+}
+
+export const deepsix: Family = { id: 'deepsix', products: [], order: 'newest-first', services: [], worksAtSmallestMtu: () => true, recognise: () => null, open: refuse, parse: refuse };
