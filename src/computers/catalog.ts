@@ -19,7 +19,24 @@ import { shearwater } from './shearwater';
 import { suunto } from './suunto';
 
 /** The one list behind the scan, the drivers, the parsers and Supported Devices. */
-export const FAMILIES: readonly Family[] = [cosmiq,cressi,deepsix,divesoft,divesystem,halcyon,mares,mclean,oceanic,oceans,ostc,pelagic,scubapro,seac,shearwater,suunto];
+export const FAMILIES: readonly Family[] = [
+  cosmiq,
+  cressi,
+  deepsix,
+  divesoft,
+  divesystem,
+  halcyon,
+  mares,
+  mclean,
+  oceanic,
+  oceans,
+  ostc,
+  pelagic,
+  scubapro,
+  seac,
+  shearwater,
+  suunto,
+];
 
 export interface Recognition extends NameMatch {
   family: Family;

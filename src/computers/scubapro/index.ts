@@ -6,4 +6,13 @@ function refuse(): never {
   throw new Fault('unsupported-model', 'This family has no driver yet');
 }
 
-export const scubapro: Family = { id: 'scubapro', products: [], order: 'newest-first', services: [], worksAtSmallestMtu: () => true, recognise: () => null, open: refuse, parse: refuse };
+export const scubapro: Family = {
+  id: 'scubapro',
+  products: [],
+  order: 'newest-first',
+  services: [],
+  worksAtSmallestMtu: () => true,
+  recognise: () => null,
+  open: refuse,
+  parse: refuse,
+};
