@@ -16,7 +16,11 @@ const LOOKS = {
 // Text grows to twice its size, and headings and a chart's labels less, so that the longest word
 // still fits the narrowest phone.
 const MOST_GROWTH = 2;
-const LESS_GROWTH: Partial<Record<keyof typeof LOOKS, number>> = { title: 1.5, heading: 1.7, tiny: 1.2 };
+const LESS_GROWTH: Partial<Record<keyof typeof LOOKS, number>> = {
+  title: 1.5,
+  heading: 1.7,
+  tiny: 1.2,
+};
 
 const TONES = {
   ink: 'text-ink',
@@ -41,5 +45,11 @@ export function Text({
   className = '',
   ...props
 }: Props): ReactElement {
-  return <PlainText maxFontSizeMultiplier={LESS_GROWTH[look] ?? MOST_GROWTH} className={`${LOOKS[look]} ${TONES[tone]} ${className}`} {...props} />;
+  return (
+    <PlainText
+      maxFontSizeMultiplier={LESS_GROWTH[look] ?? MOST_GROWTH}
+      className={`${LOOKS[look]} ${TONES[tone]} ${className}`}
+      {...props}
+    />
+  );
 }

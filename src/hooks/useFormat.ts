@@ -23,7 +23,8 @@ export function useFormat(): Format {
   return useMemo(() => {
     const symbol: Format['symbol'] = (quantity) => t(`units.${unitFor(quantity, settings)}`);
     const digits: Format['digits'] = (quantity, si) => inUnit(si, unitFor(quantity, settings));
-    const measure: Format['measure'] = (quantity, si) => `${digits(quantity, si)} ${symbol(quantity)}`;
+    const measure: Format['measure'] = (quantity, si) =>
+      `${digits(quantity, si)} ${symbol(quantity)}`;
     return {
       symbol,
       digits,
@@ -32,7 +33,8 @@ export function useFormat(): Format {
         const volume = measure('volume', volumeL);
         if (!workingBar) return t('detail.waterVolume', { volume });
         const pressure = measure('pressure', workingBar);
-        if (unitFor('volume', settings) === 'L') return t('detail.ratedVolume', { volume, pressure });
+        if (unitFor('volume', settings) === 'L')
+          return t('detail.ratedVolume', { volume, pressure });
         const held = `${Number(cubicFeetHeld(volumeL, workingBar).toFixed(1))} ${symbol('volume')}`;
         return t('detail.gasHeld', { held, pressure });
       },

@@ -1,19 +1,22 @@
 import { describe, expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
 
+import palette from '@/config/palette.json';
 import { outlineOf, runsOf, scale, ticksUpTo } from '@/features/profile/geometry';
-import { nearestSample, readingAt, tracesOf } from '@/features/profile/traces';
+import { gasAt, nearestSample, readingAt, setpointAt, tracesOf } from '@/features/profile/traces';
 import { toProfile } from '@/models/profile';
 import { rangeOf } from '@/models/series';
 
+import { decodeDive, fixture } from '../support/parserSuite';
 import { samples } from '../support/samples';
 
 const _ = null;
 
 const traces = (parts, mode = 'oc') => tracesOf(toProfile(samples(...parts)), mode);
-const temperatures = (...values) => traces(values.map((tempC) => ({ tempC })))[0];
+const pressures = (...values) =>
+  traces(values.map((bar) => ({ tankPressures: bar ? [{ tankIndex: 0, bar }] : [] })))[0];
 const positions = (values) => [...values.keys()];
-const runs = ({ values, stride }) => runsOf(positions(values), values, stride);
+const runs = ({ values, reach }) => runsOf(positions(values), values, reach);
 const readings = (trace) => positions(trace.values).map((at) => readingAt(trace, at));
 
 describe('the overlays on offer', () => {
@@ -41,29 +44,45 @@ describe('the overlays on offer', () => {
 });
 
 describe('a line', () => {
-  it('breaks at a gap, where there is no reading either', () => {
-    const trace = temperatures(20, 19, 18, _, 17, 16);
+  it('breaks where a transmitter drops out, and there is no reading either', () => {
+    const trace = pressures(200, 199, 198, _, 196, 195, 194);
     expect(runs(trace)).toEqual([
       [0, 1, 2],
-      [4, 5],
+      [4, 5, 6],
     ]);
-    expect(readings(trace)).toEqual([0, 1, 2, _, 4, 5]);
+    expect(readings(trace)).toEqual([0, 1, 2, _, 4, 5, 6]);
   });
 
   it('is unbroken where a value is logged at every third sample', () => {
-    const trace = temperatures(_, 20, _, _, 19, _, _, 18, _);
+    const trace = pressures(_, 200, _, _, 190, _, _, 180, _);
     expect(runs(trace)).toEqual([[1, 4, 7]]);
     expect(readings(trace)).toEqual([_, 1, 1, 1, 4, 4, 4, 7, 7]);
   });
 
   it('breaks where sparse logging misses a reading', () => {
-    const trace = temperatures(20, _, 19, _, 18, _, _, _, 17);
+    const trace = pressures(200, _, 190, _, 180, _, _, _, 170);
     expect(runs(trace)).toEqual([[0, 2, 4], [8]]);
     expect(readings(trace)).toEqual([0, 0, 2, 2, 4, 4, _, _, 8]);
   });
 
-  it('does not join two lone readings', () => {
-    expect(runs(temperatures(20, _, _, _, 19))).toEqual([[0], [4]]);
+  it('is unbroken at uneven intervals, but for one far longer than the rest', () => {
+    const logged = [0, 1, 4, 6, 7, 12, 14, 17, 60, 61, 64];
+    const trace = pressures(...Array.from({ length: 65 }, (none, at) => (logged.includes(at) ? 200 - at : _)));
+    expect(runs(trace)).toEqual([logged.slice(0, 8), logged.slice(8)]);
+    expect([11, 40, 63].map((at) => readingAt(trace, at))).toEqual([7, _, 61]);
+  });
+
+  it('does not join two lone ceilings', () => {
+    const [trace] = traces([3, _, _, _, 3].map((ceilingM) => ({ ceilingM })));
+    expect(runs(trace)).toEqual([[0], [4]]);
+  });
+
+  it('is one line, read at every sample, for a temperature that is logged when it changes', () => {
+    const { samples: recorded } = decodeDive('cressi', fixture('cressi', 'v4-air'));
+    const [trace] = tracesOf(toProfile(recorded), 'oc');
+    expect(runs(trace)).toHaveLength(1);
+    expect(readings(trace)).not.toContain(_);
+    expect(readings(trace).slice(0, 5)).toEqual([0, 0, 0, 3, 3]);
   });
 
   it('is drawn as a path for each run', () => {
@@ -89,6 +108,48 @@ describe('a line', () => {
       const kept = run.filter((at) => columns[at] === column).map((at) => values[at]);
       expect(rangeOf(kept)).toEqual([Math.min(...all), Math.max(...all)]);
     }
+  });
+});
+
+describe('the readings', () => {
+  const profile = toProfile(
+    samples({}, { gasIndex: 0, setpointBar: 0.7 }, { setpointBar: 1.3 }, {}, { gasIndex: 2, modeChange: 'oc' }, { gasIndex: 0, modeChange: 'ccr' }),
+  );
+
+  it('give the gas last switched to', () => {
+    const gases = positions(profile.tSec).map((at) => gasAt(profile, at));
+    expect(gases).toEqual([undefined, 0, 0, 0, 2, 0]);
+  });
+
+  it('give the last setpoint, and none during a bailout', () => {
+    const setpoints = positions(profile.tSec).map((at) => setpointAt(profile, 'ccr', at));
+    expect(setpoints).toEqual([_, 0.7, 1.3, 1.3, _, 1.3]);
+  });
+});
+
+describe.each(['light', 'dark'])("the lines' colours in %s mode", (scheme) => {
+  const lines = ['link', 'temperature', 'ndl', 'ppo2', 'cns', 'deco', 'tts'];
+  const rgb = (token) => palette[scheme][token].match(/\w\w/g).map((hex) => parseInt(hex, 16) / 255);
+
+  function hue(token) {
+    const [red, green, blue] = rgb(token);
+    return (Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) * 180) / Math.PI;
+  }
+
+  function luminance(token) {
+    const [red, green, blue] = rgb(token).map((part) => ((part + 0.055) / 1.055) ** 2.4);
+    return 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05;
+  }
+
+  it('differ in hue', () => {
+    const hues = lines.map(hue).sort((a, b) => a - b);
+    const steps = hues.map((degrees, at) => (hues[at + 1] ?? hues[0] + 360) - degrees);
+    expect(Math.min(...steps)).toBeGreaterThan(20);
+  });
+
+  it.each([...lines, 'tank'])('let a label in %s be read on a card', (token) => {
+    const ratio = luminance(token) / luminance('card');
+    expect(Math.max(ratio, 1 / ratio)).toBeGreaterThanOrEqual(4.5);
   });
 });
 

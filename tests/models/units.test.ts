@@ -1,7 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 
 import { DEFAULT_SETTINGS } from '@/models/settings';
-import { inUnit, unitFor } from '@/models/units';
+import { cubicFeetHeld, inUnit, unitFor } from '@/models/units';
 
 function unitsWith(changes) {
   return ['depth', 'temperature', 'pressure', 'volume'].map((quantity) =>
@@ -19,9 +19,12 @@ describe('units', () => {
     [199.6, 'bar', '200'],
     [200, 'psi', '2901'],
     [12, 'L', '12.0'],
-    [12, 'cuft', '0.42'],
   ])('show the metric value %d in %s as %s', (value, unit, text) => {
     expect(inUnit(value, unit)).toBe(text);
+  });
+
+  it("give a tank's cubic feet as the gas that it holds", () => {
+    expect(cubicFeetHeld(11.1, 206.8)).toBeCloseTo(80, 1);
   });
 
   it('follow the unit system, which starts as metric', () => {

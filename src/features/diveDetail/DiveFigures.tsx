@@ -39,7 +39,9 @@ export function DiveFigures({ dive }: { dive: Dive }): ReactElement {
             className={`grow border-line py-3 ${position >= columns ? 'border-t' : ''}`}
             style={{ flexBasis: `${100 / columns}%` }}
           >
-            <View className={`items-center gap-0.5 border-line ${position % columns ? 'border-l' : ''}`}>
+            <View
+              className={`items-center gap-0.5 border-line ${position % columns ? 'border-l' : ''}`}
+            >
               <View className="flex-row items-center gap-1.5">
                 <Icon of={icon} size={18} />
                 <Text look={room < ROOM_FOR.largeValues ? 'strong' : 'heading'} className="shrink">

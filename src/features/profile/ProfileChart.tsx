@@ -72,7 +72,12 @@ export function ProfileChart({ dive, profile }: Props): ReactElement {
           >
             {size && size.width > 0 && (
               <Scrubber width={size.width} onScrub={scrub}>
-                <ProfilePlot profile={profile} traces={drawn} width={size.width} height={size.height} />
+                <ProfilePlot
+                  profile={profile}
+                  traces={drawn}
+                  width={size.width}
+                  height={size.height}
+                />
               </Scrubber>
             )}
           </View>

@@ -46,7 +46,9 @@ export const ProfilePlot = memo(function ProfilePlot({
   const secondsPerTick = endSec > LONGEST_IN_SECONDS ? 60 : 1;
 
   const yFor = ({ overlay }: Trace): Scale =>
-    overlay === 'deco' ? depthY : scale(rangeOfOverlay(traces, overlay), [bottom - 8, PLOT.top + 8]);
+    overlay === 'deco'
+      ? depthY
+      : scale(rangeOfOverlay(traces, overlay), [bottom - 8, PLOT.top + 8]);
   const tanks = traces.filter(({ overlay }) => overlay === 'tank');
   const label = { ...LABEL, fill: palette.muted };
 

@@ -48,9 +48,16 @@ export function Scrubber({ width, onScrub, children }: Props): ReactElement {
       <View collapsable={false}>
         {children}
         <Animated.View
- testID="cursor"
+          testID="cursor"
           style={[
-            { position: 'absolute', left: middle - 0.5, top, bottom, width: 1, backgroundColor: ink },
+            {
+              position: 'absolute',
+              left: middle - 0.5,
+              top,
+              bottom,
+              width: 1,
+              backgroundColor: ink,
+            },
             cursor,
           ]}
         />

@@ -63,12 +63,7 @@ export interface Outline {
   area: string;
 }
 
-export function outlineOf(
-  { xs, columns }: Plot,
-  values: Series,
-  reach: number,
-  y: Scale,
-): Outline {
+export function outlineOf({ xs, columns }: Plot, values: Series, reach: number, y: Scale): Outline {
   const outline = { line: '', area: '' };
   for (const run of runsOf(columns, values, reach)) {
     const points = run.map((at) => `${xs[at].toFixed(1)} ${y(values[at] as number).toFixed(1)}`);

@@ -41,7 +41,9 @@ export function tracesOf(profile: Profile, mode: DiveMode): Trace[] {
 
 /** The tanks share one scale. */
 export function rangeOfOverlay(traces: Trace[], overlay: Overlay): Range {
-  return rangeOf(...traces.filter((trace) => trace.overlay === overlay).map(({ values }) => values));
+  return rangeOf(
+    ...traces.filter((trace) => trace.overlay === overlay).map(({ values }) => values),
+  );
 }
 
 /** The sample whose reading still holds at this one; null in a drop-out. */

@@ -27,7 +27,11 @@ export function ChoiceRow<Name extends keyof Settings>(props: Props<Name>): Reac
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
   const sayUnsaved = (): void =>
-    showToast({ tone: 'danger', title: t('settings.unsaved'), message: t('settings.unsavedAdvice') });
+    showToast({
+      tone: 'danger',
+      title: t('settings.unsaved'),
+      message: t('settings.unsavedAdvice'),
+    });
   return (
     <>
       <Row {...row} onPress={() => setIsOpen(true)} />

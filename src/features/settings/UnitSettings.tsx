@@ -42,10 +42,16 @@ export function UnitSettings(): ReactElement {
             setting={setting}
             icon={icon}
             title={t(`settings.quantities.${quantity}`)}
-            subtitle={settings[setting] ? t('settings.overridden') : t('settings.systemDefault', { system })}
+            subtitle={
+              settings[setting] ? t('settings.overridden') : t('settings.systemDefault', { system })
+            }
             value={t(`units.${unitFor(quantity, settings)}`)}
             choices={[
-              { value: null, title: t('settings.systemDefault', { system }), subtitle: t('settings.systemDefaultHint') },
+              {
+                value: null,
+                title: t('settings.systemDefault', { system }),
+                subtitle: t('settings.systemDefaultHint'),
+              },
               ...[metric, imperial].map((value) => ({ value, title: t(`units.${value}`) })),
             ]}
           />
