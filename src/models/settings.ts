@@ -1,5 +1,7 @@
 export type UnitSystem = 'metric' | 'imperial';
-export type FileNaming = 'date' | 'date-and-computer';
+
+export const FILE_NAMINGS = ['date', 'date-and-computer', 'range', 'range-and-computer'] as const;
+export type FileNaming = (typeof FILE_NAMINGS)[number];
 
 /** A null unit follows the unit system. */
 export interface Settings {
