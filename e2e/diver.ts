@@ -7,6 +7,13 @@ export const rows = (page) => page.getByTestId('dive-row');
 export const text = (page, words) => page.getByText(words).filter({ visible: true }).last();
 export const tab = (page, name) => page.getByRole('tab', { name }).click();
 
+/**
+ * What has just appeared takes no tap for a moment. A locator's `click` and `tap` wait that out by
+ * themselves; call this before using `page.mouse` or `page.touchscreen`.
+ */
+export const guardPassed = (page) =>
+  expect(page.getByTestId('tap-guard').filter({ visible: true })).toHaveCount(0);
+
 /** Opens the stand-in's controls, clicks one, and closes them. */
 export async function control(page, find) {
   await button(page, 'Stand-in controls').click();

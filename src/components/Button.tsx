@@ -32,6 +32,8 @@ export function Button(props: Props): ReactElement {
   const opacity = isDisabled ? 'opacity-40' : 'active:opacity-70';
   return (
     <Pressable
+      // With another label it is another button, which a finger that is already down never chose.
+      key={label}
       role="button"
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}

@@ -1,6 +1,11 @@
+import { useSegments } from 'expo-router';
 import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
+
+import { useScene } from '@/stores/tapGuard';
+
+import { TapGuard } from './TapGuard';
 
 // In the order opened, so the latest is on top.
 const useLayers = create<{ layers: ReadonlyMap<string, ReactNode> }>(() => ({ layers: new Map() }));
@@ -25,16 +30,23 @@ export function Overlay({ children }: { children: ReactNode }): null {
 /** Holds the app and its overlays. A screen reader reaches only what is on top. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const layers = [...useLayers((state) => state.layers)];
+  const scene = [useScene((state) => state.scene), useSegments()[0], ...layers.map(([id]) => id)];
+  // A phone flattens a plain View, so that hiding one from screen readers would re-parent all in it.
   return (
-    <View className="flex-1">
-      <View className="flex-1" aria-hidden={layers.length > 0}>
+    <TapGuard scene={scene.join()} className="flex-1">
+      <View collapsable={false} className="flex-1" aria-hidden={layers.length > 0}>
         {children}
       </View>
       {layers.map(([id, layer], position) => (
-        <View key={id} className="absolute inset-0" aria-hidden={position < layers.length - 1}>
+        <View
+          key={id}
+          collapsable={false}
+          className="absolute inset-0"
+          aria-hidden={position < layers.length - 1}
+        >
           {layer}
         </View>
       ))}
-    </View>
+    </TapGuard>
   );
 }

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
+import { guardTaps } from '@/stores/tapGuard';
 
 import { Captioned } from './Captioned';
 import { HeaderButton } from './HeaderButton';
@@ -21,6 +22,8 @@ interface Props {
   subtitle?: string;
   /** Without it the sheet stays until one of its own buttons ends it. */
   onClose?(): void;
+  /** For the back button, if a stray tap must not close the sheet. Left out, it is `onClose`. */
+  onBack?(): void;
   children: ReactNode;
 }
 
@@ -32,13 +35,15 @@ export function Sheet(props: Props): ReactElement {
   );
 }
 
-function SheetFrame({ title, subtitle, onClose, children }: Props): ReactElement {
+function SheetFrame({ title, subtitle, onClose, onBack = onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const drop = useSharedValue(RISE);
   const motion = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   useEffect(() => drop.set(withTiming(0, MOTION)), [drop]);
-  useBackButton(onClose);
+  useBackButton(onBack);
+  // A new title or height is a new step, with other buttons where the last ones were.
+  useLayoutEffect(guardTaps, [title]);
 
   const drag = Gesture.Pan()
     .enabled(!!onClose)
@@ -62,7 +67,8 @@ function SheetFrame({ title, subtitle, onClose, children }: Props): ReactElement
           role="dialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={onBack}
+          onLayout={guardTaps}
           className="shrink rounded-t-sheet border-t border-line bg-page"
         >
           <GestureDetector gesture={drag}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/Header';
 import { HeaderButton } from '@/components/HeaderButton';
 import { Page, ScrollPage } from '@/components/Page';
+import { TapGuard } from '@/components/TapGuard';
 import { DiveList } from '@/features/diveList/DiveList';
 import { NoDives } from '@/features/diveList/NoDives';
 import { SelectionBar } from '@/features/selection/SelectionBar';
@@ -31,7 +32,7 @@ export function DivesScreen(): ReactElement {
     </TabHeader>
   );
   return (
-    <Page header={header}>
+    <Page header={<TapGuard scene={isSelecting}>{header}</TapGuard>}>
       <DiveList />
       {isSelecting && <SelectionBar />}
     </Page>
