@@ -8,7 +8,7 @@ import { Field } from '@/components/Field';
 import { BackHeader } from '@/components/Header';
 import { ScrollPage } from '@/components/Page';
 import { Row } from '@/components/Row';
-import { productsByBrand } from '@/computers/products';
+import { productsByBrand, type Listing } from '@/computers/products';
 
 export function SupportedScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,17 +21,13 @@ export function SupportedScreen(): ReactElement {
         placeholder={t('supported.searchExample')}
         inputMode="search"
         autoCapitalize="none"
+        autoCorrect={false}
         onChangeText={setSearch}
       />
       {brands.map(({ name, products }) => (
         <Group key={name} title={name}>
-          {products.map(({ model, supportsClockSet }) => (
-            <Row
-              key={model}
-              title={model}
-              value={t(supportsClockSet ? 'supported.setsClock' : 'supported.noClock')}
-              isValueMuted={!supportsClockSet}
-            />
+          {products.map((product) => (
+            <ProductRow key={product.model} {...product} />
           ))}
         </Group>
       ))}
@@ -43,5 +39,18 @@ export function SupportedScreen(): ReactElement {
         />
       )}
     </ScrollPage>
+  );
+}
+
+function ProductRow({ model, needs, isReadable, supportsClockSet }: Listing): ReactElement {
+  const { t } = useTranslation();
+  if (!isReadable) return <Row tone="muted" title={model} value={t('supported.unreadable')} />;
+  return (
+    <Row
+      title={model}
+      subtitle={needs && t(`supported.needs.${needs}`)}
+      value={t(supportsClockSet ? 'supported.setsClock' : 'supported.noClock')}
+      isValueMuted={!supportsClockSet}
+    />
   );
 }
