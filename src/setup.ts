@@ -1,7 +1,8 @@
-import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
 
 import type { AskPin, DiveComputerLink } from '@/computers/diveComputerLink';
 import { RadioLink } from '@/computers/link/radioLink';
+import { onAwayChange } from '@/lib/appState';
 import { createPhoneRadio } from '@/lib/ble/phoneRadio';
 import { build } from '@/lib/build';
 import { newId } from '@/lib/ids';
@@ -13,19 +14,21 @@ import { Downloader } from '@/services/download/downloader';
 import type { ExportContext } from '@/services/export/exportDives';
 import { openDiveStore, type DiveStore } from '@/services/store/diveStore';
 import type { Radio } from '@/wire/gatt';
+import { noteTimersStopped } from '@/wire/stoppedTimers';
 import { systemTimer } from '@/wire/timer';
 
 export interface App extends Context, ExportContext {
   downloader: Downloader;
-  /** The stand-in's controls. Null in a release build. */
-  StandInBar: ComponentType | null;
 }
 
-interface Reach {
-  link: DiveComputerLink;
-  StandInBar: App['StandInBar'];
-}
+/** Puts simulated computers beside the phone's own link. */
+export type OpenStandIn = (
+  store: DiveStore,
+  phoneLink: DiveComputerLink,
+  linkOver: (radio: Radio) => DiveComputerLink,
+) => Promise<DiveComputerLink>;
 
+let openStandIn: OpenStandIn | null = null;
 let opened: App | null = null;
 
 /** Only for code that runs after the launch has finished. */
@@ -34,24 +37,26 @@ export function app(): App {
   return opened;
 }
 
+/** For the browser preview and development builds, before the app is opened. */
+export function includeStandIn(open: OpenStandIn): void {
+  openStandIn = open;
+}
+
 /** Hands the platform's adapters to the services. After a failure it can be called again. */
 export async function openApp(askPin: AskPin): Promise<App> {
   if (opened) return opened;
   const store = await openDiveStore(connectSqlite, newId);
-  const { link, StandInBar } = await reachComputers(store, askPin);
+  const link = await reachComputers(store, askPin);
   const { name, version, parserVersion } = build;
   const context: Context = { store, link, timer: systemTimer, parserVersion, keepAwake };
+  if (Platform.OS === 'android') onAwayChange(noteTimersStopped);
   const downloader = new Downloader(context);
-  return (opened = { ...context, outbox, generator: { name, version }, downloader, StandInBar });
+  return (opened = { ...context, outbox, generator: { name, version }, downloader });
 }
 
-async function reachComputers(store: DiveStore, askPin: AskPin): Promise<Reach> {
+async function reachComputers(store: DiveStore, askPin: AskPin): Promise<DiveComputerLink> {
   const linkOver = (radio: Radio): DiveComputerLink =>
     new RadioLink({ radio, timer: systemTimer, memory: store.devices, askPin });
-  // Both are constants to the bundler, which leaves the stand-in out of a phone's release build.
-  if (__DEV__ || process.env.EXPO_OS === 'web') {
-    const { openStandIn } = await import('@/features/standIn/openStandIn');
-    return openStandIn(store, linkOver(createPhoneRadio()), linkOver);
-  }
-  return { link: linkOver(createPhoneRadio()), StandInBar: null };
+  const phoneLink = linkOver(createPhoneRadio());
+  return openStandIn ? openStandIn(store, phoneLink, linkOver) : phoneLink;
 }

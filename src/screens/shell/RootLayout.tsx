@@ -12,7 +12,6 @@ import { vars } from 'nativewind';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { OverlayHost } from '@/components/Overlay';
@@ -22,10 +21,14 @@ import { ExportProgress } from '@/features/export/ExportProgress';
 import { LaunchStatus } from '@/features/launch/LaunchStatus';
 import { PinSheet } from '@/features/pairing/PinSheet';
 import { usePalette } from '@/hooks/usePalette';
-import { app } from '@/setup';
+import { includeStandIn } from '@/setup';
 import { launch, useLaunch } from '@/stores/launch';
 
+import { standIn } from './standIn';
+import { UnderBar } from './UnderBar';
+
 void preventAutoHideAsync();
+if (standIn) includeStandIn(standIn.openStandIn);
 
 export function RootLayout(): ReactElement {
   const palette = usePalette();
@@ -45,22 +48,18 @@ export function RootLayout(): ReactElement {
 }
 
 function OpenApp(): ReactElement {
-  const { StandInBar } = app();
   const { page } = usePalette();
-  return (
+  const screens = (
     <>
-      {StandInBar && <StandInBar />}
-      {/* Measures the insets again, as the bar may have taken the top one. */}
-      <SafeAreaProvider>
-        <OverlayHost>
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
-        </OverlayHost>
-        <DownloadSheet />
-        <ExportProgress />
-        <PinSheet />
-        <ConfirmDialog />
-        <Toast />
-      </SafeAreaProvider>
+      <OverlayHost>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }} />
+      </OverlayHost>
+      <DownloadSheet />
+      <ExportProgress />
+      <PinSheet />
+      <ConfirmDialog />
+      <Toast />
     </>
   );
+  return standIn ? <UnderBar bar={<standIn.StandInBar />}>{screens}</UnderBar> : screens;
 }
