@@ -190,8 +190,9 @@ export class FakeManager {
       if (typeof error === 'function') return error();
       if (error || !link) return end(error ?? bleError(205));
       if (this.link !== link) return;
+      const mode = link.gatt.services[service][uuid].includes('notify') ? 'notify' : 'indicate';
       void link.gatt.subscribe(
-        { service, uuid, mode: 'notify' },
+        { service, uuid, mode },
         (packet) => this.monitors.has(listener) && listener(null, { value: fromByteArray(packet) }),
       );
     });
@@ -201,11 +202,14 @@ export class FakeManager {
   writeCharacteristicWithResponseForDevice = (_id, ...args) => this.write(true, ...args);
   writeCharacteristicWithoutResponseForDevice = (_id, ...args) => this.write(false, ...args);
 
-  readCharacteristicForDevice() {
-    return this.operate('read', [], async () => ({ value: 'AQID' }));
+  readCharacteristicForDevice(_id, service, uuid) {
+    return this.operate('read', [], async ({ gatt }) => {
+      const isReadable = gatt.services[service][uuid].includes('read');
+      return { value: isReadable ? fromByteArray(await gatt.read({ service, uuid })) : 'AQID' };
+    });
   }
 
-  private write(withResponse, service?, uuid?, value?) {
+  write(withResponse, service?, uuid?, value?) {
     const bytes = toByteArray(value);
     return this.operate('write', [withResponse, bytes], async ({ gatt, mtu }) => {
       if (bytes.length > mtu - 3) throw bleError(401);

@@ -1,0 +1,2 @@
+// Stands for global.css, which only Metro can compile.
+export {};
