@@ -51,6 +51,10 @@ export type Backlog = Pick<
   'owedCount' | 'failedStartTimes' | 'unsavedCount' | 'isUnfinished'
 >;
 
+export function leavesDivesBehind({ owedCount, isUnfinished }: Backlog): boolean {
+  return owedCount > 0 || isUnfinished;
+}
+
 export function isRunning({ state }: DownloadSession): boolean {
   return state !== 'done' && state !== 'failed' && state !== 'cancelled';
 }

@@ -1,7 +1,13 @@
 import { create } from 'zustand';
 
-import { isRunning, type DownloadMode, type DownloadSession } from '@/models/download';
-import { newSession } from '@/services/download/downloader';
+import {
+  isRunning,
+  type Backlog,
+  type DownloadMode,
+  type DownloadSession,
+} from '@/models/download';
+import { readBacklog } from '@/services/download/backlog';
+import { newSession, type DownloadRequest } from '@/services/download/downloader';
 import { app } from '@/setup';
 
 import { refreshLibrary } from './library';
@@ -14,14 +20,26 @@ export function isDownloading(): boolean {
   return running !== null;
 }
 
-/** A second tap does nothing. The download belongs to no screen, so leaving one never ends it. */
-export async function startDownload(deviceId: string, mode: DownloadMode): Promise<void> {
+export function startDownload(deviceId: string, mode: DownloadMode): Promise<void> {
+  return run(newSession(deviceId, mode), (request) => app().downloader.download(request));
+}
+
+export function saveWhatWasRead(deviceId: string, mode: DownloadMode): Promise<void> {
+  const session: DownloadSession = { ...newSession(deviceId, mode), state: 'parsing' };
+  return run(session, (request) => app().downloader.saveWhatWasRead(request));
+}
+
+/** A second tap does nothing. The job belongs to no screen, so leaving one never ends it. */
+async function run(
+  first: DownloadSession,
+  job: (request: DownloadRequest) => Promise<DownloadSession>,
+): Promise<void> {
   if (running) return;
   running = new AbortController();
-  useDownload.setState({ session: newSession(deviceId, mode) });
-  const ended = await app().downloader.download({
-    deviceId,
-    mode,
+  useDownload.setState({ session: first });
+  const ended = await job({
+    deviceId: first.deviceId,
+    mode: first.mode,
     signal: running.signal,
     onChange: (session) => isRunning(session) && useDownload.setState({ session }),
   });
@@ -32,6 +50,10 @@ export async function startDownload(deviceId: string, mode: DownloadMode): Promi
     running = null;
     useDownload.setState({ session: ended });
   }
+}
+
+export function loadBacklog(computerKey: string): Promise<Backlog> {
+  return readBacklog(app().store, computerKey);
 }
 
 export function cancelDownload(): void {

@@ -5,6 +5,7 @@ import { dateOf } from '@/models/wallClock';
 import { scriptDive } from '@/standin/diveScript';
 import { STAND_INS } from '@/standin/registry';
 
+import { playLives } from './lives';
 import { asSortedHex, createRig, expectInList, toPhone } from './rig';
 
 const SHORT = { durationSec: 120 };
@@ -83,6 +84,9 @@ function describeSpecimen(specimen) {
       expect(await countPackets(rig)).toBeLessThan(whole * (specimen.cannotResume ? 1.1 : 0.7));
       expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
     });
+
+    it('loses and doubles no dive in any life, with faults in a row', () =>
+      playLives(create, { mtu }));
 
     it('stops on Cancel, leaves no link open, and finishes later', async () => {
       const rig = await rigWith(3);

@@ -3,19 +3,18 @@ import CopyCheck from 'lucide-react-native/icons/copy-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/Card';
-import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import type { DownloadSession } from '@/models/download';
+
+import { OwedNotice } from './OwedNotice';
 
 const OTHER_DIVES = [
   { kind: 'skipped', icon: CopyCheck, tone: 'link' },
   { kind: 'unreadable', icon: FileX, tone: 'dangerInk' },
-  { kind: 'owed', icon: TriangleAlert, tone: 'dangerInk' },
   { kind: 'gone', icon: CircleDashed, tone: 'link' },
   { kind: 'deleted', icon: Trash, tone: 'link' },
 ] as const;
@@ -40,13 +39,7 @@ export function DownloadOutcome({ session }: { session: DownloadSession }): Reac
           />
         ))}
       </Group>
-      {session.isUnfinished && (
-        <Notice
-          tone="warn"
-          title={t('download.unfinished')}
-          message={t('download.unfinishedWhy')}
-        />
-      )}
+      <OwedNotice backlog={session} />
     </>
   );
 }

@@ -14,7 +14,14 @@ const STAGES = ['connecting', 'reading', 'parsing', 'saving'] as const;
 
 export function DownloadProgress({ session }: { session: DownloadSession }): ReactElement {
   const { t } = useTranslation();
-  const { newCount, skippedCount, progressPct } = session;
+  const { newCount, skippedCount, readCount, totalCount, secondsLeft, progressPct } = session;
+  const counts = t('download.counts', { newCount, skippedCount });
+  const readOf = session.state === 'reading' && totalCount ? { readCount, totalCount } : null;
+  const timeLeft =
+    secondsLeft !== null &&
+    (secondsLeft < 60
+      ? t('download.secondsLeft')
+      : t('download.minutesLeft', { count: Math.round(secondsLeft / 60) }));
   const current = STAGES.findIndex((stage) => stage === session.state);
   return (
     <>
@@ -39,7 +46,22 @@ export function DownloadProgress({ session }: { session: DownloadSession }): Rea
           ))}
         </View>
       </Card>
-      <ProgressBar label={t('download.counts', { newCount, skippedCount })} percent={progressPct} />
+      <View className="gap-2">
+        <ProgressBar label={readOf ? t('download.readOf', readOf) : counts} percent={progressPct} />
+        {(readOf || timeLeft) && (
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            <Text look="small" tone="muted">
+              {readOf ? counts : ''}
+            </Text>
+            <Text look="small" tone="muted">
+              {timeLeft || ''}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text look="small" tone="muted">
+        {t('download.keepOpen')}
+      </Text>
     </>
   );
 }

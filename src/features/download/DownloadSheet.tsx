@@ -5,8 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { isRunning } from '@/models/download';
-import { cancelDownload, dismissDownload, startDownload, useDownload } from '@/stores/download';
+import { isRunning, leavesDivesBehind } from '@/models/download';
+import {
+  cancelDownload,
+  dismissDownload,
+  saveWhatWasRead,
+  startDownload,
+  useDownload,
+} from '@/stores/download';
 import { filterDives, useLibrary } from '@/stores/library';
 
 import { FaultNotice } from '../faults/FaultNotice';
@@ -26,7 +32,7 @@ export function DownloadSheet(): ReactElement | null {
   const { session } = useDownload();
   const device = useLibrary(({ devices }) => devices.find(({ id }) => id === session?.deviceId));
   if (!session || !device) return null;
-  const { deviceId, mode, state, error } = session;
+  const { deviceId, mode, state, error, newCount, unsavedCount } = session;
 
   if (isRunning(session)) {
     return (
@@ -43,10 +49,20 @@ export function DownloadSheet(): ReactElement | null {
   }
 
   if (state === 'done') {
-    const title = t('download.done', { count: session.newCount });
+    const isIncomplete = leavesDivesBehind(session);
+    const title =
+      isIncomplete && newCount === 0
+        ? t('download.incomplete')
+        : t('download.done', { count: newCount });
     return (
       <Sheet title={title} subtitle={device.customName} onClose={dismissDownload}>
         <DownloadOutcome session={session} />
+        {isIncomplete && (
+          <Button
+            label={t('download.fetchRest')}
+            onPress={() => startDownload(deviceId, 'smart').catch(toastFault)}
+          />
+        )}
         {device.diveCount > 0 && (
           <Button label={t('download.viewDives')} onPress={() => viewDives(deviceId)} />
         )}
@@ -58,11 +74,21 @@ export function DownloadSheet(): ReactElement | null {
   return (
     <Sheet title={title} subtitle={device.customName} onClose={dismissDownload}>
       {error && <FaultNotice kind={error.kind} family={device.family} />}
-      <Text tone="muted">{t('download.kept')}</Text>
+      <Text tone="muted">
+        {t('download.unchanged')}
+        {unsavedCount > 0 && ` ${t('download.kept', { count: unsavedCount })}`}
+      </Text>
       <Button
         label={t('common.retry')}
         onPress={() => startDownload(deviceId, mode).catch(toastFault)}
       />
+      {unsavedCount > 0 && (
+        <Button
+          label={t('download.saveRead', { count: unsavedCount })}
+          kind="bordered"
+          onPress={() => saveWhatWasRead(deviceId, mode).catch(toastFault)}
+        />
+      )}
       {error && <ShareLogButton />}
     </Sheet>
   );
