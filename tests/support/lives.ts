@@ -48,8 +48,8 @@ const dive = (clock) =>
 const FAULTS = {
   none: [],
   fall: ['link-lost'],
-  mute: ['no-answer', 'bad-reply', 'link-lost', 'refused'],
-  lossy: ['no-answer', 'bad-reply', 'link-lost', 'refused'],
+  mute: ['connect-failed', 'no-answer', 'bad-reply', 'link-lost', 'refused'],
+  lossy: ['connect-failed', 'no-answer', 'bad-reply', 'link-lost', 'refused'],
   cancel: ['cancelled'],
   'failed write': ['storage-failed'],
 };
