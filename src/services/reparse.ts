@@ -1,4 +1,4 @@
-import { Fault, isFault } from '@/models/fault';
+import { Fault } from '@/models/fault';
 
 import type { Context } from './context';
 import { parseForStore } from './decode';
@@ -17,24 +17,23 @@ export async function reparseIfDue(
   const { store, parserVersion } = context;
   if ((await store.settings.get()).appliedParserVersion >= parserVersion) return;
   const refs = await store.records.unreadBy(parserVersion);
+  let isAnyWaiting = false;
   const pace = createPacer();
   for (let done = 0; done < refs.length; done += DIVES_PER_TRANSACTION) {
     onProgress(done, refs.length);
     const results = [];
     for (const ref of refs.slice(done, done + DIVES_PER_TRANSACTION)) {
       await pace();
-      const record = await store.records.get(ref).catch(passOverDamagedRow);
+      const record = await store.records.get(ref);
       if (!record) continue;
-      const parsed = parseForStore(record, context);
+      const { computer } = record;
+      // The next connection mends a damaged computer row, and a later launch reads its dives.
+      isAnyWaiting ||= !computer;
+      if (!computer) continue;
+      const parsed = parseForStore({ ...record, computer }, context);
       if (!(parsed instanceof Fault)) results.push({ ref, origin: record.origin, parsed });
     }
     await store.records.apply(results);
   }
-  await store.settings.set('appliedParserVersion', parserVersion);
-}
-
-/** A row that is damaged, or deleted meanwhile, must not hold up the rest at every launch. */
-function passOverDamagedRow(error: unknown): null {
-  if (isFault(error, 'storage-failed', 'storage-full')) throw error;
-  return null;
+  if (!isAnyWaiting) await store.settings.set('appliedParserVersion', parserVersion);
 }

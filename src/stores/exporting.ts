@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { exportDives } from '@/services/export/exportDives';
-import type { UddfVariant } from '@/services/uddf/writeUddf';
+import type { ExportFormat } from '@/services/export/formats';
 import { app } from '@/setup';
 
 const MOST_DIVES_WITHOUT_PROGRESS = 200;
@@ -26,13 +26,13 @@ function showProgress(written: number, total: number): void {
 }
 
 /** Writes the file and opens the share sheet. A second tap meanwhile does nothing. */
-export async function shareDives(diveIds: readonly string[], variant: UddfVariant): Promise<void> {
+export async function shareDives(diveIds: readonly string[], format: ExportFormat): Promise<void> {
   if (running) return;
   const { signal } = (running = new AbortController());
   useExporting.setState({ isBusy: true });
   showProgress(0, diveIds.length);
-  const request = { diveIds, variant, signal, onProgress: showProgress };
-  const file = await app()
+  const request = { diveIds, format, signal, onProgress: showProgress };
+  const { file } = await app()
     .keepAwake(() => exportDives(app(), request))
     .finally(() => {
       running = null;

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import type { Device } from '@/models/device';
 import type { Dive, DiveListItem } from '@/models/dive';
 import type { Profile } from '@/models/profile';
+import { readDive } from '@/services/storedDives';
 import { app } from '@/setup';
 
 import { keepOnlyTicked } from './selection';
@@ -45,10 +46,8 @@ export async function refreshLibrary(): Promise<void> {
   show(devices, dives, useLibrary.getState().filter);
 }
 
-export async function loadDive(id: string): Promise<{ dive: Dive; profile: Profile }> {
-  const { dives } = app().store;
-  const [[dive], profile] = await Promise.all([dives.get([id]), dives.profile(id)]);
-  return { dive, profile };
+export function loadDive(id: string): Promise<{ dive: Dive; profile: Profile }> {
+  return readDive(app(), id);
 }
 
 export async function deleteDives(ids: readonly string[]): Promise<void> {

@@ -36,10 +36,11 @@ const listedIds = async ({ store }) => (await store.dives.list()).map(({ id }) =
 const contentsOf = (file) => readUddf(file.parts.join(''));
 
 async function runExport(rig, { outbox = recordingOutbox(), ...request } = {}) {
-  return exportDives(
+  const { file } = await exportDives(
     { ...rig.context, outbox, generator: { name: 'Exporter', version: '1.2.3' } },
-    { diveIds: await listedIds(rig), variant: 'standard', ...request },
+    { diveIds: await listedIds(rig), format: 'uddf', ...request },
   );
+  return file;
 }
 
 async function downloaded(count, options = {}) {
@@ -136,6 +137,7 @@ describe('export: the file', () => {
       INSERT INTO dives SELECT id || n, device_id, computer_key, fingerprint || n, start_time,
         duration_sec, max_depth_m, firmware, assumed_offset_min, parser_version, downloaded_at,
         summary, number, was_exported FROM dives, copies`);
+    await rig.sql.exec(`UPDATE dives SET summary = json_set(summary, '$.tanks', json('[]'))`);
     await rig.sql.run('INSERT OR REPLACE INTO dive_samples SELECT id, ? FROM dives', [
       packProfile(toProfile(samples({}))),
     ]);

@@ -86,7 +86,8 @@ describe('reparse', () => {
     const rig = await savedByOldParser(44, { wrapSql: hookedSql(hook) });
     let writes = 0;
     hook.before = (statement) => {
-      if (statement.includes('UPDATE dive_samples') && ++writes === 25) throw new Error('Killed');
+      if (statement.includes('INSERT INTO dive_samples') && ++writes === 25)
+        throw new Error('Killed');
     };
     expect((await faultOf(upgrade(rig))).kind).toBe('storage-failed');
     expect((await durations(rig)).filter((sec) => sec === 60)).toHaveLength(20);

@@ -3,13 +3,15 @@ import { parseArgs } from 'node:util';
 import { toFault } from '@/models/fault';
 
 import { download, setClock } from './peerCommands';
-import { printDecoded, printUddf } from './recordCommands';
+import { printDecoded, printLog } from './recordCommands';
 
 const USAGE = `Usage:
-  probe decode FAMILY:MODEL:FILE...
-  probe uddf [--subsurface] FAMILY:MODEL:FILE...
+  probe decode RECORD...
+  probe uddf RECORD...
+  probe subsurface RECORD...
   probe download --peer COMMAND --store FILE [--smart]
-  probe set-clock --peer COMMAND`;
+  probe set-clock --peer COMMAND
+A RECORD is FAMILY:MODEL:FILE, or a file from the app's "Share raw record".`;
 
 async function main(): Promise<number> {
   const { values, positionals } = parseArgs({
@@ -18,14 +20,13 @@ async function main(): Promise<number> {
       peer: { type: 'string' },
       store: { type: 'string' },
       smart: { type: 'boolean' },
-      subsurface: { type: 'boolean' },
     },
   });
   const [command, ...records] = positionals;
-  const { peer, store, smart, subsurface } = values;
+  const { peer, store, smart } = values;
   if (command === 'decode' && records.length > 0) return printDecoded(records);
-  if (command === 'uddf' && records.length > 0) {
-    return printUddf(records, subsurface ? 'subsurface' : 'standard');
+  if ((command === 'uddf' || command === 'subsurface') && records.length > 0) {
+    return printLog(records, command);
   }
   if (command === 'download' && peer && store)
     return download(peer, store, smart ? 'smart' : 'full');

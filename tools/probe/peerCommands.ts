@@ -70,7 +70,9 @@ export function download(command: string, storeFile: string, mode: DownloadMode)
       const listed = await store.dives.list();
       const dives = [];
       for (const { id, startTime } of listed.filter((dive) => !idsBefore.has(dive.id))) {
-        const { bytes, origin } = await store.records.get({ kind: 'dive', id });
+        const record = await store.records.get({ kind: 'dive', id });
+        if (!record) throw new Error(`The raw record of ${startTime} is damaged`);
+        const { bytes, origin } = record;
         const sha256 = createHash('sha256').update(bytes).digest('hex');
         dives.push({ fingerprint: origin.fingerprint, startTime, sha256 });
       }

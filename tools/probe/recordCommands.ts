@@ -1,56 +1,53 @@
-import { readFileSync } from 'node:fs';
-
+import { identityOf } from '@/computers/identity';
+import { digest } from '@/models/digest';
 import type { Dive } from '@/models/dive';
 import { toFault } from '@/models/fault';
 import { toProfile } from '@/models/profile';
 import { wallClockAtOffset } from '@/models/wallClock';
-import { decode, type RawRecord } from '@/services/decode';
-import { writeUddf, type UddfVariant } from '@/services/uddf/writeUddf';
+import { decode } from '@/services/decode';
+import { EXPORT_FORMATS, type ExportFormat } from '@/services/export/formats';
+import { bytesToHex } from '@/wire/bytes';
 import { phoneTime, systemTimer } from '@/wire/timer';
 
 import { name, version } from '../../package.json';
+import { readRecords } from './recordFiles';
 
-function readRecord(argument: string): RawRecord {
-  const parts = /^([a-z]+):(\d+):(.+)$/.exec(argument);
-  if (!parts) throw new Error(`"${argument}" is not FAMILY:MODEL:FILE`);
-  const [, family, model, file] = parts;
-  return { bytes: readFileSync(file), computer: { family, modelNumber: Number(model) } };
+function printOrError(print: () => void): void {
+  try {
+    print();
+  } catch (error) {
+    console.log(JSON.stringify({ error: toFault(error).message }));
+  }
 }
 
-export function printDecoded(records: string[]): number {
-  for (const argument of records) {
-    try {
-      const { summary, samples } = decode(readRecord(argument), systemTimer);
-      console.log(JSON.stringify({ ...summary, samples }));
-    } catch (error) {
-      console.log(JSON.stringify({ error: toFault(error).message }));
-    }
+export function printDecoded(files: string[]): number {
+  for (const file of files) {
+    printOrError(() => {
+      for (const record of readRecords(file)) {
+        printOrError(() => {
+          const { summary, samples } = decode(record, systemTimer);
+          console.log(JSON.stringify({ ...summary, samples }));
+        });
+      }
+    });
   }
   return 0;
 }
 
-export async function printUddf(records: string[], variant: UddfVariant): Promise<number> {
+export async function printLog(files: string[], format: ExportFormat): Promise<number> {
   const { utcSec, offsetMin } = phoneTime(systemTimer);
   const createdAt = wallClockAtOffset(utcSec, offsetMin);
-  const decoded = records.map((argument, position) => {
-    const record = readRecord(argument);
+  const decoded = files.flatMap(readRecords).map((record, position) => {
     const { summary, samples } = decode(record, systemTimer);
-    // A bare record says nothing of its computer but what the argument does.
-    const { family, modelNumber } = record.computer;
-    const key = `${family}:${modelNumber}`;
+    const { computer, names } = record;
+    const { key } = identityOf({ ...computer, ...names, serial: '', supportsClockSet: false });
     const dive: Dive = {
       ...summary,
       id: String(position),
       deviceId: null,
-      fingerprint: String(position),
-      source: {
-        key,
-        name: key,
-        brand: family,
-        model: `${modelNumber}`,
-        serial: '',
-        firmware: null,
-      },
+      // Only a driver knows a dive's own.
+      fingerprint: digest(`${position}\n${bytesToHex(record.bytes)}`),
+      source: { key, name: names.model, serial: '', ...names },
       parserVersion: 0,
       downloadedAt: createdAt,
     };
@@ -59,8 +56,7 @@ export async function printUddf(records: string[], variant: UddfVariant): Promis
   const dives = decoded
     .map(({ dive }) => dive)
     .sort((a, b) => a.startTime.localeCompare(b.startTime));
-  await writeUddf({
-    variant,
+  await EXPORT_FORMATS[format].write({
     generator: { name, version, createdAt },
     async *pages() {
       yield dives;

@@ -31,7 +31,7 @@ export function ExportOptions({ diveIds, onChosen }: Props): ReactElement {
           subtitle={t(`export.${variant}Hint`)}
           onPress={() => {
             onChosen();
-            shareDives(diveIds, variant).catch(toastFault);
+            shareDives(diveIds, variant === 'standard' ? 'uddf' : variant).catch(toastFault);
           }}
         />
       ))}

@@ -1,44 +1,50 @@
 import type { Dive } from '@/models/dive';
 import { Fault, stopIfCancelled, toStorageFault } from '@/models/fault';
-import type { FileType, Outbox, OutgoingFile } from '@/models/outbox';
+import type { Outbox, OutgoingFile } from '@/models/outbox';
 import { wallClockAtOffset } from '@/models/wallClock';
 import { phoneTime } from '@/wire/timer';
 
 import type { Context } from '../context';
 import { createPacer } from '../pacer';
-import { writeUddf, type UddfVariant } from '../uddf/writeUddf';
-import { exportFileName } from './fileName';
+import type { DiveLabel } from '../store/diveTable';
+import { readDives, readProfileOf } from '../storedDives';
+import { nameExport } from './fileName';
+import { EXPORT_FORMATS, type ExportFormat } from './formats';
 
-// No system knows a type for .uddf, and XML is one that other apps and Files accept.
-const UDDF: FileType = { mimeType: 'application/xml', uti: 'public.xml' };
 const DIVES_PER_PAGE = 50;
 
-export interface ExportContext extends Pick<Context, 'store' | 'timer'> {
+export interface ExportContext extends Pick<Context, 'store' | 'timer' | 'parserVersion'> {
   outbox: Outbox;
   generator: { name: string; version: string };
 }
 
 export interface ExportRequest {
   diveIds: readonly string[];
-  variant: UddfVariant;
+  format: ExportFormat;
   signal?: AbortSignal;
   onProgress?(divesWritten: number, total: number): void;
 }
 
+export interface ExportResult {
+  file: OutgoingFile;
+  writtenIds: string[];
+  /** The dives that are damaged beyond repair, oldest first. */
+  leftOut: DiveLabel[];
+}
+
 /** Writes one file, ready to share. If it fails or is cancelled, no part of the file is left. */
 export async function exportDives(
-  { store, timer, outbox, generator }: ExportContext,
-  { diveIds, variant, signal, onProgress }: ExportRequest,
-): Promise<OutgoingFile> {
-  const ids = await store.dives.idsOldestFirst(diveIds);
-  const [first] = await store.dives.get(ids.slice(0, 1));
-  if (!first) throw new Fault('export-failed', 'There are no dives to export');
-  const { fileNaming } = await store.settings.get();
-  const isNamed =
-    fileNaming === 'date-and-computer' && (await store.dives.computerCount(ids)) === 1;
+  context: ExportContext,
+  { diveIds, format, signal, onProgress }: ExportRequest,
+): Promise<ExportResult> {
+  const { store, timer, outbox, generator } = context;
+  const labels = await store.dives.labels(diveIds);
+  if (labels.length === 0) throw new Fault('export-failed', 'There are no dives to export');
+  const { extension, type, write } = EXPORT_FORMATS[format];
   const { utcSec, offsetMin } = phoneTime(timer);
   const createdAt = wallClockAtOffset(utcSec, offsetMin);
-  const contents = { count: ids.length, first, computerName: isNamed ? first.source.name : null };
+  const { fileNaming } = await store.settings.get();
+  const name = nameExport(contentsOf(labels), fileNaming, createdAt, extension);
 
   const pace = createPacer();
   async function breathe(): Promise<void> {
@@ -47,29 +53,36 @@ export async function exportDives(
   }
 
   async function* pages(): AsyncIterable<Dive[]> {
-    for (let at = 0; at < ids.length; at += DIVES_PER_PAGE) {
-      yield await store.dives.get(ids.slice(at, at + DIVES_PER_PAGE));
+    for (let at = 0; at < labels.length; at += DIVES_PER_PAGE) {
+      const ids = labels.slice(at, at + DIVES_PER_PAGE).map(({ id }) => id);
+      yield await readDives(context, ids);
       await breathe();
     }
   }
 
   let file: OutgoingFile | undefined;
   try {
-    const { append } = (file = outbox.create(exportFileName(contents, createdAt), UDDF));
-    await writeUddf({
-      variant,
+    const { append } = (file = outbox.create(name, type));
+    const written = await write({
       generator: { ...generator, createdAt },
       pages,
-      profileOf: (dive) => store.dives.profile(dive.id),
+      profileOf: (dive) => readProfileOf(context, dive),
       async write(text, divesWritten) {
         append(text);
-        onProgress?.(divesWritten, ids.length);
+        onProgress?.(divesWritten, labels.length);
         await breathe();
       },
     });
-    return file;
+    return { file, writtenIds: [...written], leftOut: labels.filter(({ id }) => !written.has(id)) };
   } catch (error) {
     file?.discard();
     throw toStorageFault(error, 'export-failed');
   }
+}
+
+function contentsOf(labels: DiveLabel[]): Parameters<typeof nameExport>[0] {
+  const [first] = labels;
+  const isOneComputer = labels.every(({ computerKey }) => computerKey === first.computerKey);
+  const computerName = isOneComputer ? first.deviceName : null;
+  return { count: labels.length, first, last: labels[labels.length - 1], computerName };
 }

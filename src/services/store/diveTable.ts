@@ -1,11 +1,22 @@
-import type { Identity } from '@/models/device';
 import type { Dive, DiveListItem, DiveSummary } from '@/models/dive';
-import { Fault } from '@/models/fault';
-import { unpackProfile, type Profile } from '@/models/profile';
+import type { Profile } from '@/models/profile';
 
 import type { Database } from './database';
+import { identityToShow, readProfile, readSummary } from './storedValues';
 
-interface DiveRow extends Omit<Dive, keyof DiveSummary | 'source'> {
+export interface StoredDive {
+  origin: Omit<Dive, keyof DiveSummary>;
+  /** Null if it is damaged. */
+  summary: DiveSummary | null;
+}
+
+/** What names a dive even when it is damaged. */
+export interface DiveLabel extends Pick<DiveListItem, 'id' | 'startTime' | 'deviceName'> {
+  computerKey: string;
+}
+
+interface DiveRow extends Omit<StoredDive['origin'], 'source'> {
+  key: string;
   summary: string;
   identity: string;
   name: string;
@@ -16,10 +27,10 @@ interface DiveRow extends Omit<Dive, keyof DiveSummary | 'source'> {
 const IS_CHOSEN = 'dives.id IN (SELECT value FROM json_each(?))';
 const OLDEST_FIRST = 'ORDER BY start_time, dives.rowid';
 
-function toDive({ summary, identity, name, firmware, ...row }: DiveRow): Dive {
-  const { key, brand, model, serial } = JSON.parse(identity) as Identity;
+function toStoredDive({ summary, key, identity, name, firmware, ...row }: DiveRow): StoredDive {
+  const { brand, model, serial } = identityToShow(key, identity);
   const source = { key, name, brand, model, serial, firmware };
-  return Object.assign(JSON.parse(summary) as DiveSummary, row, { source });
+  return { origin: { ...row, source }, summary: readSummary(summary) };
 }
 
 export class DiveTable {
@@ -40,41 +51,39 @@ export class DiveTable {
     );
   }
 
-  /** Those of the ids that still exist. */
-  async idsOldestFirst(ids: readonly string[]): Promise<string[]> {
-    const rows = await this.database.all<{ id: string }>(
-      `SELECT id FROM dives WHERE ${IS_CHOSEN} ${OLDEST_FIRST}`,
-      [JSON.stringify(ids)],
-    );
-    return rows.map((row) => row.id);
-  }
-
-  /** Oldest first. */
-  async get(ids: readonly string[]): Promise<Dive[]> {
-    const rows = await this.database.all<DiveRow>(
-      `SELECT id, device_id AS deviceId, fingerprint, parser_version AS parserVersion,
-         downloaded_at AS downloadedAt, summary, identity, name, firmware
+  /** Of those that still exist, oldest first. */
+  labels(ids: readonly string[]): Promise<DiveLabel[]> {
+    return this.database.all(
+      `SELECT id, start_time AS startTime, name AS deviceName, key AS computerKey
        FROM dives JOIN computers ON key = computer_key WHERE ${IS_CHOSEN} ${OLDEST_FIRST}`,
       [JSON.stringify(ids)],
     );
-    return rows.map(toDive);
   }
 
-  async computerCount(ids: readonly string[]): Promise<number> {
-    const [{ count }] = await this.database.all<{ count: number }>(
-      `SELECT count(DISTINCT computer_key) AS count FROM dives WHERE ${IS_CHOSEN}`,
+  /** Oldest first. */
+  async stored(ids: readonly string[]): Promise<StoredDive[]> {
+    const rows = await this.database.all<DiveRow>(
+      `SELECT id, device_id AS deviceId, fingerprint, parser_version AS parserVersion,
+         downloaded_at AS downloadedAt, summary, key, identity, name, firmware
+       FROM dives JOIN computers ON key = computer_key WHERE ${IS_CHOSEN} ${OLDEST_FIRST}`,
       [JSON.stringify(ids)],
     );
-    return count;
+    return rows.map(toStoredDive);
   }
 
-  async profile(id: string): Promise<Profile> {
+  /** Oldest first, without the damaged ones. `readDives` rebuilds those. */
+  async get(ids: readonly string[]): Promise<Dive[]> {
+    const stored = await this.stored(ids);
+    return stored.flatMap(({ summary, origin }) => (summary ? { ...summary, ...origin } : []));
+  }
+
+  /** Null if it is damaged or gone. */
+  async profile(id: string): Promise<Profile | null> {
     const [row] = await this.database.all<{ packed: string }>(
       'SELECT packed FROM dive_samples WHERE dive_id = ?',
       [id],
     );
-    if (!row) throw new Fault('unexpected', 'The dive has been deleted');
-    return unpackProfile(row.packed);
+    return row ? readProfile(row.packed) : null;
   }
 
   /** Their samples and records go with them; only their fingerprints are remembered. */

@@ -77,5 +77,10 @@ export async function updateDive(
     ...parsedValues(parsed),
     id,
   ]);
-  await sql.run('UPDATE dive_samples SET packed = ? WHERE dive_id = ?', [parsed.packedSamples, id]);
+  // The row may be missing, and the dive may have been deleted meanwhile.
+  await sql.run(
+    `INSERT INTO dive_samples SELECT id, ? FROM dives WHERE id = ?
+     ON CONFLICT DO UPDATE SET packed = excluded.packed`,
+    [parsed.packedSamples, id],
+  );
 }

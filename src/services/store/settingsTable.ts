@@ -1,6 +1,7 @@
-import { DEFAULT_SETTINGS, type Settings } from '@/models/settings';
+import { DEFAULT_SETTINGS, isValidSetting, type Settings } from '@/models/settings';
 
 import type { Database } from './database';
+import { readJson } from './storedValues';
 
 export class SettingsTable {
   private readonly database: Database;
@@ -9,10 +10,12 @@ export class SettingsTable {
     this.database = database;
   }
 
+  /** A damaged setting gives its default. */
   async get(): Promise<Settings> {
     const rows = await this.database.all<{ name: string; value: string }>('SELECT * FROM settings');
-    const stored = Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)]));
-    return { ...DEFAULT_SETTINGS, ...stored };
+    const stored = rows.map(({ name, value }) => [name, readJson(value)] as const);
+    const valid = stored.filter(([name, value]) => isValidSetting(name, value));
+    return { ...DEFAULT_SETTINGS, ...Object.fromEntries(valid) };
   }
 
   async set<Name extends keyof Settings>(name: Name, value: Settings[Name]): Promise<void> {

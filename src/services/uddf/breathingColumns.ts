@@ -1,8 +1,8 @@
 import type { Profile } from '@/models/profile';
-import type { DiveMode } from '@/models/sample';
+import { UNKNOWN_GAS, type DiveMode } from '@/models/sample';
 import type { Series } from '@/models/series';
 
-import { blankColumn, type Column } from './columns';
+import { blankColumn, type Column } from '../formats/columns';
 import type { CylinderPlan } from './cylinders';
 
 const MODE_TYPES: Partial<Record<DiveMode, string>> = {
@@ -22,7 +22,9 @@ export function modeColumn({ tSec, modeChanges }: Profile, mode: DiveMode): Colu
 export function switchColumn({ tSec, gasSwitches }: Profile, plan: CylinderPlan): Column {
   const { impliedGas, mixIdByGas } = plan;
   const switches = impliedGas ? { 0: impliedGas.index, ...gasSwitches } : gasSwitches;
-  return changeColumn(tSec.length, switches, (gas) => `<switchmix ref="${mixIdByGas[gas]}"/>`);
+  return changeColumn(tSec.length, switches, (gas) =>
+    gas === UNKNOWN_GAS ? '' : `<switchmix ref="${mixIdByGas[gas]}"/>`,
+  );
 }
 
 function changeColumn<Value>(
@@ -37,25 +39,6 @@ function changeColumn<Value>(
     if (text !== current) column[Number(at)] = current = text;
   }
   return column;
-}
-
-/** The setpoint at every sample on the loop, and one 0 on leaving it, which marks a bailout. */
-export function setpointsOf(profile: Profile, startMode: DiveMode): Series | undefined {
-  const { tSec, setpointBar, modeChanges } = profile;
-  if (startMode !== 'ccr' && !Object.values(modeChanges).includes('ccr')) return undefined;
-  const setpoints: Series = new Array(tSec.length).fill(null);
-  let mode = startMode;
-  let wasOnLoop = false;
-  let bar: number | null = null;
-  for (let at = 0; at < tSec.length; at++) {
-    mode = modeChanges[at] ?? mode;
-    // A recorded 0 is no setpoint, and would read as a bailout.
-    bar = setpointBar?.[at] || bar;
-    if (mode === 'ccr') setpoints[at] = bar;
-    else if (wasOnLoop) setpoints[at] = 0;
-    wasOnLoop = mode === 'ccr';
-  }
-  return setpoints;
 }
 
 /**

@@ -1,52 +1,51 @@
 import type { Dive } from '@/models/dive';
 import type { Profile } from '@/models/profile';
 
-import { planCylinders, type Cylinder } from './cylinders';
+import type { NumberColumns } from '../formats/columns';
+import { decimal, HUNDREDTHS } from '../formats/decimal';
+import { numberText } from '../formats/remarks';
+import { indented } from '../formats/xml';
+import { planCylinders, type TankData } from './cylinders';
+import { container, element, link } from './elements';
 import { diveKey } from './ids';
 import { noteText } from './note';
 import {
   CUBIC_METRES_FROM_LITRES,
-  decimal,
-  HUNDREDTHS,
   KELVIN_FROM_CELSIUS,
   PASCAL_FROM_BAR,
   SECONDS,
 } from './quantities';
-import { samplesText, type WaypointStyle } from './waypoints';
-import { container, element, indented, link } from './xml';
+import { samplesText } from './waypoints';
 
 /** One dive, in a repetition group of its own. */
 export function diveText(
   dive: Dive,
   profile: Profile,
   computerKey: string,
-  style: WaypointStyle,
+  numbers: NumberColumns,
 ): string {
   const key = diveKey(dive);
   const plan = planCylinders(dive);
   return [
     indented(2, [`<repetitiongroup id="group-${key}">`, `  <dive id="dive-${key}">`]),
     indented(4, [...beforeLines(dive, computerKey), ...plan.cylinders.flatMap(tankLines)]),
-    samplesText(profile, dive.mode, plan, style),
+    samplesText(profile, dive.mode, plan, numbers),
     indented(4, afterLines(dive, profile)),
     indented(2, ['  </dive>', '</repetitiongroup>']),
   ].join('');
 }
 
 function beforeLines(dive: Dive, computerKey: string): string[] {
-  const { number } = dive;
-  const counted = number !== null && Number.isSafeInteger(number) && number >= 1;
-  const numberText = counted ? `${number}` : null;
   return container('informationbeforedive', [
-    element('divenumber', numberText),
-    element('internaldivenumber', numberText),
+    element('divenumber', numberText(dive)),
+    element('internaldivenumber', numberText(dive)),
     element('datetime', dive.startTime),
     `<equipmentused>${link(`dc-${computerKey}`)}</equipmentused>`,
     element('surfacepressure', decimal(dive.surfacePressureBar, PASCAL_FROM_BAR)),
   ]);
 }
 
-function tankLines({ tank, mix }: Cylinder): string[] {
+function tankLines({ tank, mix }: TankData): string[] {
   return container('tankdata', [
     mix ? link(mix.id) : '',
     element('tankvolume', decimal(tank?.volumeL || null, CUBIC_METRES_FROM_LITRES)),

@@ -1,20 +1,15 @@
 import { fullModelName } from '@/models/device';
 import { gasName, type DiveSource } from '@/models/dive';
-import type { WallClock } from '@/models/wallClock';
 
+import type { LogGenerator } from '../formats/logJob';
+import { indented } from '../formats/xml';
 import type { Mix } from './cylinders';
+import { container, element } from './elements';
 import { cellId, gaslessTankId } from './ids';
 import type { Inventory } from './inventory';
-import { container, element, indented } from './xml';
-
-export interface UddfGenerator {
-  name: string;
-  version: string;
-  createdAt: WallClock;
-}
 
 /** All that comes before the dives, inside the root. */
-export function headText(generator: UddfGenerator, inventory: Inventory): string {
+export function headText(generator: LogGenerator, inventory: Inventory): string {
   const owner = [
     '<personal><firstname/><lastname/></personal>',
     ...container('equipment', equipmentLines(inventory)),

@@ -2,7 +2,6 @@ import { digest } from '@/models/digest';
 import type { Dive, DiveSource } from '@/models/dive';
 
 import { planCylinders, type Mix } from './cylinders';
-import { hasDecoSettings } from './decoSettings';
 
 /** What the dives of a file share. It grows with the computers and the gases, not with the dives. */
 export class Inventory {
@@ -11,7 +10,6 @@ export class Inventory {
   readonly mixes = new Map<string, Mix>();
   gaslessTankCount = 0;
   cellCount = 0;
-  hasDecoSettings = false;
 
   /** Dives are added oldest first. */
   add(dive: Dive): void {
@@ -21,7 +19,6 @@ export class Inventory {
     for (const { mix } of cylinders) if (mix) this.mixes.set(mix.id, mix);
     this.gaslessTankCount = Math.max(this.gaslessTankCount, gaslessCount);
     this.cellCount = Math.max(this.cellCount, dive.cellCount);
-    this.hasDecoSettings ||= hasDecoSettings(dive);
   }
 
   computerKey({ key }: DiveSource): string {

@@ -4,8 +4,9 @@ import type { Profile } from '@/models/profile';
 import type { DiveMode } from '@/models/sample';
 import { peakOf } from '@/models/series';
 
-import { decoModelText, densityText } from './decoSettings';
-import { decimal, HUNDREDTHS } from './quantities';
+import { decimal, HUNDREDTHS } from '../formats/decimal';
+import { decoModelText, GUESSED_START } from '../formats/remarks';
+import { densityText } from './decoSettings';
 
 const MODE_WORDS: Record<DiveMode, string | null> = {
   oc: 'open circuit',
@@ -24,6 +25,7 @@ export function noteText(dive: Dive, profile: Profile): string {
   const ceilingM = profile.stopDepthM ? peakOf(profile.ceilingM) : null;
   const facts = [
     ['Computer', computerText(dive.source)],
+    ['Start time', dive.isStartTimeGuessed && GUESSED_START],
     ['Mode', MODE_WORDS[dive.mode]],
     ['Deco model', decoModelText(dive)],
     ['Water', water],

@@ -53,7 +53,7 @@ describe('store: dives and devices', () => {
     const numbers = 'WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n LIMIT 20000)';
     await rig.sql.run(numbers + COPY_DIVE("'id' || i", "'f' || i", ', n'));
     const ids = Array.from({ length: 40_000 }, (_, at) => `id${at}`);
-    expect(await rig.store.dives.idsOldestFirst(ids)).toHaveLength(20_000);
+    expect(await rig.store.dives.labels(ids)).toHaveLength(20_000);
     expect(await rig.store.dives.delete(ids)).toBe(20_000);
     expect(await countOf(rig, 'dives')).toBe(3);
   });

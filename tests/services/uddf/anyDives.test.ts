@@ -78,7 +78,8 @@ const dive = fc
       ...values,
       gasIndex: gasIndex !== null && gasIndex < draft.gases.length ? gasIndex : null,
     }));
-    return { ...draft, samples } satisfies Draft;
+    const tanks = draft.tanks.filter(({ gasIndex }) => (gasIndex ?? -1) < draft.gases.length);
+    return { ...draft, tanks, samples } satisfies Draft;
   });
 
 const log = fc.array(dive, { minLength: 1, maxLength: 4 });
@@ -91,35 +92,31 @@ function expectNumber(parent: UddfNode, name: string, wanted: number | null, wit
 
 describe('any dives', () => {
   it('give a well-formed file whose ids are unique, refs resolve and values read back', async () => {
-    const property = fc.asyncProperty(
-      log,
-      fc.constantFrom('standard', 'subsurface'),
-      async (drafts, variant) => {
-        const written = await textOf(drafts, variant);
-        expect(written).not.toMatch(/NaN|Infinity|undefined|null|[>"]-?[\d.]+e[+-]/);
-        const file = readUddf(written);
-        const names = new Map(drafts.map(({ source }) => [source.key, source.name]));
-        const allowed = (name: string) =>
-          [...name].filter((char) => !REMOVED.some((bad) => bad[0] === char)).join('');
-        expect(file.texts('divecomputer/name')).toEqual([...names.values()].map(allowed));
-        expect(file.texts('informationbeforedive/datetime')).toEqual(
-          drafts.map((draft) => draft.startTime),
-        );
+    const property = fc.asyncProperty(log, async (drafts) => {
+      const written = await textOf(drafts);
+      expect(written).not.toMatch(/NaN|Infinity|undefined|null|[>"]-?[\d.]+e[+-]/);
+      const file = readUddf(written);
+      const names = new Map(drafts.map(({ source }) => [source.key, source.name]));
+      const allowed = (name: string) =>
+        [...name].filter((char) => !REMOVED.some((bad) => bad[0] === char)).join('');
+      expect(file.texts('divecomputer/name')).toEqual([...names.values()].map(allowed));
+      expect(file.texts('informationbeforedive/datetime')).toEqual(
+        drafts.map((draft) => draft.startTime),
+      );
 
-        file.all('dive').forEach((node, at) => {
-          const kept = [...new Map(drafts[at].samples.map((one) => [one.tSec, one])).values()];
-          const waypoints = node.all('waypoint');
-          expect(waypoints).toHaveLength(kept.length);
-          kept.forEach(({ tSec, depthM, tempC, ppo2Bar }, position) => {
-            const waypoint = waypoints[position];
-            expectNumber(waypoint, 'divetime', tSec, 0);
-            expectNumber(waypoint, 'depth', depthM, 0);
-            expectNumber(waypoint, 'temperature', tempC === null ? null : tempC + 273.15, 0.0051);
-            expectNumber(waypoint, 'calculatedpo2', ppo2Bar === null ? null : ppo2Bar * 1e5, 0.5);
-          });
+      file.all('dive').forEach((node, at) => {
+        const kept = [...new Map(drafts[at].samples.map((one) => [one.tSec, one])).values()];
+        const waypoints = node.all('waypoint');
+        expect(waypoints).toHaveLength(kept.length);
+        kept.forEach(({ tSec, depthM, tempC, ppo2Bar }, position) => {
+          const waypoint = waypoints[position];
+          expectNumber(waypoint, 'divetime', tSec, 0);
+          expectNumber(waypoint, 'depth', depthM, 0);
+          expectNumber(waypoint, 'temperature', tempC === null ? null : tempC + 273.15, 0.0051);
+          expectNumber(waypoint, 'calculatedpo2', ppo2Bar === null ? null : ppo2Bar * 1e5, 0.5);
         });
-      },
-    );
+      });
+    });
     await fc.assert(property, { seed: SEED, numRuns: 150 });
   });
 

@@ -1,13 +1,14 @@
 import { completeDive } from '@/models/completeDive';
 import type { Dive, DiveSource, RecordedDive } from '@/models/dive';
 import { packProfile, toProfile, unpackProfile } from '@/models/profile';
-import { writeUddf, type UddfJob, type UddfVariant } from '@/services/uddf/writeUddf';
+import type { LogJob } from '@/services/formats/logJob';
+import { writeUddf } from '@/services/uddf/writeUddf';
 import { samples } from '../../support/samples';
 import { readUddf } from '../../support/uddf';
 
 export type Draft = Partial<RecordedDive> & { source?: Partial<DiveSource>; fingerprint?: string };
 
-export function jobFor(drafts: Draft[], variant: UddfVariant = 'standard') {
+export function jobFor(drafts: Draft[]) {
   const packed = new Map<Dive, string>();
   const dives = drafts.map(({ source, fingerprint, ...draft }, at) => {
     const recorded: RecordedDive = {
@@ -23,7 +24,7 @@ export function jobFor(drafts: Draft[], variant: UddfVariant = 'standard') {
       deviceId: null,
       fingerprint: fingerprint ?? `0${at}`,
       source: {
-        key: 'shearwater/11/A1',
+        key: 'shearwater:11:A1',
         name: 'Main',
         brand: 'Shearwater',
         model: 'Perdix 2',
@@ -38,8 +39,7 @@ export function jobFor(drafts: Draft[], variant: UddfVariant = 'standard') {
     return dive;
   });
   const writes: { text: string; divesWritten: number }[] = [];
-  const job: UddfJob = {
-    variant,
+  const job: LogJob = {
     generator: { name: 'Exporter', version: '1.2.3', createdAt: '2025-03-20T18:00:00+02:00' },
     async *pages() {
       for (let at = 0; at < dives.length; at += 2) yield dives.slice(at, at + 2);
@@ -50,9 +50,9 @@ export function jobFor(drafts: Draft[], variant: UddfVariant = 'standard') {
   return { job, writes };
 }
 
-export async function textOf(drafts: Draft[], variant?: UddfVariant) {
-  const { job, writes } = jobFor(drafts, variant);
-  await writeUddf(job);
+export async function textOf(drafts: Draft[], write = writeUddf) {
+  const { job, writes } = jobFor(drafts);
+  await write(job);
   return writes.map(({ text }) => text).join('');
 }
 

@@ -40,7 +40,7 @@ describe('a waypoint', () => {
       'po2',
       'transmitter',
       'deep-stop',
-      'rbt',
+      'gas-time-low',
       'constructor',
     ];
     const draft = { samples: samples({ events }, {}) };
