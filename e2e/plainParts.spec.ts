@@ -99,7 +99,7 @@ test('no word breaks where there is little room', async ({ page }) => {
     await page.setViewportSize({ width, height: 800 });
     await expect.poll(() => brokenWords(page)).toEqual([]);
   }
-  await button(page, 'Back').click();
+  await page.goto('/');
   await tab(page, 'Settings');
   await expect(text(page, 'Metric default')).toBeVisible();
   expect(await brokenWords(page)).toEqual([]);
