@@ -51,13 +51,20 @@ test('scrubbing gives the gas breathed, with the cursor under the finger', async
   expect(left).toBeCloseTo(right, 0);
 });
 
-test("a rebreather's readings give its setpoint, and its tanks can be told apart", async ({ page }) => {
+test("a rebreather's readings give its setpoint, and its tanks can be told apart", async ({
+  page,
+}) => {
   await openDive(page, REBREATHER);
   await overlay(page, 'Tank pressure').click();
   await touchChart(page, 0.3);
-  await expect(readings(page)).toContainText(/DiluentAirSetpoint1\.30 bar.*Tank 1, diluent\d+ barTank 2, oxygen\d+ bar/);
+  await expect(readings(page)).toContainText(
+    /DiluentAirSetpoint1\.30 bar.*Tank 1, diluent\d+ barTank 2, oxygen\d+ bar/,
+  );
   await expect(page.getByTestId('tank-badge')).toHaveText(['1', '2']);
-  await expect(page.getByTestId('trace-tank').last().locator('path')).toHaveAttribute('stroke-dasharray', /\d/);
+  await expect(page.getByTestId('trace-tank').last().locator('path')).toHaveAttribute(
+    'stroke-dasharray',
+    /\d/,
+  );
 });
 
 test('every overlay shows its range, and stays on for the next dive', async ({ page }) => {
@@ -66,7 +73,12 @@ test('every overlay shows its range, and stays on for the next dive', async ({ p
   await expect(page.getByTestId('ranges')).toHaveText('21.0 – 27.0 °CNDL 17 – 99 minCNS 0 – 9%');
   await button(page, 'Back').click();
   await rows(page).nth(DECO).click();
-  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(['Temperature', 'NDL', 'CNS', 'Ceiling and stops']);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([
+    'Temperature',
+    'NDL',
+    'CNS',
+    'Ceiling and stops',
+  ]);
 });
 
 test.describe('on a touch screen', () => {
@@ -79,7 +91,8 @@ test.describe('on a touch screen', () => {
     await guardPassed(page);
     const { x, y } = await chart.boundingBox();
     const devTools = await context.newCDPSession(page);
-    const touch = (type, ...touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const touch = (type, ...touchPoints) =>
+      devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
     await touch('touchStart', { x: x + 150, y: y + 200 });
     for (let step = 1; step <= 12; step++) {
       await touch('touchMove', { x: x + 150 + 2 * step, y: y + 200 - 10 * step });
