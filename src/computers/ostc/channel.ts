@@ -1,9 +1,11 @@
 import { Fault } from '@/models/fault';
-import { retry } from '@/wire/retry';
+import { Lockstep } from '@/wire/lockstep';
+import { nullOn, retry } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
-import { ArgumentGuard } from './argumentGuard';
+import { ArgumentGuard, HeldBack, type ArgumentCommand } from './argumentGuard';
 import { openBridge, type Bridge } from './bridge';
+import type { FirmwareLine } from './models';
 
 const COMMANDS = {
   start: 0xbb,
@@ -20,6 +22,7 @@ const COMMANDS = {
 export type Command = keyof typeof COMMANDS;
 
 const PROMPT = 0x4d;
+const OPENING_PAUSE_MS = 300;
 const SILENCE_MS = 5000;
 const QUIET_MS = 1000;
 // Longer than an OSTC 4 or 5 waits for the argument, which our next byte must not pass for.
@@ -31,13 +34,15 @@ export type ReadBytes = (
   onProgress?: (received: number) => void,
 ) => Promise<Uint8Array>;
 
-export interface Request<Answer> {
-  command: Command;
-  /** Called between the echo and the write, so it must be quick. */
-  argument?: () => Uint8Array;
+type Opening =
+  | { command: Command; argument?: undefined }
+  /** `argument` is called between the echo and the write, so it must be quick. */
+  | { command: ArgumentCommand; argument: () => Uint8Array };
+
+export type Request<Answer> = Opening & {
   /** Reads the answer, which does not say how long it is. */
   answer(read: ReadBytes): Promise<Answer>;
-}
+};
 
 /** Runs an exchange, with whatever checks its answer needs, until it holds or the tries are used. */
 export function withRetries<Result>(
@@ -48,10 +53,11 @@ export function withRetries<Result>(
 
 /** Command, echo, argument, answer, prompt. With no checksum, echo and length are the only proof. */
 export class Channel {
+  /** Set once it is known. Until then the shorter deadlines hold. */
+  line: FirmwareLine = 'classic';
   private readonly wire: Wire;
   private readonly bridge: Bridge;
-  /** Whether the computer is known to be waiting for a command. */
-  private isAtPrompt = false;
+  private readonly lockstep = new Lockstep({ tries: TRIES, settle: () => this.regainPrompt() });
   private lastCommand: Command = 'start';
 
   private constructor(wire: Wire, bridge: Bridge) {
@@ -61,42 +67,64 @@ export class Channel {
 
   static async open(wire: Wire): Promise<Channel> {
     const channel = new Channel(wire, await openBridge(wire));
+    await wire.pause(OPENING_PAUSE_MS);
     channel.bridge.input.discard();
-    await withRetries((failed) => (failed ? channel.getReady() : channel.start()));
+    // After a failed try, settling has started download mode already.
+    await channel.lockstep.run(async (failedTries) => failedTries > 0 || channel.start());
     return channel;
   }
 
   /** One try. Gives null if the firmware does not know the command. */
-  async exchange<Answer>({ command, argument, answer }: Request<Answer>): Promise<Answer | null> {
+  async exchange<Answer>(request: Request<Answer>): Promise<Answer | null> {
     const { input, credits } = this.bridge;
     await this.getReady();
     const begin = (): Promise<boolean> =>
-      argument ? this.sendWithArgument(command, argument) : this.sendCommand(command);
-    if (!(await (credits ? credits.holdDuring(begin) : begin()))) return null;
-    const result = await answer((count, onProgress) => input.bytes(count, SILENCE_MS, onProgress));
-    await this.readPrompt();
-    return result;
+      request.argument
+        ? this.sendWithArgument(request.command, request.argument)
+        : this.sendCommand(request.command);
+    return this.lockstep.once(async () => {
+      if (!(await (credits ? credits.holdDuring(begin) : begin()))) return null;
+      const result = await request.answer((count, onProgress) =>
+        input.bytes(count, SILENCE_MS, onProgress),
+      );
+      await this.readPrompt();
+      return result;
+    });
   }
 
   /** For a command that every firmware knows, so that a prompt in place of its echo is a stray. */
   async demand<Answer>(request: Request<Answer>): Promise<Answer> {
     const answer = await this.exchange(request);
     if (answer !== null) return answer;
-    this.doubtPrompt();
-    throw new Fault('bad-reply', `The computer does not echo "${request.command}"`);
+    throw this.outOfStep(`The computer does not echo "${request.command}"`);
   }
 
-  /** The last prompt may not have been the end, so the next exchange first gets back in step. */
-  doubtPrompt(): void {
-    this.isAtPrompt = false;
+  /** For a prompt that may not have been the end: the next exchange first gets back in step. */
+  outOfStep(message: string): Fault {
+    this.lockstep.doubt();
+    return new Fault('bad-reply', message);
+  }
+
+  async staysSilentFor(ms: number): Promise<boolean> {
+    return !(await nullOn(['no-answer'], this.bridge.input.next(ms)));
   }
 
   /** Gets back in step if need be, so that the next exchange starts at once. */
   async getReady(): Promise<void> {
+    await this.bridge.credits?.topUp();
+    if (this.bridge.input.waitingBytes > 0) this.lockstep.doubt();
+    await this.lockstep.settle();
+  }
+
+  /** Ends Bluetooth mode. In mid-exchange the byte could pass for an argument, so none is sent. */
+  async leave(): Promise<void> {
+    if (!this.lockstep.isInStep) return;
+    await this.write('leave');
+    await this.readByte();
+  }
+
+  private async regainPrompt(): Promise<void> {
     const { input, credits } = this.bridge;
-    await credits?.topUp();
-    if (this.isAtPrompt && input.waitingBytes === 0) return;
-    this.isAtPrompt = false;
     // An answer cannot be interrupted. Credits keep flowing while it runs out.
     await input.waitForQuiet(QUIET_MS_AFTER[this.lastCommand] ?? QUIET_MS);
     // An OSTC 4 or 5 that has missed an argument is no longer in download mode.
@@ -104,13 +132,6 @@ export class Channel {
     // That prompt may have been an old one, with ours still to come.
     await input.waitForQuiet(QUIET_MS);
     await credits?.topUp();
-  }
-
-  /** Ends Bluetooth mode. In mid-exchange the byte could pass for an argument, so none is sent. */
-  async leave(): Promise<void> {
-    if (!this.isAtPrompt) return;
-    await this.write('leave');
-    await this.readByte();
   }
 
   /** A classic model that is in download mode already answers with the prompt alone. */
@@ -133,15 +154,17 @@ export class Channel {
     return false;
   }
 
-  private async sendWithArgument(command: Command, argument: () => Uint8Array): Promise<boolean> {
-    const guard = new ArgumentGuard(this.wire.timer);
+  private async sendWithArgument(
+    command: ArgumentCommand,
+    argument: () => Uint8Array,
+  ): Promise<boolean> {
+    const guard = new ArgumentGuard(this.wire.timer, this.line, command);
     try {
       if (!(await this.sendCommand(command))) return false;
       const bytes = argument();
       // Whatever already follows the echo shows that the computer has stopped waiting.
-      if (this.bridge.input.waitingBytes > 0 || !guard.allows(bytes)) {
-        throw new Fault('no-answer', `The echo of "${command}" came too late for its argument`);
-      }
+      if (this.bridge.input.waitingBytes > 0) throw new Fault('no-answer', 'The echo came late');
+      if (!guard.allows(bytes)) throw new HeldBack(command);
       await this.wire.send(this.bridge.target, 'argument', bytes);
       return true;
     } finally {
@@ -150,7 +173,6 @@ export class Channel {
   }
 
   private write(command: Command): Promise<void> {
-    this.isAtPrompt = false;
     this.lastCommand = command;
     return this.wire.send(this.bridge.target, command, Uint8Array.of(COMMANDS[command]));
   }
@@ -168,6 +190,5 @@ export class Channel {
     if (byte !== PROMPT || this.bridge.input.waitingBytes > 0) {
       throw new Fault('bad-reply', 'The answer is out of step');
     }
-    this.isAtPrompt = true;
   }
 }

@@ -2,10 +2,11 @@ import { Fault } from '@/models/fault';
 import { calendarTimeOf } from '@/models/wallClock';
 import { phoneTime, type Timer } from '@/wire/timer';
 
+import { DEADLINE_MS } from './argumentGuard';
 import { withRetries, type Channel } from './channel';
-import type { FirmwareLine } from './models';
 
-const DEADLINE_MS: Record<FirmwareLine, number> = { classic: 400, '4-5': 2000 };
+// Long enough for the prompts that six late bytes would draw, each being read as a command.
+const AFTERMATH_MS = 1000;
 
 function clockBytes(timer: Timer): Uint8Array {
   const { year, month, day, hour, minute, second } = calendarTimeOf(phoneTime(timer).localSec);
@@ -15,20 +16,26 @@ function clockBytes(timer: Timer): Uint8Array {
   return Uint8Array.of(hour, minute, second, month, day, year - 2000);
 }
 
-export function setClock(channel: Channel, line: FirmwareLine, timer: Timer): Promise<void> {
+/** A computer that gave up waiting for the time prompts just as one that took it, only later. */
+export function setClock(channel: Channel, timer: Timer): Promise<void> {
+  const isInTime = (since: number): boolean =>
+    timer.now() - since < DEADLINE_MS[channel.line]['set clock'];
   return withRetries(async () => {
     await channel.getReady();
-    const startedAt = timer.now();
+    const askedAt = timer.now();
+    let echoedAt = askedAt;
     const answer = await channel.exchange({
       command: 'set clock',
-      argument: () => clockBytes(timer),
+      argument() {
+        echoedAt = timer.now();
+        return clockBytes(timer);
+      },
       answer: (read) => read(0),
     });
     if (!answer) throw new Fault('clock-refused', 'The computer does not take the clock command');
-    // A computer that gave up waiting for the time prompts just as one that took it.
-    if (timer.now() - startedAt >= DEADLINE_MS[line]) {
-      channel.doubtPrompt();
-      throw new Fault('no-answer', 'The time may have come too late');
-    }
+    if (isInTime(askedAt)) return;
+    // The echo may have been held up on its way, which makes a late prompt look early.
+    if (isInTime(echoedAt) && (await channel.staysSilentFor(AFTERMATH_MS))) return;
+    throw channel.outOfStep('The time may have come too late');
   });
 }

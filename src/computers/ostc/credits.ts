@@ -11,7 +11,7 @@ const TRIES = 3;
 const RETRY_PAUSE_MS = 100;
 
 /** How a GATT operation fails on a link that is still up. */
-export const GATT_FAILURES = [...REPLY_FAULTS_OR_REFUSAL, 'unexpected'] as const;
+const GATT_FAILURES = [...REPLY_FAULTS_OR_REFUSAL, 'unexpected'] as const;
 
 /** The radio module sends one packet for each credit, and without any it falls silent. */
 export class Credits {

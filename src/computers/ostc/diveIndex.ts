@@ -1,10 +1,10 @@
+import { Fault } from '@/models/fault';
 import type { DiveEntry } from '@/models/fingerprint';
 import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex, isFilledWith, sameBytes, splitBytes } from '@/wire/bytes';
 
 import { withRetries, type Channel, type Command, type Request } from './channel';
 import { HEADER, HEADER_SIZE, recordSize } from './layout';
-import type { FirmwareLine } from './models';
 
 const SLOTS = 256;
 const TIME_SIZE = 5;
@@ -40,7 +40,7 @@ const ALL_HEADERS: IndexLayout = {
   sharedSize: HEADER_SIZE - HEADER.time,
 };
 
-export interface ListedDive extends DiveEntry {
+export interface IndexedDive extends DiveEntry {
   /** Good for this connection only: an OSTC 4 or 5 moves its dives. */
   slot: number;
   size: number;
@@ -50,10 +50,10 @@ export interface ListedDive extends DiveEntry {
 }
 
 /** A corrupt entry has an impossible length. Asking for its dive would stall the download. */
-export type Slot = ListedDive | 'corrupt' | 'unused';
+export type Slot = IndexedDive | 'corrupt' | 'unused';
 
 /** Every slot, newest first. */
-export async function readIndex(channel: Channel, line: FirmwareLine): Promise<Slot[]> {
+export async function readIndex(channel: Channel): Promise<Slot[]> {
   const request = (layout: IndexLayout): Request<Slot[]> => ({
     command: layout.command,
     async answer(read) {
@@ -61,14 +61,24 @@ export async function readIndex(channel: Channel, line: FirmwareLine): Promise<S
       return splitBytes(index, layout.entrySize).map((entry, at) => readSlot(entry, at, layout));
     },
   });
+  const doubted = new Set<string>();
+  // A corrupt entry costs its dive, so it must be corrupt in two readings.
+  const checked = (slots: Slot[]): Slot[] => {
+    const corrupt = slots.flatMap((slot, at) => (slot === 'corrupt' ? [at] : [])).join();
+    if (!corrupt || doubted.has(corrupt)) return slots;
+    doubted.add(corrupt);
+    throw new Fault('bad-reply', `The index is corrupt in slots ${corrupt}`);
+  };
   const slots =
-    (await withRetries(() => channel.exchange(request(COMPACT)))) ??
-    (await withRetries(() => channel.demand(request(ALL_HEADERS))));
-  const newest = line === 'classic' ? newestInRing(slots) : SLOTS - 1;
+    (await withRetries(async () => {
+      const compact = await channel.exchange(request(COMPACT));
+      return compact && checked(compact);
+    })) ?? (await withRetries(async () => checked(await channel.demand(request(ALL_HEADERS)))));
+  const newest = channel.line === 'classic' ? newestInRing(slots) : SLOTS - 1;
   return slots.map((_, age) => slots[(newest - age + SLOTS) % SLOTS]);
 }
 
-export function isHeaderOf(dive: ListedDive, record: ByteReader): boolean {
+export function isHeaderOf(dive: IndexedDive, record: ByteReader): boolean {
   return (
     record.u16le(HEADER.counter) === dive.counter &&
     sameBytes(record.slice(HEADER.time, dive.shared.length), dive.shared)
@@ -96,7 +106,7 @@ function readSlot(bytes: Uint8Array, slot: number, layout: IndexLayout): Slot {
 function newestInRing(slots: Slot[]): number {
   const counters = slots.map((slot) => (typeof slot === 'object' ? slot.counter : -1));
   const highest = counters.indexOf(Math.max(...counters));
-  // A corrupt entry just past it may be a newer dive, which a walk that stops early must count too.
+  // A corrupt entry just past it may be a newer dive, which Smart Download must count too.
   let ahead = 0;
   while (ahead < SLOTS - 1 && slots[(highest + ahead + 1) % SLOTS] === 'corrupt') ahead++;
   return (highest + ahead) % SLOTS;

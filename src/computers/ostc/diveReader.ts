@@ -2,8 +2,10 @@ import { Fault, readsCleanly } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { isFilledWith, joinBytes, sameBytes } from '@/wire/bytes';
 
+import type { ReportProgress } from '../diveVisitor';
+import { HeldBack } from './argumentGuard';
 import { withRetries, type Channel, type ReadBytes } from './channel';
-import { isHeaderOf, type ListedDive } from './diveIndex';
+import { isHeaderOf, type IndexedDive } from './diveIndex';
 import {
   BARE_RECORD_SIZE,
   hasEndMark,
@@ -14,7 +16,7 @@ import {
   STUB_RECORD_SIZE,
 } from './layout';
 import { lineOf } from './models';
-import { parse } from './parser';
+import { parse, readProfile } from './parser';
 
 interface Finding {
   kept: Uint8Array;
@@ -25,9 +27,9 @@ interface Finding {
 /** A doubtful record is read again: the same bytes twice are what the computer holds. */
 export function readDive(
   channel: Channel,
-  dive: ListedDive,
+  dive: IndexedDive,
   modelNumber: number,
-  report: (fraction: number) => void,
+  report: ReportProgress,
 ): Promise<Uint8Array> {
   const doubted: Uint8Array[] = [];
   return withRetries(async () => {
@@ -43,13 +45,16 @@ export function readDive(
     if (isSound || doubted.some((earlier) => sameBytes(earlier, bytes))) return kept;
     doubted.push(bytes);
     throw new Fault('bad-reply', 'The record fails its checks');
+  }).catch((error: unknown) => {
+    // This link is too slow for that slot, but the others can still be read on it.
+    throw error instanceof HeldBack ? new Fault('dive-damaged', error.message) : error;
   });
 }
 
 async function readRecord(
   read: ReadBytes,
   listedSize: number,
-  report: (fraction: number) => void,
+  report: ReportProgress,
 ): Promise<Uint8Array> {
   const header = await read(HEADER_SIZE);
   const size = announcesStub(new ByteReader(header, 'reply')) ? STUB_RECORD_SIZE : listedSize;
@@ -86,5 +91,9 @@ function hasHeaderMarks(record: ByteReader): boolean {
 }
 
 function parses(record: Uint8Array, modelNumber: number): boolean {
-  return readsCleanly(() => parse(record, { modelNumber }));
+  return readsCleanly(() => {
+    // A dive parses even without a sound profile.
+    if (parse(record, { modelNumber }).samples.length > 0) return;
+    readProfile(new ByteReader(record, 'record'), modelNumber);
+  });
 }

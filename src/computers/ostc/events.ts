@@ -1,3 +1,4 @@
+import type { DiveEvent } from '@/models/diveEvent';
 import { addEvent, type Sample } from '@/models/sample';
 import type { ByteReader } from '@/wire/byteReader';
 
@@ -9,7 +10,7 @@ const SECOND = { bailout: 0x01, compass: 0x02, position: 0x04, scrubber: 0x08, u
 const SIZE = { mix: 2, compass: 2, position: 8, scrubber: 2 } as const;
 const ON_SENSORS = 255;
 
-const ALARMS: Partial<Record<number, string>> = {
+const ALARMS: Partial<Record<number, DiveEvent>> = {
   1: 'ascent',
   2: 'ceiling',
   3: 'deep-stop-missed',

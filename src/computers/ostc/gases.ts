@@ -1,5 +1,6 @@
 import type { RecordedDive, RecordedGas } from '@/models/dive';
-import type { DiveMode, Sample } from '@/models/sample';
+import { GasTracker } from '@/models/gasTracker';
+import { isLoop, type DiveMode, type Sample } from '@/models/sample';
 import type { ByteReader } from '@/wire/byteReader';
 
 import { HEADER } from './layout';
@@ -26,7 +27,7 @@ export class GasLog {
 
   constructor(record: ByteReader, mode: DiveMode, line: FirmwareLine) {
     this.mode = mode;
-    this.isLoop = mode === 'ccr' || mode === 'scr';
+    this.isLoop = isLoop(mode);
     // An OSTC 4 or 5 also numbers its diluents from 6.
     this.highestSlotNumber = this.isLoop && line === '4-5' ? 2 * SLOT_COUNT : SLOT_COUNT;
     const roles: number[] = [];
@@ -75,12 +76,11 @@ export class GasLog {
       ...this.mixes.values(),
     ];
     const indexes = new Map(gases.map((gas, index) => [gas, index]));
-    let circuit = this.mode;
+    const tracker = new GasTracker(gases, this.mode);
     for (const { sample, gas } of this.switches) {
-      sample.gasIndex = indexes.get(gas) ?? null;
+      tracker.switchTo(sample, indexes.get(gas) ?? -1);
       // No event marks the return to the loop, but only there is a diluent breathed.
-      const now = this.isLoop && !gas.isDiluent ? 'oc' : this.mode;
-      if (now !== circuit) sample.modeChange = circuit = now;
+      tracker.switchMode(sample, this.isLoop && !gas.isDiluent ? 'oc' : this.mode);
     }
     const tanks = [...this.slotsWithReadings].map((index) => ({
       index,

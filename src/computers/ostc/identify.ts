@@ -34,28 +34,19 @@ async function readHardware(channel: Channel): Promise<Hardware> {
   return { code: (await ask('hardware', 1))?.[0] ?? 0, statedModel: 0 };
 }
 
-/** A computer met before costs one request, unless an update may have changed its model number. */
 export async function identify(channel: Channel, context: DriverContext): Promise<Identity> {
-  const answer = await readIdentity(channel);
-  const serial = serialOf(answer);
-  const remembered = context.remembered.find(
-    (known) =>
-      known.serial === serial &&
-      known.firmware ===
-        firmwareText(readFirmware(answer, IDENTITY.firmware, lineOf(known.modelNumber))),
-  );
-  if (remembered) return remembered;
-
   const hardware = await readHardware(channel);
+  const answer = await readIdentity(channel);
   const modelNumber = modelNumberOf(hardware);
-  const firmware = readFirmware(answer, IDENTITY.firmware, lineOf(modelNumber));
+  channel.line = lineOf(modelNumber);
+  const firmware = readFirmware(answer, IDENTITY.firmware, channel.line);
   return identityOf(
     {
       family: FAMILY,
       modelNumber,
       brand: BRAND,
       model: productOf(hardware, context.advertisedName, firmware.major),
-      serial,
+      serial: serialOf(answer),
       firmware: firmwareText(firmware),
       supportsClockSet: true,
     },

@@ -7,6 +7,7 @@ import { parse } from './parser';
 export const ostc: Family = {
   id: FAMILY,
   products: PRODUCTS.map((model) => ({ brand: BRAND, model, supportsClockSet: true })),
+  unreadable: [{ brand: BRAND, model: 'Frog' }],
   order: 'newest-first',
   services: RADIO_MODULES.map(({ service }) => service),
   worksAtSmallestMtu: () => true,

@@ -1,3 +1,4 @@
+import type { CalendarTime } from '@/models/wallClock';
 import type { ByteReader } from '@/wire/byteReader';
 
 export const HEADER_SIZE = 256;
@@ -40,6 +41,11 @@ export const STUB_RECORD_SIZE = 261;
 /** The size of a record, header included, by the length field of its header or index entry. */
 export function recordSize(lengthField: number): number {
   return HEADER_SIZE + lengthField - 3;
+}
+
+/** The time with which a header or an index entry is stamped, from its first byte on. */
+export function stampOf([year, month, day, hour, minute]: Uint8Array): CalendarTime {
+  return { year: 2000 + year, month, day, hour, minute };
 }
 
 export function hasEndMark(record: ByteReader): boolean {

@@ -1,16 +1,16 @@
 import type { RecordedDive } from '@/models/dive';
-import { Fault } from '@/models/fault';
+import { diveStart, type DiveStart } from '@/models/diveStart';
+import { Fault, isFault } from '@/models/fault';
 import type { DiveMode } from '@/models/sample';
-import { secondsOf, wallClock, type WallClock } from '@/models/wallClock';
 import { ByteReader } from '@/wire/byteReader';
 import { hex } from '@/wire/bytes';
 
 import type { ParseContext } from '../family';
 import { quirksOf, readFirmware } from './firmware';
 import { GasLog } from './gases';
-import { HEADER, HEADER_SIZE } from './layout';
+import { HEADER, HEADER_SIZE, stampOf } from './layout';
 import { lineOf } from './models';
-import { readSamples } from './samples';
+import { hasProfile, readSamples } from './samples';
 
 const FORMAT = { stampedAtEnd: 0x23, stampedAtStart: 0x24 } as const;
 const MODES: readonly DiveMode[] = ['oc', 'ccr', 'gauge', 'freedive', 'scr'];
@@ -18,22 +18,18 @@ const DECO_MODEL = { buhlmann: 0, buhlmannWithGf: 1, vpm: 2 } as const;
 const BUHLMANN = 'Bühlmann ZH-L16';
 const HIGHEST_SALINITY = 4;
 
+type Profile = Pick<RecordedDive, 'gases' | 'tanks' | 'samples'>;
+
 export function parse(
   bytes: Uint8Array,
   { modelNumber }: Pick<ParseContext, 'modelNumber'>,
 ): RecordedDive {
   const record = new ByteReader(bytes, 'record');
   const header = record.part(0, HEADER_SIZE);
-  const startTime = readStartTime(header);
-  const line = lineOf(modelNumber);
-  const mode = MODES[header.u8(HEADER.mode)] ?? 'unknown';
-  const gases = new GasLog(header, mode, line);
-  const quirks = quirksOf(readFirmware(header, HEADER.firmware, line));
-  const samples = readSamples(record, mode, quirks, gases);
   return {
     number: header.u16le(HEADER.counter),
-    startTime,
-    mode,
+    ...readStart(header),
+    mode: modeOf(header),
     rawDurationSec: header.u16le(HEADER.diveMinutes) * 60 + header.u8(HEADER.diveSeconds),
     maxDepthM: header.u16le(HEADER.maxDepth) / 100,
     avgDepthM: header.u16le(HEADER.avgDepth) / 100 || null,
@@ -41,20 +37,43 @@ export function parse(
     surfacePressureBar: header.u16le(HEADER.surfacePressure) / 1000 || null,
     ...readWater(header),
     ...readDecoSettings(header),
-    ...gases.finish(),
-    samples,
+    ...readProfileIfSound(record, modelNumber),
   };
 }
 
-function readStartTime(header: ByteReader): WallClock {
+/** Throws a `bad-record` if the profile does not hold together. */
+export function readProfile(record: ByteReader, modelNumber: number): Profile {
+  const line = lineOf(modelNumber);
+  const mode = modeOf(record);
+  const gases = new GasLog(record, mode, line);
+  const quirks = quirksOf(readFirmware(record, HEADER.firmware, line));
+  const samples = hasProfile(record) ? readSamples(record, mode, quirks, gases) : [];
+  return { ...gases.finish(), samples };
+}
+
+/** One wrong count garbles the samples long before it shows, so none of a broken profile is kept. */
+function readProfileIfSound(record: ByteReader, modelNumber: number): Profile {
+  const isWhole = hasProfile(record);
+  try {
+    return readProfile(record, modelNumber);
+  } catch (error) {
+    if (!isWhole || !isFault(error, 'bad-record')) throw error;
+    return readProfile(record.part(0, HEADER_SIZE), modelNumber);
+  }
+}
+
+function modeOf(header: ByteReader): DiveMode {
+  return MODES[header.u8(HEADER.mode)] ?? 'unknown';
+}
+
+function readStart(header: ByteReader): DiveStart {
   const format = header.u8(HEADER.format);
   if (format !== FORMAT.stampedAtStart && format !== FORMAT.stampedAtEnd) {
     throw new Fault('bad-record', `The record format ${hex(format)} is unknown`);
   }
-  const [year, month, day, hour, minute] = header.slice(HEADER.time, 5);
-  const stampSec = secondsOf({ year: 2000 + year, month, day, hour, minute });
-  if (format === FORMAT.stampedAtStart) return wallClock(stampSec);
-  return wallClock(stampSec - Math.floor(header.u16le(HEADER.totalSeconds) / 60) * 60);
+  const wholeMinutesSec = Math.floor(header.u16le(HEADER.totalSeconds) / 60) * 60;
+  const shiftSec = format === FORMAT.stampedAtEnd ? -wholeMinutesSec : 0;
+  return diveStart(stampOf(header.slice(HEADER.time)), { shiftSec });
 }
 
 function readWater(header: ByteReader): Pick<RecordedDive, 'salinity' | 'densityKgM3'> {

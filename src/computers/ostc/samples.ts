@@ -21,8 +21,8 @@ const SAMPLE = { depth: 0, flags: 2, body: 3 } as const;
 const BODY_SIZE = 0x7f;
 const HAS_EVENTS = 0x80;
 
-/** A dive whose profile was overwritten still has its header. */
-function hasProfile(record: ByteReader): boolean {
+/** A dive whose profile was overwritten still has its header. One that lost bytes is refused. */
+export function hasProfile(record: ByteReader): boolean {
   const { length } = record;
   if (length === HEADER_SIZE) return false;
   if (!hasEndMark(record)) throw new Fault('bad-record', 'The profile has no end mark');
@@ -32,13 +32,13 @@ function hasProfile(record: ByteReader): boolean {
   return true;
 }
 
+/** Throws a `bad-record` if the profile does not hold together. */
 export function readSamples(
   record: ByteReader,
   mode: DiveMode,
   quirks: Quirks,
   gases: GasLog,
 ): Sample[] {
-  if (!hasProfile(record)) return [];
   const intervalSec = record.u8(PROFILE.interval);
   if (intervalSec === 0) throw new Fault('bad-record', 'The sample interval is zero');
   const series = new SeriesReader(record, quirks, gases);

@@ -1,4 +1,3 @@
-import { Fault } from '@/models/fault';
 import { votedPpo2, type Sample } from '@/models/sample';
 import type { ByteReader } from '@/wire/byteReader';
 
@@ -11,6 +10,8 @@ const DECO = 1;
 const CELLS = 3;
 const CNS = 5;
 const TANK = 6;
+/** Stepped over: a kind that we have no use for, or one with values of a size that we do not know. */
+const UNREAD = -1;
 
 const SIZES: Partial<Record<number, number[]>> = {
   [TEMPERATURE]: [2],
@@ -46,11 +47,8 @@ export class SeriesReader {
       const kind = record.u8(at + ENTRY.kind);
       const size = record.u8(at + ENTRY.valueSize);
       const period = record.u8(at + ENTRY.period);
-      if (period === 0) continue;
-      if (SIZES[kind]?.includes(size) === false) {
-        throw new Fault('bad-record', `Series ${kind} has values of ${size} bytes`);
-      }
-      if (size > 0) this.recorded.push({ kind, size, period });
+      if (period === 0 || size === 0) continue;
+      this.recorded.push({ kind: SIZES[kind]?.includes(size) ? kind : UNREAD, size, period });
     }
   }
 

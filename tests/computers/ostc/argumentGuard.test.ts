@@ -5,9 +5,13 @@ import { scriptDive } from '@/standin/diveScript';
 import { createRig, faultOf } from '../../support/rig';
 import { faultless, isEchoOf, isWrite, ostc, outcome, SHORT, watch } from './ostcRig';
 
-async function pairedWithDiveIn(slot) {
+const SLOTS_AROUND_HARMFUL = [97, 98, 99, 100, 119, 120, 121, 170];
+
+const pairedWithDiveIn = (slot) => pairedWithDivesIn([slot]);
+
+async function pairedWithDivesIn(slots) {
   const computer = ostc();
-  computer.dives = [computer.encode(scriptDive(slot + 1, SHORT))];
+  computer.dives = slots.map((slot) => computer.encode(scriptDive(slot + 1, SHORT)));
   const rig = await createRig(computer);
   await rig.pair();
   return rig;
@@ -56,13 +60,28 @@ describe('ostc: late arguments', () => {
     expect(writes).toEqual(['6d', '66', 'bb', '66', '14']);
   });
 
-  it('sends a harmless slot on a link that is only slow, and a harmful one never', async () => {
-    const rig = await pairedWithDiveIn(120);
-    const harmless = rig.computer.encode(scriptDive(122, SHORT));
-    rig.computer.dives.push(harmless);
-    rig.radio.interfere = (packet) => (isEchoOf('66')(packet) ? { delayMs: 350 } : undefined);
-    expect(await rig.download()).toMatchObject({ state: 'failed' });
-    expect(await outcome(rig)).toEqual(faultless(rig, [harmless]));
+  it('leaves the harmful slots owed on a link that is only slow, and reads all the others', async () => {
+    const rig = await pairedWithDivesIn(SLOTS_AROUND_HARMFUL);
+    rig.radio.latencyMs = 320;
+    expect(await rig.download()).toMatchObject({ state: 'done', newCount: 4, owedCount: 4 });
+    rig.radio.latencyMs = 60;
+    expect(await rig.download('smart')).toMatchObject({ newCount: 4, owedCount: 0 });
+    expect(await outcome(rig)).toEqual(faultless(rig));
+  });
+
+  it.each([320, 700])('reads every slot of an OSTC 4 with an echo of %i ms', async (latencyMs) => {
+    const rig = await createRig(ostc(160, { modelNumber: 67 }));
+    rig.radio.latencyMs = latencyMs;
+    expect(await outcome(rig)).toEqual(faultless(rig));
+  });
+
+  it('holds back the slot that would open the service mode of an OSTC 4', async () => {
+    const rig = await createRig(ostc(256 - 0xaa, { modelNumber: 67 }));
+    await rig.pair();
+    rig.atPacket(255 - 0xaa, { delayMs: 1100 }, isEchoOf('66'));
+    const writes = watch(rig, isWrite);
+    expect(await outcome(rig)).toEqual(faultless(rig));
+    expect(writes.slice(-4)).toEqual(['66', 'bb', '66', 'aa']);
   });
 
   it('sends neither the argument nor a goodbye after a Cancel at the echo', async () => {
@@ -97,6 +116,24 @@ describe.each([0, 67])('ostc: clock of model %i', (modelNumber) => {
     expect(await rig.link.writeClock(rig.device)).toBe('set');
     expect(Math.abs(rig.computer.clockShiftMs - 345 * 60_000)).toBeLessThanOrEqual(2000);
     expect(rig.radio.violations).toEqual([]);
+  });
+
+  it.each([210, 350])('is set at the first try at %i ms a write', async (latencyMs) => {
+    const rig = await pairedRig();
+    rig.radio.latencyMs = latencyMs;
+    const writes = watch(rig, isTime);
+    expect(await rig.link.writeClock(rig.device)).toBe('set');
+    expect(writes).toHaveLength(1);
+    expect(Math.abs(rig.computer.clockShiftMs - 345 * 60_000)).toBeLessThanOrEqual(2000);
+  });
+
+  it('does not take the prompt for success when a held-up echo made the time late', async () => {
+    const rig = await pairedRig();
+    const deadlineMs = modelNumber ? 2000 : 400;
+    rig.radio.latencyMs = 150;
+    rig.atPacket(0, { delayMs: deadlineMs - 100 }, isEchoOf('62'));
+    expect(await rig.link.writeClock(rig.device)).toBe('set');
+    expect(rig.computer.clockShiftMs).not.toBeNull();
   });
 
   it('does not take the prompt after a missed deadline for success', async () => {

@@ -55,6 +55,21 @@ describe('ostc: the index', () => {
     const isNewest = slot === 3;
     expect(await rig.download('smart')).toMatchObject({ unreadableCount: Number(isNewest) });
   });
+
+  it('reads the index again before it believes that an entry is corrupt', async () => {
+    const rig = await createRig(ostc(2));
+    const spoil = ({ bytes }) => ({ bytes: bytes.map((byte, at) => (at === 3 ? 0x7f : byte)) });
+    rig.atPacket(0, spoil, (packet) => isData(packet) && packet.bytes[0] === 0x6d);
+    expect(await rig.download()).toMatchObject({ newCount: 2, unreadableCount: 0 });
+  });
+
+  it('gets a dive whose entry was garbled in transit with the next download', async () => {
+    const rig = await createRig(ostc(2));
+    const spoil = ({ bytes }) => ({ bytes: bytes.map((byte, at) => (at === 7 ? byte + 1 : byte)) });
+    rig.atPacket(0, spoil, (packet) => isData(packet) && packet.bytes[0] === 0x6d);
+    expect(await rig.download()).toMatchObject({ newCount: 1, owedCount: 1 });
+    expect(await rig.download('smart')).toMatchObject({ newCount: 1, owedCount: 0 });
+  });
 });
 
 describe('ostc: records', () => {
@@ -121,14 +136,17 @@ describe('ostc: records', () => {
     const rig = await createRig(ostc(1));
     rig.radio.interfere = (packet) =>
       isEndOfDive(packet) ? { bytes: packet.bytes.subarray(3) } : undefined;
-    expect(await rig.download()).toMatchObject({ state: 'failed' });
-    expect(await rig.download()).toMatchObject({ state: 'done', newCount: 0, setAsideCount: 1 });
+    expect(await rig.download()).toMatchObject({
+      newCount: 0,
+      owedCount: 1,
+      failedStartTimes: ['2025-03-14T09:30:00'],
+    });
   });
 
-  it('sets a record that is damaged in memory apart, after reading it twice', async () => {
+  it('keeps a dive whose profile is damaged in memory, after reading it twice', async () => {
     const rig = await createRig(ostc(2));
     rig.computer.dives[1][284] = 0x7f;
-    expect(await rig.download()).toMatchObject({ newCount: 1, unreadableCount: 1 });
+    expect(await rig.download()).toMatchObject({ newCount: 2, unreadableCount: 0 });
     expect(sentCounters(rig)).toEqual([2, 2, 1]);
   });
 

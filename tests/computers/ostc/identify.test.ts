@@ -80,13 +80,15 @@ describe('ostc: identity', () => {
     expect(rig.computer.sentDives).toEqual([]);
   });
 
-  it('asks a computer met before for its serial only', async () => {
+  it('greets a computer met before as it does a new one, after a pause', async () => {
     const rig = await createRig(ostc(1));
     await rig.download();
     await rig.restart();
     const writes = watch(rig, isWrite);
+    const pausedBefore = rig.timer.pausedMs;
     await rig.download('smart');
-    expect(writes).toEqual(['bb', '69', '6d']);
+    expect(writes).toEqual(['bb', '60', '69', '6d']);
+    expect(rig.timer.pausedMs - pausedBefore).toBeGreaterThanOrEqual(300);
   });
 
   it("keeps the owner's text out of the device and the log, even when out of step", async () => {
