@@ -1,8 +1,9 @@
-import { Fault } from '@/models/fault';
+import { Fault, isFault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { hex, littleEndian, sameBytes } from '@/wire/bytes';
+import { Lockstep, type Turn } from '@/wire/lockstep';
 import type { PacketQueue } from '@/wire/packetQueue';
-import { retry } from '@/wire/retry';
+import { REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 import { COMMANDS, readReply, REPLIES, toFrame, type Reply } from './framing';
@@ -16,9 +17,11 @@ const RECORDS = 0x7a;
 
 const NO_DIVES = 0x58;
 const UNREADABLE = 0x5f;
-const BUSY = 0x60;
+// Busy, and a refusal that gives no reason.
+const PASSING_REASONS = [0x60, 0x00];
 
 const TRIES = 10;
+const OPENING_PAUSE_MS = 300;
 const PAUSE_MS = 100;
 
 interface Request {
@@ -33,21 +36,26 @@ interface Request {
 export class Channel {
   private readonly wire: Wire;
   private readonly input: PacketQueue;
-  /** The last command, if it was sent more than once so that another reply to it may yet come. */
-  private repeated: { code: number; data: Uint8Array | null } | null = null;
+  private readonly lockstep: Lockstep;
+  /** The last records, and how many more replies with them may come, as they were asked for again. */
+  private copies: { data: Uint8Array; count: number } | null = null;
 
   private constructor(wire: Wire, input: PacketQueue) {
     this.wire = wire;
     this.input = input;
+    const recover = (): Promise<void> => wire.pause(PAUSE_MS);
+    this.lockstep = new Lockstep({ tries: TRIES, on: REPLY_FAULTS_OR_REFUSAL, recover });
   }
 
   static async open(wire: Wire): Promise<Channel> {
-    return new Channel(wire, await wire.listen(wire.pickService(REPLIES)));
+    const input = await wire.listen(wire.pickService(REPLIES));
+    await wire.pause(OPENING_PAUSE_MS);
+    return new Channel(wire, input);
   }
 
   async identify(tries = TRIES): Promise<ByteReader> {
     const request = { label: 'identify', code: IDENTIFY, argument: () => [0xed], dataSize: 26 };
-    return dataOf(request, await this.exchange(request, tries));
+    return dataOf(request, await this.exchange(request, { tries }));
   }
 
   /** Null for an empty computer. */
@@ -63,8 +71,7 @@ export class Channel {
   async summary(number: number): Promise<ByteReader | null> {
     const argument = (): number[] => littleEndian(number, 2);
     const request = { label: 'summary', code: SUMMARY, argument, dataSize: SUMMARY_SIZE };
-    await this.outwaitRepliesTo(SUMMARY);
-    const reply = await this.exchange(request);
+    const reply = await this.exchange(request, { barrier: () => this.identify() });
     return reply.refusal === UNREADABLE ? null : dataOf(request, reply);
   }
 
@@ -72,46 +79,43 @@ export class Channel {
   async records(position: number, dataSize: number): Promise<Uint8Array> {
     const argument = (): number[] => littleEndian(position, 2);
     const request = { label: `records ${position}`, code: RECORDS, argument, dataSize };
-    // Another command in between might deselect the dive, so a stale reply is told by its bytes.
-    const stale = this.repeated?.code === RECORDS ? this.repeated.data : null;
-    return dataOf(request, await this.exchange(request, TRIES, stale)).bytes;
+    // A barrier might deselect the dive, so `receive` tells a late reply by its bytes.
+    return dataOf(request, await this.exchange(request)).bytes;
   }
 
   /** Gives the reason of a refusal, or null once the clock is set. */
   async setClock(argument: () => number[]): Promise<number | null> {
-    await this.outwaitRepliesTo(SET_CLOCK);
     const request = { label: 'set clock', code: SET_CLOCK, argument, dataSize: 0 };
-    return (await this.exchange(request)).refusal;
+    return (await this.exchange(request, { barrier: () => this.identify() })).refusal;
   }
 
-  /**
-   * A reply does not name its request, and one refusal looks like another. Replies keep their
-   * order, so once a different command is answered no stale one is left.
-   */
-  private async outwaitRepliesTo(code: number): Promise<void> {
-    if (this.repeated?.code === code) await this.identify();
-  }
-
-  private exchange(
-    request: Request,
-    tries = TRIES,
-    stale: Uint8Array | null = null,
-  ): Promise<Reply> {
-    const { label, code, argument, dataSize } = request;
-    this.repeated = null;
-    return retry({ tries, recover: () => this.wire.pause(PAUSE_MS) }, async (failedTries) => {
-      if (failedTries > 0) this.repeated = { code, data: null };
+  /** A reply names its command but not the argument, and one refusal looks like another. */
+  private async exchange(request: Request, turn: Turn = {}): Promise<Reply> {
+    const { label, code, argument } = request;
+    const attempt = async (failedTries: number): Promise<Reply> => {
       this.input.discard();
       await this.wire.send(COMMANDS, label, toFrame([code, ...argument()]));
-      let reply = await readReply(this.input, code, dataSize);
-      for (let dropped = 0; stale && sameBytes(reply.data, stale); dropped++) {
-        if (dropped === TRIES) throw new Fault('bad-reply', 'The computer repeats itself');
-        reply = await readReply(this.input, code, dataSize);
+      const reply = await this.receive(request);
+      if (reply.refusal !== null && PASSING_REASONS.includes(reply.refusal)) {
+        throw new Fault('refused', 'The computer is busy');
       }
-      if (reply.refusal === BUSY) throw new Fault('no-answer', 'The computer is busy');
-      if (this.repeated) this.repeated.data = reply.data;
+      this.copies = code === RECORDS ? { data: reply.data, count: failedTries } : null;
       return reply;
-    });
+    };
+    try {
+      return await this.lockstep.run(attempt, { ...turn, kind: code });
+    } catch (error) {
+      throw isFault(error, 'refused') ? new Fault('no-answer', 'The computer stays busy') : error;
+    }
+  }
+
+  private async receive({ code, dataSize }: Request): Promise<Reply> {
+    const { copies } = this;
+    for (;;) {
+      const reply = await readReply(this.input, code, dataSize);
+      if (!copies?.count || !sameBytes(reply.data, copies.data)) return reply;
+      copies.count--;
+    }
   }
 }
 

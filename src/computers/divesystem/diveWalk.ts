@@ -3,10 +3,12 @@ import type { DiveEntry } from '@/models/fingerprint';
 import type { ByteReader } from '@/wire/byteReader';
 import { bytesToHex, joinBytes } from '@/wire/bytes';
 
-import type { DiveVisitor } from '../diveVisitor';
+import type { DiveVisitor, ReportProgress } from '../diveVisitor';
+import type { ParseContext } from '../family';
 import { walkByPosition, type Place } from '../walkByPosition';
 import type { Channel } from './channel';
 import { isApos3, LONG_RECORD_SIZE, SHORT_RECORD_SIZE, SUMMARY, SUMMARY_SIZE } from './layout';
+import { readStart } from './parser';
 
 /** What one reply holds. */
 interface Batch {
@@ -22,6 +24,7 @@ export async function walkDives(
   channel: Channel,
   firmwareNumber: number,
   visitor: DiveVisitor,
+  phoneOffsetMin: ParseContext['assumeOffsetMin'],
 ): Promise<void> {
   const numbers = await channel.diveNumbers();
   if (!numbers) return;
@@ -44,10 +47,13 @@ export async function walkDives(
     if (!summary) return 'dive-damaged';
     return {
       ...toEntry(summary),
+      startTime: () => readStart(summary, phoneOffsetMin).startTime,
       async read(report) {
         if (chosen !== number && !(await choose(number))) {
           throw new Fault('dive-damaged', 'The computer cannot read the dive');
         }
+        // Another reading of the dive begins with its summary again, as the first did.
+        chosen = null;
         return readDive(channel, summary, batch, report);
       },
     };
@@ -66,7 +72,7 @@ async function readDive(
   channel: Channel,
   summary: ByteReader,
   { recordSize, perReply }: Batch,
-  report: (fraction: number) => void,
+  report: ReportProgress,
 ): Promise<Uint8Array> {
   const total = summary.u16le(SUMMARY.recordCount);
   const parts = [summary.bytes];

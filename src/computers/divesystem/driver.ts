@@ -17,7 +17,10 @@ export async function openDriver({ wire }: DriverContext): Promise<Driver> {
   return {
     identity: () => identity,
     isSameComputer: async () => (await identify(channel)).identity.key === identity.key,
-    walk: (visitor) => walkDives(channel, firmwareNumber, visitor),
+    walk: (visitor) =>
+      walkDives(channel, firmwareNumber, visitor, (utcSec) =>
+        wire.timer.utcOffsetMin(utcSec * 1000),
+      ),
     setClock: () => setClock(channel, wire.timer),
   };
 }

@@ -1,9 +1,8 @@
 import type { Identity } from '@/models/device';
-import { Fault } from '@/models/fault';
 
 import { identityOf } from '../identity';
 import type { Channel } from './channel';
-import { FIRST_MODEL, productOf } from './models';
+import { productOf } from './models';
 
 export const FAMILY = 'divesystem';
 
@@ -17,9 +16,6 @@ interface Identification {
 export async function identify(channel: Channel, tries?: number): Promise<Identification> {
   const data = await channel.identify(tries);
   const modelNumber = data.u16le(IDENTIFY.model);
-  if (modelNumber < FIRST_MODEL) {
-    throw new Fault('unsupported-model', `DiveSystem model ${modelNumber} has other commands`);
-  }
   const firmwareNumber = data.u32le(IDENTIFY.firmware);
   const serial = String(data.u32le(IDENTIFY.serial)).padStart(6, '0');
   const identity = identityOf({

@@ -3,9 +3,6 @@ import type { NameMatch, Product } from '../family';
 // DiveSystem makes them, but every model with Bluetooth LE is sold as a Ratio.
 const BRAND = 'Ratio (DiveSystem)';
 
-/** The models before it speak another protocol. */
-export const FIRST_MODEL = 0x21;
-
 /** The number of the first model, the series, and its models in the order of their numbers. */
 type Series = [first: number, name: string, models: string[]];
 
@@ -21,7 +18,7 @@ const WITH_BLE: Series[] = [
 
 /** Not offered to the diver, but named and downloaded should one answer. */
 const WITHOUT_BLE: Series[] = [
-  [FIRST_MODEL, 'iX3M GPS', ['Pro', 'Easy', 'Deep', 'Tech+', 'Reb', 'Fancy']],
+  [0x21, 'iX3M GPS', ['Pro', 'Easy', 'Deep', 'Tech+', 'Reb', 'Fancy']],
   [0x31, 'iX3M Pro', IX3M_2021],
   [0x40, 'iDive', ['Free', ...IX3M_2021]],
   [0x50, 'iDive Color', ['Free', ...IX3M_2021]],
@@ -51,8 +48,8 @@ export function productOf(modelNumber: number): Pick<Product, 'brand' | 'model'>
   return { brand: BRAND, model: known?.model ?? `Model ${modelNumber}` };
 }
 
-/** The digits are the serial. The name says nothing of the model. */
+/** The digits are the serial, and anything may follow all six. The name says nothing of the model. */
 export function recognise(name: string): NameMatch | null {
-  if (!/^(IX5M|RATIO-|DS)\d{4,}$/i.test(name)) return null;
+  if (!/^(IX5M|RATIO-|DS)(\d{4,}$|\d{6})/i.test(name)) return null;
   return { label: 'Ratio', isSupported: true, matchedLength: name.length };
 }

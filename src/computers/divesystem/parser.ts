@@ -1,5 +1,5 @@
 import type { RecordedDive } from '@/models/dive';
-import { wallClockAtOffset, type WallClock } from '@/models/wallClock';
+import { diveStart, type DiveStart } from '@/models/diveStart';
 import { ByteReader } from '@/wire/byteReader';
 
 import type { ParseContext } from '../family';
@@ -39,9 +39,10 @@ export function parse(dive: Uint8Array, context: ParseContext): RecordedDive {
   );
   return {
     number: firstRecord && readDiveNumber(firstRecord),
-    startTime: readStartTime(summary, isFromApos3, context),
+    ...readStart(summary, context.assumeOffsetMin),
     mode,
-    rawDurationSec: samples.at(-1)?.tSec ?? 0,
+    // Of the last two, in case the last one's time is garbled.
+    rawDurationSec: Math.max(0, ...samples.slice(-2).map(({ tSec }) => tSec)),
     maxDepthM,
     avgDepthM: isFromApos3 ? null : summary.u16le(SUMMARY.avgDepth) / 100 || null,
     surfacePressureBar: summary.u16le(SUMMARY.airPressure) / 10_000 || null,
@@ -52,14 +53,15 @@ export function parse(dive: Uint8Array, context: ParseContext): RecordedDive {
   };
 }
 
-function readStartTime(
+export function readStart(
   summary: ByteReader,
-  isFromApos3: boolean,
-  context: ParseContext,
-): WallClock {
+  assumeOffsetMin: ParseContext['assumeOffsetMin'],
+): DiveStart {
+  const isFromApos3 = isApos3(summary.u32le(SUMMARY.firmware));
   const utcSec = EPOCH_SEC + summary.u32le(SUMMARY.start);
   const recordedOffsetMin = isFromApos3 ? null : offsetOfZone(summary.u8(SUMMARY.doubledZone) / 2);
-  return wallClockAtOffset(utcSec, recordedOffsetMin ?? context.assumeOffsetMin(utcSec));
+  const offsetMin = recordedOffsetMin ?? assumeOffsetMin(utcSec);
+  return diveStart(utcSec, { offsetMin, isUtc: true });
 }
 
 /** The trailer is known from one firmware only, so its mark must vouch for the number. */

@@ -1,5 +1,6 @@
 import type { RecordedGas } from '@/models/dive';
-import { addEvent, newSample, type DiveMode, type Sample } from '@/models/sample';
+import { GasTracker } from '@/models/gasTracker';
+import { addEvent, isLoop, newSample, type DiveMode, type Sample } from '@/models/sample';
 import type { ByteReader } from '@/wire/byteReader';
 
 import { LONG_RECORD_SIZE, RECORD, SUMMARY_SIZE } from './layout';
@@ -13,23 +14,18 @@ const POSITION_KIND = 1;
 const KIND_ADDS_256_BAR = 0x8020;
 const TRANSMITTER = { absent: 0x80, contactLost: 0x40, isPressureHalved: 0x20, id: 0x0f };
 
-function isLoop(mode: DiveMode): boolean {
-  return mode === 'ccr' || mode === 'scr';
-}
-
 /** The samples of a dive, with the gases and tanks that only they name. */
 export class SampleLog {
   readonly samples: Sample[] = [];
-  readonly gases: RecordedGas[] = [];
+  readonly gases: RecordedGas[];
   mode: DiveMode = 'unknown';
   /** The profile record that speaks for the dive's settings. */
   firstRecord: ByteReader | null = null;
   private readonly bytes: ByteReader;
   private readonly isFromApos3: boolean;
-  private readonly gasIndexes = new Map<number, number>();
+  private readonly diluents = new Set<number>();
   private readonly transmitterIds: number[] = [];
-  private currentGas = -1;
-  private currentMode: DiveMode = 'unknown';
+  private tracker = new GasTracker();
 
   constructor(bytes: ByteReader, recordSize: number, isFromApos3: boolean) {
     this.bytes = bytes;
@@ -37,7 +33,7 @@ export class SampleLog {
     let previousSec = -1;
     for (let at = SUMMARY_SIZE; at + recordSize <= bytes.length; at += recordSize) {
       const tSec = bytes.u32le(at + RECORD.time);
-      if (bytes.u16le(at + RECORD.kind) === POSITION_KIND || tSec <= previousSec) continue;
+      if (bytes.u16le(at + RECORD.kind) === POSITION_KIND || tSec === previousSec) continue;
       previousSec = tSec;
       const sample = newSample(tSec, bytes.u16le(at + RECORD.depth) / 10);
       sample.tempC = bytes.s16le(at + RECORD.temp) / 10;
@@ -48,31 +44,26 @@ export class SampleLog {
       this.firstRecord ??= bytes.part(at, recordSize);
       this.samples.push(sample);
     }
+    // A mix that was breathed both on and off the loop is one gas.
+    this.gases = this.tracker.gases.map((mix, at) => ({
+      ...mix,
+      isDiluent: this.diluents.has(at),
+    }));
   }
 
   private readBreathing(sample: Sample, at: number): void {
-    const { bytes, gases } = this;
+    const { bytes } = this;
     const mode = MODES[bytes.u8(at + RECORD.mode)] ?? 'unknown';
-    if (this.samples.length === 0) this.mode = mode;
-    else if (mode !== this.currentMode && (isLoop(mode) || isLoop(this.currentMode))) {
-      sample.modeChange = mode;
-    }
-    this.currentMode = mode;
-
-    const o2Pct = bytes.u8(at + RECORD.oxygen);
-    const hePct = bytes.u8(at + RECORD.helium);
-    const mix = o2Pct * 256 + hePct;
-    let gasIndex = this.gasIndexes.get(mix);
-    if (gasIndex === undefined) {
-      gasIndex = gases.push({ o2Pct, hePct }) - 1;
-      this.gasIndexes.set(mix, gasIndex);
-    }
-    if (gasIndex !== this.currentGas) sample.gasIndex = this.currentGas = gasIndex;
+    if (this.samples.length === 0) this.tracker = new GasTracker([], (this.mode = mode));
+    // Only leaving or joining the loop counts as a change.
+    this.tracker.switchMode(sample, isLoop(mode) || isLoop(this.mode) ? mode : this.mode);
+    const mix = { o2Pct: bytes.u8(at + RECORD.oxygen), hePct: bytes.u8(at + RECORD.helium) };
+    const gasIndex = this.tracker.switchToMix(sample, mix);
 
     // Off the loop this field holds the diver's ppO2 limit.
     if (!isLoop(mode)) return;
     sample.setpointBar = bytes.u16le(at + RECORD.setpoint) / 1000;
-    gases[gasIndex].isDiluent = true;
+    this.diluents.add(gasIndex);
   }
 
   private readDeco(sample: Sample, at: number): void {

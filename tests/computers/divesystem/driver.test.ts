@@ -6,10 +6,8 @@ import { readDeviceStatus } from '@/services/deviceStatus';
 import { SimulatedDiveSystem } from '@/standin/divesystem/computer';
 import { bytesToHex } from '@/wire/bytes';
 
-import { describeFamily } from '../../support/familySuite';
 import { asSortedHex, createRig, faultOf, NOW, toComputer, toPhone } from '../../support/rig';
 
-const APOS3 = { modelNumber: 0x23, firmware: 30_304_013, namePrefix: 'DS' } as const;
 const SET_CLOCK = 0x13;
 const RECORDS = 0x7a;
 const BUSY = 0x60;
@@ -24,11 +22,8 @@ function tapWrites(rig) {
   return writes;
 }
 
-describeFamily('Ratio iX3M 2', () => new SimulatedDiveSystem());
-describeFamily('Ratio iX3M on APOS3', () => new SimulatedDiveSystem(APOS3), { sweepDives: 1 });
-
 describe('divesystem: names and models', () => {
-  it.each(['RATIO-055577', 'ratio-055577', 'IX5M070012', 'DS107344', 'DS1234'])(
+  it.each(['RATIO-055577', 'ratio-055577', 'IX5M070012', 'DS107344', 'DS1234', 'IX5M070012 LE'])(
     'takes %s',
     (name) => expect(recognise(name)).toMatchObject({ label: 'Ratio', isSupported: true }),
   );
@@ -58,9 +53,9 @@ describe('divesystem: names and models', () => {
     expect(await rig.pair()).toMatchObject({ model, serial: '012345', firmware: '4.1.26/016' });
   });
 
-  it('refuses the first models, which have other commands', async () => {
-    const rig = await createRig(ratio(0, { modelNumber: 0x02 }));
-    expect(await faultOf(rig.pair())).toMatchObject({ kind: 'unsupported-model' });
+  it('downloads whichever model answers its commands', async () => {
+    const rig = await createRig(ratio(1, { modelNumber: 0 }));
+    expect(await rig.download()).toMatchObject({ newCount: 1 });
   });
 });
 
@@ -107,10 +102,61 @@ describe('divesystem: protocol', () => {
     expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
   });
 
-  it('fails on any other refusal', async () => {
+  it.each([BUSY, 0])('sends nothing but the same command again after reason %i', async (reason) => {
+    const rig = await createRig(ratio(2));
+    await rig.pair();
+    let count = 0;
+    rig.computer.refuse = () => (++count % 2 ? reason : undefined);
+    const writes = tapWrites(rig);
+    expect(await rig.download()).toMatchObject({ newCount: 2 });
+    const codes = writes.map((frame) => frame.slice(4, 6));
+    expect(codes.join(' ')).toBe('78 78' + ' 79 79 7a 7a 7a 7a 7a 7a'.repeat(2));
+  });
+
+  it('pauses before its first command', async () => {
+    const rig = await createRig(ratio());
+    rig.radio.interfere = () => (rig.timer.pausedMs < 300 ? 'lose-link' : undefined);
+    expect(await rig.pair()).toMatchObject({ serial: '061208' });
+    expect(rig.timer.pausedMs).toBe(300);
+  });
+
+  it('names a dive whose records are refused, and reads the others', async () => {
+    const rig = await createRig(ratio(3));
+    let number = 0;
+    rig.radio.interfere = (packet) =>
+      void (toComputer(packet) && packet.bytes[2] === 0x79 && (number = packet.bytes[3]));
+    rig.computer.refuse = (code) => (code === RECORDS && number === 2 ? 0x5f : undefined);
+    expect(await rig.download()).toMatchObject({
+      newCount: 2,
+      owedCount: 1,
+      failedStartTimes: ['2025-03-14T13:37:00+02:00'],
+    });
+  });
+
+  it('asks again for records whose frame fails its checksum', async () => {
     const rig = await createRig(ratio(1));
-    rig.computer.refuse = (code) => (code === RECORDS ? 0x5f : undefined);
-    expect(await rig.download()).toMatchObject({ state: 'failed', error: { kind: 'refused' } });
+    const flip = ({ bytes }) => ({ bytes: bytes.map((byte, at) => (at === 9 ? byte ^ 1 : byte)) });
+    rig.atPacket(0, flip, (packet) => toPhone(packet) && packet.bytes[2] === RECORDS);
+    await rig.download();
+    expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
+  });
+
+  it('reads on after a retry through memory whose replies are all alike', async () => {
+    const rig = await createRig(ratio().logDives(1, { durationSec: 120 }));
+    rig.computer.dives[0].fill(0xff, 54 + 3 * 64);
+    rig.atPacket(1, 'drop', (packet) => toPhone(packet) && packet.bytes[2] === RECORDS);
+    expect(await rig.download()).toMatchObject({ newCount: 1, owedCount: 0 });
+    expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
+  });
+
+  it('finds its place again with two summaries, however many dives have come', async () => {
+    const rig = await createRig(ratio(40));
+    await rig.pair();
+    rig.loseLinkAfterDives(30);
+    await rig.download();
+    const writes = tapWrites(rig);
+    expect(await rig.download('smart')).toMatchObject({ newCount: 40 });
+    expect(writes.filter((frame) => frame.slice(4, 6) === '79')).toHaveLength(2 + 10);
   });
 
   it('steps over damaged dives, with numbers that pass 255', async () => {

@@ -8,7 +8,7 @@ import { littleEndian } from '@/wire/bytes';
 import { VirtualTimer } from '../../../tools/node/virtualTimer';
 import { decodeDive, describeParser, fixture } from '../../support/parserSuite';
 
-describeParser('divesystem');
+describeParser('divesystem', { beyondFixtures: ['avgDepthM'] });
 
 const word = (value) => littleEndian(value, 2);
 const recordAt = (index) => 54 + 64 * index;
@@ -117,6 +117,26 @@ describe('divesystem: fields', () => {
     expect(first(0x40, 200).samples[0]).toMatchObject({ events: ['transmitter'] });
     expect(first(0xc0, 200).samples[0]).toMatchObject({ events: [] });
     expect([first(0x40, 200), first(0xc0, 200), first(0, 0)].flatMap(barsOf)).toEqual([]);
+  });
+
+  it.each([[0xffff_ffff], [90_000], [1]])('loses one sample to a time of %i', (tSec) => {
+    const whole = read('apos4-ice');
+    const dive = read('apos4-ice', { once: { [recordAt(3) + 2]: littleEndian(tSec, 4) } });
+    expect(dive.samples).toEqual(whole.samples.toSpliced(3, 1));
+    expect(dive.durationSec).toBe(whole.durationSec);
+  });
+
+  it("keeps the dive's length when its last time is garbled", () => {
+    const { samples } = read('apos4-ice');
+    const once = { [recordAt(samples.length - 1) + 2]: [1, 0, 0, 0] };
+    expect(read('apos4-ice', { once }).rawDurationSec).toBe(samples.at(-2).tSec);
+  });
+
+  it('keeps a dive in which one sample has an impossible mix', () => {
+    const whole = read('apos4-ice');
+    const dive = read('apos4-ice', { once: { [recordAt(3) + 10]: [0xff] } });
+    expect(dive).toMatchObject({ gases: whole.gases, hasUnknownGas: true });
+    expect(dive.samples.slice(3, 5)).toMatchObject([{ gasIndex: -1 }, { gasIndex: 0 }]);
   });
 
   it('drops a record whose time does not advance, and one that is cut short', () => {
