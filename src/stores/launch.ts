@@ -2,14 +2,16 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { clearOldFiles } from '@/lib/outbox';
+import { i18n } from '@/lib/i18n';
 import { toFault, type Fault } from '@/models/fault';
-import { reparseIfDue } from '@/services/reparse';
+import { keepStoreUp } from '@/services/upkeep';
 import { openApp } from '@/setup';
 
 import { isDownloading } from './download';
 import { refreshLibrary } from './library';
 import { askPin } from './pin';
 import { loadSettings } from './settings';
+import { showToast } from './toast';
 
 type Launch =
   | { state: 'opening' | 'ready' }
@@ -22,7 +24,7 @@ export async function launch(): Promise<void> {
   useLaunch.setState({ state: 'opening' });
   try {
     const app = await openApp(askPin);
-    await reparseIfDue(app, (done, total) =>
+    const setback = await keepStoreUp(app, (done, total) =>
       useLaunch.setState({ state: 'reparsing', done, total }),
     );
     await Promise.all([loadSettings(), refreshLibrary()]);
@@ -31,7 +33,15 @@ export async function launch(): Promise<void> {
       if (state === 'background' && !isDownloading()) void app.link.disconnect();
     });
     useLaunch.setState({ state: 'ready' });
+    if (setback) warnNotUpdated(setback);
   } catch (error) {
     useLaunch.setState({ state: 'failed', fault: toFault(error, 'storage-failed') });
   }
+}
+
+function warnNotUpdated({ kind }: Fault): void {
+  const message = i18n.t(
+    kind === 'storage-full' ? 'launch.notUpdatedFull' : 'launch.notUpdatedWhy',
+  );
+  showToast({ tone: 'warn', title: i18n.t('launch.notUpdated'), message });
 }

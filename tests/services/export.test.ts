@@ -1,8 +1,8 @@
 import { describe, expect, it } from '@jest/globals';
 
 import { packProfile, toProfile } from '@/models/profile';
-import { exportDives } from '@/services/export/exportDives';
 
+import { exportFrom, listedIds, recordingOutbox } from '../support/exports';
 import { perdix, rigWith, SHORT } from '../support/perdix';
 import { createRig, faultOf } from '../support/rig';
 import { samples } from '../support/samples';
@@ -10,38 +10,9 @@ import { readUddf } from '../support/uddf';
 
 const ON_14_MARCH = { ...SHORT, startSec: Date.UTC(2025, 2, 14, 9, 30, 45) / 1000 };
 
-/** `before(n)` runs ahead of the nth append, counted from 0, and may throw. */
-function recordingOutbox(before = (_n) => {}) {
-  const files = [];
-  function create(name, type) {
-    const file = {
-      name,
-      type,
-      parts: [],
-      isDiscarded: false,
-      append(text) {
-        before(file.parts.length);
-        file.parts.push(text);
-      },
-      share: async () => {},
-      discard: () => void (file.isDiscarded = true),
-    };
-    files.push(file);
-    return file;
-  }
-  return { files, create };
-}
-
-const listedIds = async ({ store }) => (await store.dives.list()).map(({ id }) => id);
 const contentsOf = (file) => readUddf(file.parts.join(''));
 
-async function runExport(rig, { outbox = recordingOutbox(), ...request } = {}) {
-  const { file } = await exportDives(
-    { ...rig.context, outbox, generator: { name: 'Exporter', version: '1.2.3' } },
-    { diveIds: await listedIds(rig), format: 'uddf', ...request },
-  );
-  return file;
-}
+const runExport = async (rig, request = {}) => (await exportFrom(rig, request)).file;
 
 async function downloaded(count, options = {}) {
   const rig = await rigWith(count, options);
@@ -122,13 +93,34 @@ describe('export: the file', () => {
     expect(sources).toEqual([sold, kept, sold, kept]);
   });
 
-  it('reports progress from 0, dive by dive', async () => {
-    const steps = [];
-    const onProgress = (written, total) => steps.push(`${written}/${total}`);
-    await runExport(await downloaded(3), { onProgress });
-    expect([...new Set(steps)]).toEqual(['0/3', '1/3', '2/3', '3/3']);
-    expect(steps).toEqual([...steps].sort());
+  it("is Subsurface's own on request, and says which dives it holds", async () => {
+    const rig = await downloaded(2);
+    const { file, writtenIds, leftOut } = await exportFrom(rig, { format: 'subsurface' });
+    expect(file.name).toBe('dives-2026-06-15.ssrf');
+    expect(contentsOf(file).values('divecomputer', 'model')).toEqual(
+      Array(2).fill('Shearwater Perdix 2'),
+    );
+    expect([writtenIds, leftOut]).toEqual([(await listedIds(rig)).reverse(), []]);
   });
+
+  it('is named by the range of its dives if that is set', async () => {
+    const rig = await createRig(perdix().logDives(1, ON_14_MARCH));
+    rig.goDiving(1, { ...SHORT, startSec: ON_14_MARCH.startSec + 2 * 86_400 });
+    await rig.download();
+    await rig.store.settings.set('fileNaming', 'range');
+    expect((await runExport(rig)).name).toBe('dives-2025-03-14-to-2025-03-16.uddf');
+  });
+
+  it.each(['uddf', 'subsurface'])(
+    'reports progress from 0, dive by dive, for %s',
+    async (format) => {
+      const steps = [];
+      const onProgress = (written, total) => steps.push(`${written}/${total}`);
+      await runExport(await downloaded(3), { format, onProgress });
+      expect([...new Set(steps)]).toEqual(['0/3', '1/3', '2/3', '3/3']);
+      expect(steps).toEqual([...steps].sort());
+    },
+  );
 
   it('holds 20,000 dives', async () => {
     const rig = await downloaded(1);

@@ -4,6 +4,9 @@ import { createSerialQueue } from '@/wire/serialQueue';
 
 import { MIGRATIONS } from './migrations';
 
+// A save is one transaction, which leaves the write-ahead log as large as all its dives.
+const KEPT_LOG_BYTES = 8e6;
+
 /**
  * One connection, used by one caller at a time. expo-sqlite's own transactions either let other
  * statements in or open a second connection without foreign keys, so we issue ours by hand.
@@ -32,6 +35,10 @@ export class Database {
 
   all<Row>(query: string, values?: SqlValue[]): Promise<Row[]> {
     return this.alone((sql) => sql.all<Row>(query, values));
+  }
+
+  exec(statements: string): Promise<void> {
+    return this.alone((sql) => sql.exec(statements));
   }
 
   run(statement: string, values?: SqlValue[]): Promise<number> {
@@ -70,7 +77,10 @@ export class Database {
     if (version > MIGRATIONS.length) {
       throw new Fault('database-too-new', `The database has format ${version}`);
     }
-    await this.sql.exec('PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL');
+    // Only a file that is still empty can take this without being rewritten.
+    if (version === 0) await this.sql.exec('PRAGMA auto_vacuum = INCREMENTAL');
+    await this.sql.exec(`PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL;
+      PRAGMA journal_size_limit = ${KEPT_LOG_BYTES}`);
     for (let done = version; done < MIGRATIONS.length; done++) {
       await this.transaction((sql) =>
         sql.exec(`${MIGRATIONS[done]}; PRAGMA user_version = ${done + 1}`),

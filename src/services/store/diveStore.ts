@@ -6,6 +6,7 @@ import { DiveTable } from './diveTable';
 import { DownloadTables } from './downloadTables';
 import { RecordTables } from './recordTables';
 import { SettingsTable } from './settingsTable';
+import { Space } from './space';
 
 /** All that the app keeps. Tests run the same SQL on an in-memory SQLite. */
 export interface DiveStore {
@@ -14,6 +15,7 @@ export interface DiveStore {
   downloads: DownloadTables;
   records: RecordTables;
   settings: SettingsTable;
+  space: Space;
   close(): Promise<void>;
 }
 
@@ -22,12 +24,14 @@ export async function openDiveStore(
   newId: () => string,
 ): Promise<DiveStore> {
   const database = await Database.open(connect);
+  const space = new Space(database);
   return {
     devices: new DeviceTable(database, newId),
-    dives: new DiveTable(database),
+    dives: new DiveTable(database, space),
     downloads: new DownloadTables(database, newId),
     records: new RecordTables(database, newId),
     settings: new SettingsTable(database),
+    space,
     close: () => database.close(),
   };
 }

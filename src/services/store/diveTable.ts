@@ -2,6 +2,7 @@ import type { Dive, DiveListItem, DiveSummary } from '@/models/dive';
 import type { Profile } from '@/models/profile';
 
 import type { Database } from './database';
+import type { Space } from './space';
 import { identityToShow, readProfile, readSummary } from './storedValues';
 
 export interface StoredDive {
@@ -35,9 +36,11 @@ function toStoredDive({ summary, key, identity, name, firmware, ...row }: DiveRo
 
 export class DiveTable {
   private readonly database: Database;
+  private readonly space: Space;
 
-  constructor(database: Database) {
+  constructor(database: Database, space: Space) {
     this.database = database;
+    this.space = space;
   }
 
   /** Newest first. It reads no samples and no records. */
@@ -87,8 +90,8 @@ export class DiveTable {
   }
 
   /** Their samples and records go with them; only their fingerprints are remembered. */
-  delete(ids: readonly string[]): Promise<number> {
-    return this.database.transaction(async (sql) => {
+  async delete(ids: readonly string[]): Promise<number> {
+    const count = await this.database.transaction(async (sql) => {
       const chosen = [JSON.stringify(ids)];
       // A copy from an interrupted Full Download would outlive the dive.
       await sql.run(
@@ -100,5 +103,7 @@ export class DiveTable {
       );
       return sql.run(`DELETE FROM dives WHERE ${IS_CHOSEN}`, chosen);
     });
+    void this.space.giveBack();
+    return count;
   }
 }

@@ -1,7 +1,9 @@
 import { describe, expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
-import { newSample } from '@/models/sample';
+import { possibleDive } from '@/models/possibleDive';
+import { newSample, UNKNOWN_GAS } from '@/models/sample';
 import { wallClock } from '@/models/wallClock';
+import { writeSubsurface } from '@/services/subsurface/writeSubsurface';
 import { readUddf, schemaErrors, type UddfNode } from '../../support/uddf';
 import { textOf, type Draft } from './exporting';
 
@@ -32,7 +34,7 @@ const sample = fc.record({
   ppo2Bar: maybe(between(0, 3)),
   setpointBar: maybe(wild),
   cnsPct: maybe(wild),
-  gasIndex: maybe(slot),
+  gasIndex: maybe(fc.oneof(slot, fc.constant(UNKNOWN_GAS))),
   modeChange: maybe(mode),
   cellsBar: fc.array(maybe(wild), { maxLength: 3 }),
   tankPressures: fc.array(fc.record({ tankIndex: slot, bar: between(0, 300) }), { maxLength: 2 }),
@@ -135,6 +137,23 @@ describe('any dives', () => {
       expect(links).toEqual(expect.arrayContaining(file.values('switchmix', 'ref')));
     });
     await fc.assert(property, { seed: SEED, numRuns: 200 });
+  });
+
+  it('give Subsurface every sample, and switches and readings only for cylinders that it has', async () => {
+    const property = fc.asyncProperty(dive, async (draft) => {
+      const possible = possibleDive(structuredClone({ rawDurationSec: 600, ...draft }));
+      const written = await textOf([possible], writeSubsurface);
+      expect(written).not.toMatch(/NaN|Infinity|undefined|null|"-?[\d.]+e[+-]/);
+      const file = readUddf(written);
+      const uses = file.values('cylinder', 'use');
+      const named = [...written.matchAll(/ (?:cylinder="|pressure)(-?\d)/g)].map(([, at]) => at);
+      expect(named.filter((at) => !(at in uses))).toEqual([]);
+      expect(uses.includes('diluent')).toBe(written.includes('dctype="CCR"'));
+      expect(file.values('sample', 'depth')).toEqual(
+        draft.samples.map(({ depthM }) => `${Math.max(0, depthM)} m`),
+      );
+    });
+    await fc.assert(property, { seed: SEED, numRuns: 300 });
   });
 
   (process.env.UDDF_SCHEMA ? it : it.skip)('are valid by the schema', async () => {

@@ -1,5 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 
+import { UNKNOWN_GAS } from '@/models/sample';
+
 import { AIR, EAN50, samples, TRIMIX } from '../../support/samples';
 import { column, exported, type Draft } from './exporting';
 
@@ -92,6 +94,25 @@ describe('tanks', () => {
       'mix-210-0-2',
     ]);
     expect(await tankData(draft)).toEqual(['mix-210-0 0']);
+  });
+
+  it('say so where the gas breathed is unknown, and name the next one again', async () => {
+    const draft = {
+      gases: [AIR],
+      samples: samples({}, { gasIndex: 0 }, { gasIndex: UNKNOWN_GAS }, { gasIndex: 0 }),
+    };
+    expect(await column('switchmix', draft)).toEqual(['', 'mix-210-0', '', 'mix-210-0']);
+    expect(await column('setmarker', draft)).toEqual(['', '', 'Unknown gas', '']);
+  });
+
+  it('are one with the gas that drains them, beside a deco gas without a transmitter', async () => {
+    const draft = {
+      gases: [AIR, EAN50],
+      samples: samples({ gasIndex: 0, ...reading({ 0: 200 }) }, reading({ 0: 90 }), {
+        gasIndex: 1,
+      }),
+    };
+    expect(await tankData(draft)).toEqual(['mix-210-0 20000000 9000000', 'mix-500-0 0']);
   });
 
   it('point at equipment where their gas is unknown', async () => {

@@ -146,6 +146,13 @@ describe('stops and limits', () => {
     expect(await column('nodecotime', draft)).toEqual(['60', '', '0.1', '0', '0', '0', '600', '']);
   });
 
+  it('marks where a stop of no known depth begins, rather than invent a depth', async () => {
+    const kinds = [null, 'deco', 'deco', 'safety', null];
+    const draft = { samples: samples(...kinds.map((stopKind) => ({ stopKind }))) };
+    expect(await column('decostop', draft)).toEqual(['', '', '', '', '']);
+    expect(await column('setmarker', draft)).toEqual(['', 'Deco stop', '', 'Safety stop', '']);
+  });
+
   it('starts each run of zero limits with 0.1', async () => {
     const limits = samples(...[60, 0, null, 0, 120, 0].map((ndlSec) => ({ ndlSec })));
     expect(await column('nodecotime', { samples: limits })).toEqual([

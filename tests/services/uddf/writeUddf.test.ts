@@ -49,6 +49,11 @@ describe('writeUddf', () => {
     await expect(writeUddf(jobFor([]).job)).rejects.toMatchObject({ kind: 'export-failed' });
   });
 
+  it('says in the notes that a start time is guessed', async () => {
+    expect(await textOf([{}])).not.toContain('guessed');
+    expect(await textOf([{ isStartTimeGuessed: true }])).toContain('Start time: guessed');
+  });
+
   it('puts each waypoint on one line', async () => {
     const text = await textOf([{ samples: samples({ events: ['two\nlines'] }, {}) }]);
     expect(text.match(/^ +<waypoint>.*<\/waypoint>$/gm)).toHaveLength(2);
