@@ -13,9 +13,12 @@ export function Page({ header, children }: PageProps): ReactElement {
   return (
     <View className="flex-1 bg-page">
       {header}
-      <View className="flex-1 overflow-hidden">
-        <View className="absolute -right-24 -top-28 h-56 w-56 rounded-full bg-orb" />
-        <View className="absolute -bottom-32 -left-24 h-52 w-52 rounded-full bg-orb" />
+      <View className="flex-1">
+        {/* Apart from the content, which a browser would else scroll sideways to show them. */}
+        <View className="absolute inset-0 overflow-hidden">
+          <View className="absolute -right-24 -top-28 h-56 w-56 rounded-full bg-orb" />
+          <View className="absolute -bottom-32 -left-24 h-52 w-52 rounded-full bg-orb" />
+        </View>
         {children}
       </View>
     </View>

@@ -42,13 +42,29 @@ export interface Recognition extends NameMatch {
   family: Family;
 }
 
-export function recognise(advertisedName: string): Recognition | null {
+/** By the name, or else by an advertised service that only one family uses. */
+export function recognise(
+  advertisedName: string,
+  services: readonly string[] = [],
+): Recognition | null {
   let best: Recognition | null = null;
   for (const family of FAMILIES) {
     const match = family.recognise(advertisedName.trim());
     if (match && match.matchedLength > (best?.matchedLength ?? -1)) best = { ...match, family };
   }
-  return best;
+  if (best?.isSupported) return best;
+  const owner = FAMILIES.find(({ ownServices }) => ownServices?.some((s) => services.includes(s)));
+  return owner ? recogniseAs(owner, advertisedName) : best;
+}
+
+/** A name that is new to the family gets its brand. The driver then judges the model. */
+export function recogniseAs(family: Family, advertisedName: string): Recognition {
+  const byBrand = { label: brandsOf(family), isSupported: true, matchedLength: 0 };
+  return { ...(family.recognise(advertisedName.trim()) ?? byBrand), family };
+}
+
+export function brandsOf({ products }: Family): string {
+  return [...new Set(products.map(({ brand }) => brand))].join(', ');
 }
 
 export function familyById(id: string): Family {

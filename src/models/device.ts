@@ -34,14 +34,40 @@ export function fullModelName({ brand, model }: Pick<Identity, 'brand' | 'model'
 
 export const MAX_NAME_LENGTH = 40;
 
-export function isValidDeviceName(name: string): boolean {
-  const length = [...name.trim()].length;
-  return length >= 1 && length <= MAX_NAME_LENGTH;
+// SQLite's bindings end a text at its first NUL, and no control character belongs in a name.
+const BLANKS = /[\p{Cc}\s\u2800]+/gu;
+const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const UNSEEN = /\p{Default_Ignorable_Code_Point}/gu;
+
+function tidied(name: string): string {
+  return name.replace(DIRECTION_MARKS, '').replace(BLANKS, ' ').trim();
 }
 
-export function cleanDeviceName(name: string): string {
-  // SQLite's bindings end a text at its first NUL, and no control character belongs in a name.
-  const clean = name.replace(/\p{Cc}/gu, ' ').trim();
-  if (isValidDeviceName(clean)) return clean;
-  throw new Fault('bad-name', `A name has 1 to ${MAX_NAME_LENGTH} characters`);
+/** Equal for two names that a diver could not tell apart in a list. */
+function looksOf(name: string): string {
+  return tidied(name.replace(UNSEEN, '')).normalize('NFKC').toLowerCase();
+}
+
+export type NameProblem = 'empty' | 'long' | 'taken';
+
+/** `taken` holds the names of the other devices. */
+export function nameProblem(name: string, taken: readonly string[]): NameProblem | null {
+  if (!/[\p{L}\p{N}\p{P}\p{S}]/u.test(looksOf(name))) return 'empty';
+  if ([...tidied(name)].length > MAX_NAME_LENGTH) return 'long';
+  return taken.map(looksOf).includes(looksOf(name)) ? 'taken' : null;
+}
+
+export function cleanDeviceName(name: string, taken: readonly string[]): string {
+  const problem = nameProblem(name, taken);
+  if (problem) throw new Fault('bad-name', `The name is ${problem}`);
+  return tidied(name);
+}
+
+/** The wanted name, with a number behind it if another device has it. */
+export function freeName(wanted: string, taken: readonly string[]): string {
+  for (let number = 1; ; number++) {
+    const suffix = number === 1 ? '' : ` (${number})`;
+    const name = [...tidied(wanted)].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+    if (!nameProblem(name, taken)) return tidied(name);
+  }
 }

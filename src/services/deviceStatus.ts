@@ -3,14 +3,16 @@ import type { Device } from '@/models/device';
 
 import type { Context } from './context';
 
-/** The signal ends only the search: cutting the short read off would cost the link. */
+/** Also takes over the firmware and the Bluetooth id that the computer shows. */
 export async function readDeviceStatus(
   { link, store }: Context,
   device: Device,
   signal?: AbortSignal,
 ): Promise<ComputerStatus> {
-  await link.connect(device, signal);
-  const { batteryVolts, clockDriftSec, ...computer } = await link.readStatus(device);
+  const { batteryVolts, batteryPct, clockDriftSec, ...computer } = await link.readStatus(
+    device,
+    signal,
+  );
   await store.devices.refresh(computer);
-  return { batteryVolts, clockDriftSec };
+  return { batteryVolts, batteryPct, clockDriftSec };
 }

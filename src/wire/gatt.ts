@@ -51,14 +51,23 @@ export interface Advertisement {
   /** The system's memory of the name, which can be another computer's. */
   cachedName: string | null;
   rssi: number | null;
+  /** Those that this packet names, which are seldom all that the device has. */
+  services?: readonly string[];
 }
 
 export type RadioState = 'ready' | 'bluetooth-off' | 'permission-denied' | 'bluetooth-unsupported';
 
+export interface PermissionOptions {
+  /** For all that no tap began. On Android a request raises the events that would repeat it. */
+  onlyChecks?: boolean;
+}
+
 /** The phone's Bluetooth. */
 export interface Radio {
-  /** Asks for permission if need be, and waits until the state is known. */
-  prepare(): Promise<RadioState>;
+  /** Where the system ignores an app that starts more scans than so many in that time. */
+  readonly scanLimit?: { starts: number; withinMs: number };
+  /** Waits until the state is known. It asks for permission if need be, unless `onlyChecks`. */
+  prepare(options?: PermissionOptions): Promise<RadioState>;
   onStateChange(listener: (state: RadioState) => void): Cancel;
   /** Unfiltered, with repeats. Only one scan runs at a time. */
   scan(onAdvertisement: (seen: Advertisement) => void, onFault: (fault: Fault) => void): Cancel;

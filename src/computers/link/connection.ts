@@ -1,5 +1,7 @@
 import type { Address } from '@/models/device';
+import { isFault, toFault } from '@/models/fault';
 import type { Gatt, Radio } from '@/wire/gatt';
+import { REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import { whileTimersRun } from '@/wire/stoppedTimers';
 import type { Timer } from '@/wire/timer';
 import type { Trace } from '@/wire/trace';
@@ -90,6 +92,21 @@ export class Connection {
 
   run<Result>(signal: AbortSignal | undefined, job: () => Promise<Result>): Promise<Result> {
     return cancellable(this.waits, signal, job);
+  }
+
+  /**
+   * For what is not worth the link. If the computer fails that request but still answers another,
+   * this gives null.
+   */
+  async attempt<Result>(request: () => Promise<Result>): Promise<Result | null> {
+    try {
+      return await request();
+    } catch (error) {
+      if (!isFault(error, ...REPLY_FAULTS_OR_REFUSAL)) throw error;
+      this.parts.trace.note(`done without: ${toFault(error).message}`);
+      if (await this.driver.isSameComputer()) return null;
+      throw error;
+    }
   }
 
   async close(): Promise<void> {

@@ -3,7 +3,7 @@ import { Fault, isFault, stopIfCancelled, toFault, type FaultKind } from '@/mode
 import { retry } from '@/wire/retry';
 import { cancellable, Waits } from '@/wire/waits';
 
-import { recognise, type Recognition } from '../catalog';
+import { familyById, recognise, recogniseAs, type Recognition } from '../catalog';
 import type { Target } from '../diveComputerLink';
 import { Connection, type ConnectionParts } from './connection';
 import { locate, type Whereabouts } from './locate';
@@ -26,7 +26,9 @@ export class Connector {
   }
 
   async connect(target: Target, signal: AbortSignal | undefined): Promise<Connection> {
-    const recognition = recognise(target.advertisedName);
+    const recognition = target.family
+      ? recogniseAs(familyById(target.family), target.advertisedName)
+      : recognise(target.advertisedName);
     if (!recognition?.isSupported) {
       throw new Fault('unsupported-model', `"${target.advertisedName}" is not supported`);
     }

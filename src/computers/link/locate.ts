@@ -70,6 +70,8 @@ function listen(
     };
     const stopScan = scanner.start({
       onStart: () => finishIn(SEARCH_MS),
+      // So many scans have just run that the system knows the id, if the computer is there.
+      onWait: () => finish(),
       onSighting({ bleId, name }) {
         if (bleId !== saved.bleId && name !== saved.advertisedName) return;
         if (ids.size === 0) finishIn(NAMESAKE_MS);

@@ -1,5 +1,5 @@
-import { Fault, isFault, stopIfCancelled, toFault } from '@/models/fault';
-import type { Radio } from '@/wire/gatt';
+import { Fault, isFault, stopIfCancelled, toFault, type FaultKind } from '@/models/fault';
+import type { PermissionOptions, Radio } from '@/wire/gatt';
 import { nullOn, REPLY_FAULTS_OR_LINK_LOSS } from '@/wire/retry';
 import { createSerialQueue } from '@/wire/serialQueue';
 import type { Cancel, Timer } from '@/wire/timer';
@@ -17,12 +17,22 @@ import type { MemoryReading } from '../diveVisitor';
 import type { ClockOutcome, ComputerStatus } from '../family';
 import type { Connection } from './connection';
 import { Connector } from './connector';
+import { startIdleChores } from './idleChores';
 import { watchNearby } from './nearby';
 import { Scanner } from './scanner';
 
-const IDLE_CLOSE_MS = 120_000;
 // Long enough for a computer to fall asleep, or for a clip to be moved to another one.
 const RECHECK_AFTER_MS = 2000;
+const FAIL_THE_RECHECK: FaultKind[] = [
+  ...REPLY_FAULTS_OR_LINK_LOSS,
+  'refused',
+  'unsupported-model',
+];
+const LEAVE_CLOCK_UNKNOWN: FaultKind[] = [
+  ...REPLY_FAULTS_OR_LINK_LOSS,
+  'bluetooth-off',
+  'cancelled',
+];
 
 export interface RadioLinkParts {
   radio: Radio;
@@ -42,8 +52,7 @@ export class RadioLink implements DiveComputerLink {
   private connection: Connection | null = null;
   private jobCount = 0;
   private lastJobEndedAt = 0;
-  private stopIdleClose: Cancel | undefined;
-  private stopKeepAlive: Cancel | undefined;
+  private stopIdleChores: Cancel | undefined;
 
   constructor(parts: RadioLinkParts) {
     this.radio = parts.radio;
@@ -53,11 +62,11 @@ export class RadioLink implements DiveComputerLink {
     this.connector = new Connector({ ...parts, trace: this.trace, scanner: this.scanner });
   }
 
-  scan(listener: (scan: Scan) => void): Cancel {
+  scan(listener: (scan: Scan) => void, options: PermissionOptions = {}): Cancel {
     const { radio, scanner, timer } = this;
     const connected = (): ReachedComputer | null =>
       this.connection && !this.connection.isLost ? this.connection.computer : null;
-    return watchNearby({ radio, scanner, timer, connected }, listener);
+    return watchNearby({ radio, scanner, timer, connected, ...options }, listener);
   }
 
   connect(target: Target, signal?: AbortSignal): Promise<ReachedComputer> {
@@ -84,22 +93,23 @@ export class RadioLink implements DiveComputerLink {
     });
   }
 
-  readStatus(target: Target): Promise<ReachedComputer & ComputerStatus> {
-    return this.run(target, undefined, async (connection) => {
-      const status = await connection.driver.readStatus?.();
+  readStatus(target: Target, signal?: AbortSignal): Promise<ReachedComputer & ComputerStatus> {
+    const read = async (connection: Connection): Promise<ReachedComputer & ComputerStatus> => {
+      const status = await connection.attempt(async () => connection.driver.readStatus?.());
       return { ...connection.computer, batteryVolts: null, clockDriftSec: null, ...status };
-    });
+    };
+    return this.run(target, signal, read, { endsOnlySearch: true });
   }
 
-  writeClock(target: Target): Promise<ClockOutcome> {
-    return this.run(target, undefined, async ({ driver }) => {
+  writeClock(target: Target, signal?: AbortSignal): Promise<ClockOutcome> {
+    return this.run(target, signal, async ({ driver }) => {
       if (!driver.setClock || !driver.identity().supportsClockSet) {
         throw new Fault('clock-unsupported', 'This model has no clock command');
       }
       try {
         return await driver.setClock();
       } catch (error) {
-        if (!isFault(error, ...REPLY_FAULTS_OR_LINK_LOSS, 'bluetooth-off')) throw error;
+        if (!isFault(error, ...LEAVE_CLOCK_UNKNOWN)) throw error;
         throw new Fault('clock-unknown', toFault(error).message);
       }
     });
@@ -107,6 +117,12 @@ export class RadioLink implements DiveComputerLink {
 
   async disconnect(): Promise<void> {
     if (this.jobCount === 0) await this.inTurn(() => this.close());
+  }
+
+  release(key: string): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.connection?.computer.key === key) await this.close();
+    });
   }
 
   connectionLog(): string {
@@ -117,13 +133,15 @@ export class RadioLink implements DiveComputerLink {
     target: Target,
     signal: AbortSignal | undefined,
     job: (connection: Connection) => Promise<Result>,
+    { endsOnlySearch = false } = {},
   ): Promise<Result> {
-    this.jobCount++;
-    return this.inTurn(async () => {
-      this.stopIdleChores();
+    const onLink = endsOnlySearch ? undefined : signal;
+    const turn = async (): Promise<Result> => {
+      this.stopIdleChores?.();
       try {
-        const connection = await this.reach(target, signal);
-        return await connection.run(signal, () => job(connection));
+        const connection =
+          (await this.reuse(target, onLink)) ?? (await this.connectAnew(target, signal));
+        return await connection.run(onLink, () => job(connection));
       } catch (error) {
         const fault = toFault(error);
         this.trace.note(`failed (${fault.kind}): ${fault.message}`);
@@ -131,69 +149,44 @@ export class RadioLink implements DiveComputerLink {
         if (!isFault(fault, 'clock-refused', 'clock-unsupported')) await this.close();
         throw fault;
       } finally {
-        this.jobCount--;
         this.lastJobEndedAt = this.timer.now();
-        this.startIdleChores();
+        this.beginIdling();
       }
-    });
+    };
+    this.jobCount++;
+    return this.inTurn(turn, signal).finally(() => this.jobCount--);
   }
 
-  private async reach(target: Target, signal: AbortSignal | undefined): Promise<Connection> {
-    stopIfCancelled(signal);
-    if (this.connection && (await this.stillReaches(this.connection, target, signal))) {
-      return this.connection;
-    }
+  private async reuse(target: Target, signal: AbortSignal | undefined): Promise<Connection | null> {
+    const { connection } = this;
+    if (!connection || connection.isLost) return null;
+    const { key, bleId } = connection.computer;
+    if (target.key ? key !== target.key : bleId !== target.bleId) return null;
+    if (this.timer.now() - this.lastJobEndedAt < RECHECK_AFTER_MS) return connection;
+    const check = connection.run(signal, () => connection.driver.isSameComputer());
+    return (await nullOn(FAIL_THE_RECHECK, check)) ? connection : null;
+  }
+
+  private async connectAnew(target: Target, signal: AbortSignal | undefined): Promise<Connection> {
     await this.close();
+    stopIfCancelled(signal);
     this.trace.restart();
     return (this.connection = await this.connector.connect(target, signal));
-  }
-
-  private async stillReaches(
-    connection: Connection,
-    target: Target,
-    signal: AbortSignal | undefined,
-  ): Promise<boolean> {
-    const { key, bleId } = connection.computer;
-    if (connection.isLost || (target.key ? key !== target.key : bleId !== target.bleId))
-      return false;
-    if (this.timer.now() - this.lastJobEndedAt < RECHECK_AFTER_MS) return true;
-    const check = connection.run(signal, () => connection.driver.isSameComputer());
-    return (
-      (await nullOn([...REPLY_FAULTS_OR_LINK_LOSS, 'refused', 'unsupported-model'], check)) === true
-    );
   }
 
   private async close(): Promise<void> {
     const { connection } = this;
     this.connection = null;
-    this.stopIdleChores();
+    this.stopIdleChores?.();
     await connection?.close();
   }
 
-  private startIdleChores(): void {
+  private beginIdling(): void {
     if (!this.connection) return;
-    this.stopIdleClose = this.timer.whenIdle(IDLE_CLOSE_MS, () => void this.disconnect());
-    this.planKeepAlive(this.connection);
-  }
-
-  private planKeepAlive(connection: Connection): void {
-    const { keepAlive } = connection.driver;
-    if (!keepAlive) return;
-    const send = async (): Promise<void> => {
-      if (this.connection !== connection || this.jobCount > 0) return;
-      try {
-        await keepAlive.send();
-        this.planKeepAlive(connection);
-      } catch {
-        await this.close();
-      }
-    };
-    this.stopKeepAlive?.();
-    this.stopKeepAlive = this.timer.whenIdle(keepAlive.everyMs, () => void this.inTurn(send));
-  }
-
-  private stopIdleChores(): void {
-    this.stopIdleClose?.();
-    this.stopKeepAlive?.();
+    this.stopIdleChores = startIdleChores(this.connection, {
+      timer: this.timer,
+      betweenJobs: (chore) => void this.inTurn(() => chore().catch(() => this.close())),
+      close: () => void this.disconnect(),
+    });
   }
 }

@@ -2,20 +2,20 @@ import type { Fault } from '@/models/fault';
 import type { Radio } from '@/wire/gatt';
 import type { Cancel, Timer } from '@/wire/timer';
 
-// Android ignores an app that starts more scans than this.
-const MOST_STARTS = 5;
-const STARTS_WINDOW_MS = 31_000;
-
 export interface Sighting {
   bleId: string;
   /** Null until some packet has carried a name. */
   name: string | null;
   rssi: number | null;
+  /** All that its packets have named. */
+  services: readonly string[];
 }
 
 export interface ScanHandlers {
-  /** The scan can start late, to keep within Android's limit. It starts again after a pause. */
+  /** It starts again after a pause. */
   onStart(): void;
+  /** The scan will start that much later, to keep within the system's limit. */
+  onWait(ms: number): void;
   onPause?(): void;
   onSighting(sighting: Sighting): void;
   /** It ends the scan. */
@@ -64,7 +64,16 @@ export class Scanner {
   private plan(): void {
     this.stopWaiting?.();
     if (this.isPaused || this.watchers.size === 0) return this.endScan();
-    this.stopWaiting = this.timer.after(this.stopRadio ? 0 : this.msUntilAllowed(), () => {
+    this.startIn(0);
+  }
+
+  private startIn(ms: number): void {
+    this.stopWaiting = this.timer.after(ms, () => {
+      const waitMs = this.stopRadio ? 0 : this.msUntilAllowed();
+      if (waitMs > 0) {
+        this.startIn(waitMs);
+        return this.watchers.forEach((_isTold, watcher) => watcher.onWait(waitMs));
+      }
       this.stopRadio ??= this.beginScan();
       this.watchers.forEach((isTold, watcher) => {
         this.watchers.set(watcher, true);
@@ -74,15 +83,19 @@ export class Scanner {
   }
 
   private beginScan(): Cancel {
-    this.starts = [...this.starts, this.timer.now()].slice(-MOST_STARTS);
-    const names = new Map<string, string>();
+    this.starts = [...this.recentStarts(), this.timer.now()];
+    const heard = new Map<string, Sighting>();
     return this.radio.scan(
-      ({ bleId, localName, cachedName, rssi }) => {
-        const name = localName?.trim() || names.get(bleId) || cachedName?.trim() || null;
-        if (name) names.set(bleId, name);
-        this.watchers.forEach(
-          (isTold, watcher) => isTold && watcher.onSighting({ bleId, name, rssi }),
-        );
+      ({ bleId, localName, cachedName, rssi, services = [] }) => {
+        const before = heard.get(bleId);
+        const sighting = {
+          bleId,
+          name: localName?.trim() || before?.name || cachedName?.trim() || null,
+          rssi,
+          services: [...new Set([...(before?.services ?? []), ...services])],
+        };
+        heard.set(bleId, sighting);
+        this.watchers.forEach((isTold, watcher) => isTold && watcher.onSighting(sighting));
       },
       (fault) => {
         const watchers = [...this.watchers.keys()];
@@ -98,8 +111,15 @@ export class Scanner {
     this.stopRadio = null;
   }
 
+  private recentStarts(): number[] {
+    const since = this.timer.now() - (this.radio.scanLimit?.withinMs ?? 0);
+    return this.starts.filter((at) => at > since);
+  }
+
   private msUntilAllowed(): number {
-    if (this.starts.length < MOST_STARTS) return 0;
-    return Math.max(0, this.starts[0] + STARTS_WINDOW_MS - this.timer.now());
+    const limit = this.radio.scanLimit;
+    const starts = this.recentStarts();
+    if (!limit || starts.length < limit.starts) return 0;
+    return starts[0] + limit.withinMs - this.timer.now();
   }
 }

@@ -13,12 +13,15 @@ import { Row } from '@/components/Row';
 import { goBack } from '@/lib/navigation';
 import type { Device } from '@/models/device';
 import type { DownloadMode } from '@/models/download';
+import { removeDevice } from '@/services/pairing';
+import { app } from '@/setup';
 import { confirm } from '@/stores/confirmation';
 import { startDownload } from '@/stores/download';
-import { removeDevice } from '@/stores/library';
+import { refreshLibrary } from '@/stores/library';
 
 import { DeviceInfoSheet } from '../deviceInfo/DeviceInfoSheet';
-import { toastFault } from '../faults/faultText';
+import { infoHint } from '../deviceInfo/infoHint';
+import { toastFailure, toastFault } from '../faults/faultText';
 
 export function DeviceActions({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +36,10 @@ export function DeviceActions({ device }: { device: Device }): ReactElement {
       action: t('device.removeAction'),
       isDestructive: true,
     });
-    if (isConfirmed) await removeDevice(device.id).then(goBack, toastFault);
+    if (!isConfirmed) return;
+    await removeDevice(app(), device)
+      .then(refreshLibrary)
+      .then(goBack, (error: unknown) => toastFailure(t('failed.remove'), error));
   }
 
   return (
@@ -64,7 +70,7 @@ export function DeviceActions({ device }: { device: Device }): ReactElement {
         <Row
           icon={Info}
           title={t('device.info')}
-          subtitle={t('device.infoHint')}
+          subtitle={infoHint(device)}
           onPress={() => setShowsInfo(true)}
         />
         <Row

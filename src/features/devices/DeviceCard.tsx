@@ -11,8 +11,11 @@ import { Pressable, View } from 'react-native';
 import { Captioned } from '@/components/Captioned';
 import { Figure } from '@/components/Figure';
 import { Icon, IconTile } from '@/components/Icon';
+import { useRoom } from '@/hooks/useRoom';
 import { i18n } from '@/lib/i18n';
 import { fullModelName, type Device } from '@/models/device';
+
+const ROOM_FOR_ICON = 250;
 
 export function lastDownloadText({ lastDownloadAt }: Device): string {
   if (!lastDownloadAt) return i18n.t('devices.neverDownloaded');
@@ -21,6 +24,7 @@ export function lastDownloadText({ lastDownloadAt }: Device): string {
 
 export function DeviceCard({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
+  const room = useRoom();
   return (
     <Pressable
       role="button"
@@ -28,7 +32,7 @@ export function DeviceCard({ device }: { device: Device }): ReactElement {
       className="gap-3 rounded-row border border-line bg-card p-3.5 active:bg-tint"
     >
       <View className="flex-row items-center gap-3">
-        <IconTile of={Watch} />
+        {room >= ROOM_FOR_ICON && <IconTile of={Watch} />}
         <Captioned look="strong" caption={fullModelName(device)} className="flex-1">
           {device.customName}
         </Captioned>

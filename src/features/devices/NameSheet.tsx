@@ -4,45 +4,64 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
-import { fullModelName, isValidDeviceName, MAX_NAME_LENGTH, type Device } from '@/models/device';
-import { renameDevice } from '@/stores/library';
+import { fullModelName, MAX_NAME_LENGTH, nameProblem, type Identity } from '@/models/device';
+import { useLibrary } from '@/stores/library';
 
-import { toastFault } from '../faults/faultText';
+import { toastFailure } from '../faults/faultText';
 
-export function NameSheet({ device, onClose }: { device: Device; onClose(): void }): ReactElement {
+interface Props {
+  computer: Identity;
+  firstName: string;
+  /** Not yet a device: cancelling undoes the pairing, so no stray tap may. */
+  isNew?: boolean;
+  onSave(name: string): Promise<void>;
+  onCancel(): void;
+}
+
+export function NameSheet(props: Props): ReactElement {
   const { t } = useTranslation();
   const [isEdited, setIsEdited] = useState(false);
   return (
     // Once something is typed, a stray tap beside the sheet must not throw it away.
     <Sheet
       title={t('device.nameTitle')}
-      subtitle={fullModelName(device)}
-      onClose={isEdited ? undefined : onClose}
+      subtitle={fullModelName(props.computer)}
+      onClose={isEdited || props.isNew ? undefined : props.onCancel}
+      onBack={props.onCancel}
     >
-      <NameForm device={device} onEdit={() => setIsEdited(true)} onClose={onClose} />
+      <NameForm {...props} onEdit={() => setIsEdited(true)} />
     </Sheet>
   );
 }
 
-function NameForm(props: { device: Device; onEdit(): void; onClose(): void }): ReactElement {
-  const { device, onEdit, onClose } = props;
+function NameForm(props: Props & { onEdit(): void }): ReactElement {
+  const { computer, firstName, isNew, onSave, onCancel, onEdit } = props;
   const { t } = useTranslation();
-  const [name, setName] = useState(device.customName);
+  const devices = useLibrary((library) => library.devices);
+  const [name, setName] = useState(firstName);
   const [hasTried, setHasTried] = useState(false);
-  const isValid = isValidDeviceName(name);
+  const [isSaving, setIsSaving] = useState(false);
+  const taken = devices.filter(({ key }) => key !== computer.key).map((other) => other.customName);
+  const problem = nameProblem(name, taken);
 
   function save(): void {
     setHasTried(true);
-    if (isValid) renameDevice(device.id, name).then(onClose, toastFault);
+    if (problem || isSaving) return;
+    setIsSaving(true);
+    onSave(name).catch((error: unknown) => {
+      setIsSaving(false);
+      toastFailure(t(isNew ? 'failed.add' : 'failed.rename'), error);
+    });
   }
 
-  const showsError = !isValid && (hasTried || name.trim() !== '');
+  // On the way to a good name, the text is often empty or another device's.
+  const shown = hasTried || problem === 'long' ? problem : null;
   return (
     <>
       <Field
         label={t('device.nameLabel')}
         value={name}
-        error={showsError ? t('device.nameError', { most: MAX_NAME_LENGTH }) : undefined}
+        error={shown ? t(`device.nameErrors.${shown}`, { most: MAX_NAME_LENGTH }) : undefined}
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
@@ -52,8 +71,8 @@ function NameForm(props: { device: Device; onEdit(): void; onClose(): void }): R
         }}
         onSubmitEditing={save}
       />
-      <Button label={t('common.save')} onPress={save} />
-      <Button label={t('common.cancel')} kind="plain" onPress={onClose} />
+      <Button label={t('common.save')} isBusy={isSaving} onPress={save} />
+      <Button label={t('common.cancel')} kind="plain" isDisabled={isSaving} onPress={onCancel} />
     </>
   );
 }

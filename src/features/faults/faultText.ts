@@ -24,7 +24,15 @@ export function faultText(kind: FaultKind, family?: string): { title: string; me
 }
 
 /** For the `catch` of anything that a tap starts. */
-export function toastFault(error: unknown, family?: string): void {
+export function toastFault(error: unknown): void {
   const { kind } = toFault(error);
-  if (kind !== 'cancelled') showToast({ tone: 'danger', ...faultText(kind, family) });
+  if (kind !== 'cancelled') showToast({ tone: 'danger', ...faultText(kind) });
+}
+
+/** The same, under a title that says which job failed. */
+export function toastFailure(title: string, error: unknown, family?: string): void {
+  const { kind } = toFault(error);
+  if (kind === 'cancelled') return;
+  const cause = faultText(kind, family);
+  showToast({ tone: 'danger', title, message: `${cause.title}. ${cause.message}` });
 }

@@ -5,25 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Waiting } from '@/components/Progress';
 import { Sheet } from '@/components/Sheet';
-import { recognise } from '@/computers/catalog';
-import type { NearbyComputer } from '@/computers/diveComputerLink';
+import type { NearbyComputer, ReachedComputer } from '@/computers/diveComputerLink';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { Device } from '@/models/device';
-import { isFault } from '@/models/fault';
-import { pair } from '@/services/pairing';
+import { addDevice, decline, meet } from '@/services/pairing';
 import { app } from '@/setup';
-import { refreshLibrary } from '@/stores/library';
+import { refreshLibrary, useLibrary } from '@/stores/library';
 import { showToast } from '@/stores/toast';
 
 import { NameSheet } from '../devices/NameSheet';
 import { FaultNotice } from '../faults/FaultNotice';
+import { toastFault } from '../faults/faultText';
 import { ShareLogButton } from '../faults/ShareLogButton';
 
-function openDevice({ id }: Device): void {
-  router.replace({ pathname: '/device/[id]', params: { id } });
+async function addAndOpen(computer: ReachedComputer, name?: string): Promise<Device> {
+  const { device } = await addDevice(app(), computer, name);
+  await refreshLibrary();
+  router.replace({ pathname: '/device/[id]', params: { id: device.id } });
+  return device;
 }
 
-/** Connects as it opens, then asks for a name. Closing it cancels the connection. */
+/** Connects as it opens, then asks for a name. Nothing is added until that is saved. */
 export function PairingSheet({
   computer,
   onClose,
@@ -33,26 +35,34 @@ export function PairingSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const pairing = useAttempt(async (signal) => {
-    try {
-      const { device, isNew } = await app().keepAwake(() => pair(app(), computer, signal));
-      await refreshLibrary();
-      if (isNew || signal.aborted) return device;
-      showToast({ tone: 'good', title: t('scan.alreadySaved', { name: device.customName }) });
-      openDevice(device);
-    } catch (error) {
-      // The diver declined to enter a PIN.
-      if (!isFault(error, 'cancelled') || signal.aborted) throw error;
-      onClose();
-    }
-  });
-  const { result: added, fault, again: retry } = pairing;
+    const met = await app().keepAwake(() => meet(app(), computer, signal));
+    const isSaved = useLibrary.getState().devices.some(({ key }) => key === met.key);
+    if (!isSaved) return { met, name: await app().store.devices.nameFor(met) };
+    const { customName: name } = await addAndOpen(met);
+    showToast({ tone: 'good', title: t('scan.alreadySaved', { name }) });
+  }, onClose);
+  const { result, fault, again: retry } = pairing;
 
-  if (added) return <NameSheet device={added} onClose={() => openDevice(added)} />;
+  if (result) {
+    const cancel = (): void => {
+      decline(app(), result.met).catch(toastFault);
+      onClose();
+    };
+    return (
+      <NameSheet
+        isNew
+        computer={result.met}
+        firstName={result.name}
+        onSave={async (name) => void (await addAndOpen(result.met, name))}
+        onCancel={cancel}
+      />
+    );
+  }
   return (
-    <Sheet title={computer.label} onClose={fault ? onClose : undefined}>
+    <Sheet title={computer.label} onClose={fault ? onClose : undefined} onBack={onClose}>
       {fault ? (
         <>
-          <FaultNotice kind={fault.kind} family={recognise(computer.advertisedName)?.family.id} />
+          <FaultNotice kind={fault.kind} family={computer.family} />
           <Button label={t('common.retry')} onPress={retry} />
           <ShareLogButton />
         </>

@@ -9,13 +9,19 @@ import { usePinPrompt, type PinPrompt } from '@/stores/pin';
 
 const PIN_LENGTH = 6;
 
+/** An Arabic or Persian keypad types its own digits, whose codes end in their value. */
+function toDigits(text: string): string {
+  const digits = text.match(/[\d\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g) ?? [];
+  return digits.map((digit) => digit.charCodeAt(0) % 16).join('');
+}
+
 /** Opens over whatever is connecting: pairing, a download or Device Info. */
 export function PinSheet(): ReactElement | null {
   const { t } = useTranslation();
   const { prompt } = usePinPrompt();
   if (!prompt) return null;
   return (
-    <Sheet title={t('pin.title')} subtitle={prompt.label}>
+    <Sheet title={t('pin.title')} subtitle={prompt.label} onBack={prompt.decline}>
       <PinForm prompt={prompt} />
     </Sheet>
   );
@@ -25,10 +31,13 @@ function PinForm({ prompt }: { prompt: PinPrompt }): ReactElement {
   const { t } = useTranslation();
   const [pin, setPin] = useState('');
   const [hasTried, setHasTried] = useState(false);
+  const isWhole = pin.length === PIN_LENGTH;
 
+  // Each PIN that is sent costs one of the computer's few tries.
   function submit(): void {
-    setHasTried(pin === '');
-    if (pin !== '') prompt.answer(pin.padStart(PIN_LENGTH, '0'));
+    setHasTried(!isWhole);
+    if (!isWhole) return;
+    prompt.answer(pin);
     setPin('');
   }
 
@@ -38,10 +47,10 @@ function PinForm({ prompt }: { prompt: PinPrompt }): ReactElement {
       <Field
         label={t('pin.label')}
         value={pin}
-        error={hasTried && pin === '' ? t('pin.incomplete') : undefined}
+        error={hasTried && !isWhole ? t('pin.incomplete') : undefined}
         autoFocus
         inputMode="numeric"
-        onChangeText={(text) => setPin(text.replace(/\D/g, '').slice(0, PIN_LENGTH))}
+        onChangeText={(text) => setPin(toDigits(text).slice(0, PIN_LENGTH))}
         onSubmitEditing={submit}
       />
       <Button label={t('pin.action')} onPress={submit} />

@@ -1,26 +1,25 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 
 import type { Scan } from '@/computers/diveComputerLink';
+import { isAway, onAwayChange } from '@/lib/appState';
 import { app } from '@/setup';
 
-const STARTING: Scan = { state: 'scanning', computers: [], fault: null };
+const STARTING: Scan = { state: 'scanning', computers: [], others: [], waitSec: 0, fault: null };
 
-/** Scans while the caller is mounted and not paused. */
+/** Scans while the caller is mounted, not paused and in view. */
 export function useScan(isPaused: boolean): Scan & { restart(): void } {
   const [scan, setScan] = useState(STARTING);
-  const [round, setRound] = useState(0);
-  useEffect(() => (isPaused ? undefined : app().link.scan(setScan)), [isPaused, round]);
+  const [taps, setTaps] = useState(0);
+  const isIdle = useSyncExternalStore(onAwayChange, isAway) || isPaused;
+  const askedAtTap = useRef(-1);
 
-  // Back from the system settings, the permission may have been given.
-  const isDenied = scan.state === 'permission-denied';
   useEffect(() => {
-    if (!isDenied) return;
-    const watch = AppState.addEventListener('change', (state) => {
-      if (state === 'active') setRound((last) => last + 1);
-    });
-    return () => watch.remove();
-  }, [isDenied]);
+    if (isIdle) return;
+    // Each tap asks for permission once. Coming back, as from the system settings, only checks.
+    const onlyChecks = askedAtTap.current === taps;
+    askedAtTap.current = taps;
+    return app().link.scan(setScan, { onlyChecks });
+  }, [isIdle, taps]);
 
-  return { ...scan, restart: () => setRound((last) => last + 1) };
+  return { ...scan, restart: () => setTaps((count) => count + 1) };
 }

@@ -1,7 +1,14 @@
 import type { BleManager, Device } from 'react-native-ble-plx';
 
 import { Fault, isFault } from '@/models/fault';
-import type { Advertisement, ConnectOptions, Gatt, Radio, RadioState } from '@/wire/gatt';
+import type {
+  Advertisement,
+  ConnectOptions,
+  Gatt,
+  PermissionOptions,
+  Radio,
+  RadioState,
+} from '@/wire/gatt';
 import { timeOut, type Cancel, type Timer } from '@/wire/timer';
 
 import { RADIO_STATES, toBleFault } from './bleFaults';
@@ -22,15 +29,17 @@ export interface BleRadioParts {
   /** Called only when Bluetooth is needed: creating the manager raises the iOS prompt. */
   manager(): BleManager;
   permission: Permission;
+  scanLimit?: Radio['scanLimit'];
   timer: Timer;
 }
 
-function toAdvertisement({ id, localName, name, rssi }: Device): Advertisement {
-  return { bleId: id, localName, cachedName: name, rssi };
+function toAdvertisement({ id, localName, name, rssi, serviceUUIDs }: Device): Advertisement {
+  return { bleId: id, localName, cachedName: name, rssi, services: serviceUUIDs ?? undefined };
 }
 
 /** The phone's Bluetooth, through react-native-ble-plx. */
 export class BleRadio implements Radio {
+  readonly scanLimit: Radio['scanLimit'];
   private readonly parts: BleRadioParts;
   private asking: Promise<boolean> | null = null;
   private stopScan: Cancel | null = null;
@@ -38,12 +47,13 @@ export class BleRadio implements Radio {
 
   constructor(parts: BleRadioParts) {
     this.parts = parts;
+    this.scanLimit = parts.scanLimit;
   }
 
-  async prepare(): Promise<RadioState> {
+  async prepare({ onlyChecks }: PermissionOptions = {}): Promise<RadioState> {
     // Android refuses a second request outright while the first one's prompt is up.
-    this.asking ??= this.askPermission().finally(() => (this.asking = null));
-    if (!(await this.asking)) return 'permission-denied';
+    if (!onlyChecks) this.asking ??= this.askPermission().finally(() => (this.asking = null));
+    if (!(await (this.asking ?? this.parts.permission.isGranted()))) return 'permission-denied';
     return new Promise((resolve) => {
       const finish = (state: RadioState): void => {
         stopWatching();

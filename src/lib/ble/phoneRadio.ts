@@ -7,6 +7,7 @@ import { systemTimer } from '@/wire/timer';
 import { BleRadio } from './bleRadio';
 
 const ANDROID_12 = 31;
+const ANDROID_SCAN_LIMIT = { starts: 5, withinMs: 31_000 };
 
 function neededPermissions(): Permission[] {
   if (Platform.OS !== 'android') return [];
@@ -23,6 +24,7 @@ export function createPhoneRadio(): Radio {
   return new BleRadio({
     manager: () => (manager ??= new BleManager()),
     timer: systemTimer,
+    scanLimit: Platform.OS === 'android' ? ANDROID_SCAN_LIMIT : undefined,
     permission: {
       async isGranted() {
         const answers = await Promise.all(needed.map((name) => PermissionsAndroid.check(name)));

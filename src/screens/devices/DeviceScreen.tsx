@@ -11,14 +11,17 @@ import { PageTitle, ScrollPage } from '@/components/Page';
 import { DeviceActions } from '@/features/devices/DeviceActions';
 import { lastDownloadText } from '@/features/devices/DeviceCard';
 import { NameSheet } from '@/features/devices/NameSheet';
+import { BacklogNotice } from '@/features/download/BacklogNotice';
+import { DeviceReports } from '@/features/reports/DeviceReports';
 import { fullModelName } from '@/models/device';
-import { useLibrary } from '@/stores/library';
+import { renameDevice, useLibrary } from '@/stores/library';
 
 export function DeviceScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const device = useLibrary(({ devices }) => devices.find((saved) => saved.id === id));
   const [isRenaming, setIsRenaming] = useState(false);
+  const endRenaming = (): void => setIsRenaming(false);
   const header = (
     <BackHeader title={t('device.title')}>
       {device && (
@@ -40,8 +43,17 @@ export function DeviceScreen(): ReactElement {
         <Fact label={t('device.serial')} value={device.serial} />
         <Fact label={t('device.firmware')} value={device.firmware ?? t('common.notReported')} />
       </Group>
+      <BacklogNotice device={device} />
       <DeviceActions device={device} />
-      {isRenaming && <NameSheet device={device} onClose={() => setIsRenaming(false)} />}
+      <DeviceReports device={device} />
+      {isRenaming && (
+        <NameSheet
+          computer={device}
+          firstName={device.customName}
+          onSave={(name) => renameDevice(device.id, name).then(endRenaming)}
+          onCancel={endRenaming}
+        />
+      )}
     </ScrollPage>
   );
 }

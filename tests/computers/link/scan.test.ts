@@ -93,6 +93,7 @@ describe('link: the scan', () => {
 
   it('starts no sixth scan within 30 s, and gives the late one its full 20 s', async () => {
     const rig = await rigWith();
+    rig.radio.scanLimit = { starts: 5, withinMs: 31_000 };
     const starts = [];
     jest
       .spyOn(rig.radio, 'scan')
@@ -103,9 +104,30 @@ describe('link: the scan', () => {
       watcher = watch(rig);
       await rig.timer.advance(1000);
     }
-    await rig.timer.advance(44_000);
+    await rig.timer.advance(500);
+    expect(watcher.scan).toMatchObject({ state: 'waiting', waitSec: 25 });
+    await rig.timer.advance(43_500);
     expect(starts).toEqual([0, 1000, 2000, 3000, 4000, 31_000]);
     expect(watcher.scan.state).toBe('scanning');
+  });
+
+  it('does not keep a download waiting for a scan that is not allowed yet', async () => {
+    const rig = await pairedRig(1);
+    rig.radio.scanLimit = { starts: 1, withinMs: 31_000 };
+    const watcher = watch(rig);
+    await rig.timer.advance(1000);
+    watcher.stop();
+    expect(await rig.download()).toMatchObject({ newCount: 1 });
+    expect(rig.timer.now()).toBeLessThan(5000);
+  });
+
+  it('gives a search that was frozen with the app its time again', async () => {
+    const rig = await pairedRig(1);
+    rig.presence.bleId = 'rotated';
+    rig.radio.wakesComputers = rig.computer.isAwake = false;
+    rig.timer.after(1000, () => rig.timer.suspend(60_000));
+    rig.timer.after(64_000, () => (rig.computer.isAwake = true));
+    expect(await rig.download()).toMatchObject({ newCount: 1 });
   });
 
   it('goes on after a connection that fails, however long that took', async () => {

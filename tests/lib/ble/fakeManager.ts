@@ -91,8 +91,8 @@ export class FakeManager {
     this.scanListeners.add(listener);
     const stop = error
       ? this.timer.after(0, () => listener(error, null))
-      : this.radio.scan(({ bleId, localName, rssi }) =>
-          listener(null, { id: bleId, localName, name: 'Cached', rssi, mtu: 23 }),
+      : this.radio.scan(({ bleId, localName, rssi, services: serviceUUIDs }) =>
+          listener(null, { id: bleId, localName, name: 'Cached', rssi, mtu: 23, serviceUUIDs }),
         );
     this.scan = { listener, stop };
   }
@@ -204,8 +204,9 @@ export class FakeManager {
 
   readCharacteristicForDevice(_id, service, uuid) {
     return this.operate('read', [], async ({ gatt }) => {
-      const isReadable = gatt.services[service][uuid].includes('read');
-      return { value: isReadable ? fromByteArray(await gatt.read({ service, uuid })) : 'AQID' };
+      // A characteristic that the stand-in gives no value gets a fixed one.
+      const hasValue = gatt.services[service][uuid].includes('read') && gatt.session.onRead;
+      return { value: hasValue ? fromByteArray(await gatt.read({ service, uuid })) : 'AQID' };
     });
   }
 

@@ -11,8 +11,8 @@ export function createDiver(library, system, emit) {
   const screen = () => library.screen;
   const step = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-  async function wait(ms) {
-    for (let left = ms; left > 0; left -= STEP_MS) await step(Math.min(left, STEP_MS));
+  async function wait(ms, stepMs = STEP_MS) {
+    for (let left = ms; left > 0; left -= stepMs) await step(Math.min(left, stepMs));
   }
 
   /** Waits for something truthy, and gives it. */

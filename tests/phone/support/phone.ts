@@ -95,7 +95,7 @@ function mockLibraries(phone, hasStandIn) {
   });
   mock('expo-sharing', {
     async shareAsync(uri, { mimeType, UTI }) {
-      const file = new (require('expo-file-system').File)(uri);
+      const file = new (load('expo-file-system').File)(uri);
       phone.shared.push({ name: file.name, mimeType, uti: UTI, text: await file.text() });
     },
   });
