@@ -1,7 +1,8 @@
 import { Fault, isFault } from '@/models/fault';
 import type { PacketSource, WriteTarget } from '@/wire/gatt';
+import { Lockstep, type Turn } from '@/wire/lockstep';
 import type { PacketQueue } from '@/wire/packetQueue';
-import { REPLY_FAULTS, retry } from '@/wire/retry';
+import { REPLY_FAULTS } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 import { commandFrame, readReply, type Command, type Reply } from './frames';
@@ -27,50 +28,49 @@ const REPLIES: PacketSource = {
 
 export class Channel {
   readonly wire: Wire;
-  /** True after a failed try, whose reply may yet come. */
-  mayHaveStragglers = false;
+  private readonly lockstep: Lockstep;
   private readonly replies: PacketQueue;
 
   private constructor(wire: Wire, replies: PacketQueue) {
     this.wire = wire;
     this.replies = replies;
+    this.lockstep = new Lockstep({ tries: TRIES, settle: () => replies.waitForQuiet(QUIET_MS) });
   }
 
   static async open(wire: Wire): Promise<Channel> {
     return new Channel(wire, await wire.listen(wire.pickService(REPLIES)));
   }
 
-  /** One try. The argument is worked out at the last moment, as it can be the time. */
-  async ask(command: Command, argument: () => number[] = () => []): Promise<Reply> {
-    if (this.mayHaveStragglers) await this.replies.waitForQuiet(QUIET_MS);
-    this.mayHaveStragglers = false;
-    await this.send(command, argument());
+  /** One try. */
+  async ask(command: Command, argument: number[] = []): Promise<Reply> {
+    await this.send(command, argument);
     return this.receive(command);
   }
 
-  /** Every command that we send is harmless to repeat. */
-  persist<Result>(attempt: () => Promise<Result>, tries = TRIES): Promise<Result> {
-    return retry({ tries }, async (failedTries) => {
-      try {
+  /** For an exchange that starts with this command. Every one that we send is harmless to repeat. */
+  persist<Result>(
+    { code }: Command,
+    attempt: () => Promise<Result>,
+    turn: Turn = {},
+  ): Promise<Result> {
+    return this.lockstep.run(
+      async (failedTries) => {
         const result = await attempt();
         // The reply that was taken may be an earlier try's, with this one's still to come.
-        if (failedTries > 0) this.mayHaveStragglers = true;
+        if (failedTries > 0) this.lockstep.doubt();
         return result;
-      } catch (error) {
-        this.mayHaveStragglers = true;
-        throw error;
-      }
-    });
+      },
+      { ...turn, kind: code },
+    );
   }
 
   /** A frame cannot be split, so on a link with too small an MTU that explains any failure. */
-  async needingMtu<Result>(mtu: number, job: (tries?: number) => Promise<Result>): Promise<Result> {
-    const granted = this.wire.mtu;
-    if (granted >= mtu) return job();
+  async needingMtu<Result>(mtu: number, job: Promise<Result>): Promise<Result> {
     try {
-      return await job(1);
+      return await job;
     } catch (error) {
-      if (!isFault(error, ...REPLY_FAULTS)) throw error;
+      const granted = this.wire.mtu;
+      if (granted >= mtu || !isFault(error, ...REPLY_FAULTS)) throw error;
       throw new Fault('mtu-too-small', `The phone grants an MTU of ${granted}; ${mtu} is needed`);
     }
   }

@@ -16,7 +16,7 @@ export async function setClock(channel: Channel): Promise<ClockOutcome> {
     return [year - 2000, month, day, hour, minute, second];
   }
 
-  const reply = await channel.persist(() => channel.ask(SET_CLOCK, localTime));
+  const reply = await channel.persist(SET_CLOCK, () => channel.ask(SET_CLOCK, localTime()));
   if ('body' in reply) return 'set';
   throw new Fault('clock-refused', `The computer refuses the time, reason ${reply.refusal}`);
 }

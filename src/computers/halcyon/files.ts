@@ -18,6 +18,7 @@ const BLOCK_NUMBER_MASK = 0x7fff;
 const MOST_REPEATS = 3;
 /** Of the previous block, while the next is awaited. */
 const MOST_COPIES = 8;
+const MOST_EMPTY_BLOCKS = 16;
 
 interface FileRequest {
   open: Command;
@@ -52,14 +53,8 @@ export async function readDiveFile(
     start: { code: 0x09, label: 'send dive' },
     report,
   };
-  const read = async (): Promise<Uint8Array | null> => {
-    // No reply names its file. Replies keep their order, so once the status is answered, no late
-    // one for another dive is left.
-    if (channel.mayHaveStragglers) await readStatus(channel);
-    return readFile(channel, request);
-  };
-  // A dive that counts as gone ends up behind Smart Download's stopping point, so ask twice.
-  const record = (await read()) ?? (await read());
+  // Smart Download never asks again for a dive that counts as gone, so ask twice.
+  const record = (await readFile(channel, request)) ?? (await readFile(channel, request));
   if (!record) throw new Fault('dive-gone', `The computer no longer has file ${fileId}`);
   return record;
 }
@@ -67,11 +62,13 @@ export async function readDiveFile(
 /** Null if there is no such file. */
 function readFile(channel: Channel, request: FileRequest): Promise<Uint8Array | null> {
   const attempt = async (): Promise<Uint8Array | null> => {
-    const reply = await channel.ask(request.open, () => request.argument);
+    const reply = await channel.ask(request.open, request.argument);
     if ('refusal' in reply && reply.refusal === NO_SUCH_FILE) return null;
     return readBlocks(channel, request, announcedSize(request.open, reply));
   };
-  return channel.needingMtu(BLOCK_MTU, (tries) => channel.persist(attempt, tries));
+  // No reply names its file, so a late one for another dive could pass for this one's.
+  const barrier = (): Promise<unknown> => readStatus(channel);
+  return channel.needingMtu(BLOCK_MTU, channel.persist(request.open, attempt, { barrier }));
 }
 
 function announcedSize(open: Command, reply: Reply): number {
@@ -91,6 +88,7 @@ async function readBlocks(
 ): Promise<Uint8Array> {
   const file = new Uint8Array(size);
   let received = 0;
+  let emptyBlocks = 0;
   let previous: number | null = null;
   for (;;) {
     const { number, isLast, data }: Block = await nextBlock(channel, start, previous);
@@ -100,7 +98,8 @@ async function readBlocks(
       throw new Fault('bad-reply', `Block ${number} is out of turn`);
     }
     const end = received + data.length;
-    if (isLast ? end !== size : end > size || end === received) {
+    emptyBlocks = data.length === 0 ? emptyBlocks + 1 : 0;
+    if (isLast ? end !== size : end > size || emptyBlocks > MOST_EMPTY_BLOCKS) {
       throw new Fault('bad-reply', `Block ${number} ends at byte ${end} of ${size}`);
     }
     file.set(data, received);

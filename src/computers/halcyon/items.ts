@@ -1,6 +1,9 @@
 // A record is a run of items, each starting with its type and its size. Offsets count from there.
 // `size` is the least that an item may have: later firmware can add fields.
 
+/** Stamps count seconds from here, in UTC. */
+export const START_OF_2021_SEC = 1_609_459_200;
+
 export const LOG_VERSION = { type: 0x0f, size: 4, major: 2, minor: 3 };
 // prettier-ignore
 export const HEADER = { type: 0x01, size: 64, intervalSec: 10, mode: 13, zoneHours: 14, surfaceMbar: 16, number: 18, startStamp: 24 };
@@ -9,7 +12,7 @@ export const DEPTH = { type: 0x03, size: 4, cm: 2 };
 export const TEMPERATURE = { type: 0x04, size: 4, tenthsC: 2 };
 export const DECO = { type: 0x0a, size: 16, ndlMin: 2, ceilingM: 3, cnsPct: 4, ttsSec: 8 };
 export const GRADIENT_FACTORS = { type: 0x0b, size: 4, low: 2, high: 3 };
-export const GAS_ROW = { type: 0x11, size: 8, gasId: 2, o2Pct: 3, hePct: 4 };
+export const GAS_ROW = { type: 0x11, size: 8, gasId: 2, o2Pct: 3, hePct: 4, isOn: 5 };
 export const MIX_SWITCH = { type: 0x02, size: 4, o2Pct: 2, hePct: 3 };
 export const GAS_POD = { type: 0x06, size: 12, gasId: 2, tenthsBar: 6, serial: 8 };
 export const LONE_POD = { type: 0x12, size: 8, slot: 2, hundredthsBar: 6 };

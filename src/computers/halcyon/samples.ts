@@ -1,7 +1,7 @@
 import { newSample, votedPpo2, type DiveMode, type Sample } from '@/models/sample';
 import type { ByteReader } from '@/wire/byteReader';
 
-import { GasList } from './gases';
+import type { GasList } from './gases';
 import {
   CELL_BOARD,
   CIRCUIT,
@@ -18,15 +18,16 @@ import { TankList } from './tanks';
 
 /** Gathers items into samples. Items carry no time: each depth after the first opens a sample. */
 export class SampleLog {
-  readonly gasList = new GasList();
+  readonly gasList: GasList;
   readonly tankList = new TankList();
   private readonly record: ByteReader;
   private readonly samples: Sample[] = [];
   private readonly circuits = new Map<Sample, DiveMode>();
   private sample = newSample(0, 0);
 
-  constructor(record: ByteReader) {
+  constructor(record: ByteReader, gasList: GasList) {
     this.record = record;
+    this.gasList = gasList;
   }
 
   add(type: number, at: number): void {
@@ -46,8 +47,7 @@ export class SampleLog {
         const gasId = record.u8(at + GAS_POD.gasId);
         const serial = record.u16le(at + GAS_POD.serial);
         const bar = record.u16le(at + GAS_POD.tenthsBar) / 10;
-        this.switchTo(gasList.podReport(gasId));
-        return tankList.addReading(sample, type, serial, bar, gasList.tableGas(gasId));
+        return tankList.addReading(sample, type, serial, bar, gasList.podReport(sample, gasId));
       }
       case LONE_POD.type: {
         const bar = record.u16le(at + LONE_POD.hundredthsBar) / 100;
@@ -66,11 +66,12 @@ export class SampleLog {
       case GAS_ROW.type: {
         const o2Pct = record.u8(at + GAS_ROW.o2Pct);
         const hePct = record.u8(at + GAS_ROW.hePct);
-        return this.switchTo(gasList.tableRow(record.u8(at + GAS_ROW.gasId), o2Pct, hePct));
+        const isOn = record.u8(at + GAS_ROW.isOn) !== 0;
+        return gasList.tableRow(sample, record.u8(at + GAS_ROW.gasId), { o2Pct, hePct }, isOn);
       }
       case MIX_SWITCH.type: {
         const o2Pct = record.u8(at + MIX_SWITCH.o2Pct);
-        return this.switchTo(gasList.switchByMix(o2Pct, record.u8(at + MIX_SWITCH.hePct)));
+        return gasList.switchByMix(sample, { o2Pct, hePct: record.u8(at + MIX_SWITCH.hePct) });
       }
     }
   }
@@ -87,15 +88,8 @@ export class SampleLog {
    * believed only where the first sample has it and agrees that the diver is on the loop.
    */
   markBailouts(): void {
-    let current: DiveMode = 'ccr';
-    if (this.circuits.get(this.samples[0]) !== current) return;
-    for (const [sample, circuit] of this.circuits) {
-      if (circuit !== current) sample.modeChange = current = circuit;
-    }
-  }
-
-  private switchTo(gasIndex: number | null): void {
-    if (gasIndex !== null) this.sample.gasIndex = gasIndex;
+    if (this.circuits.get(this.samples[0]) !== 'ccr') return;
+    for (const [sample, circuit] of this.circuits) this.gasList.tracker.switchMode(sample, circuit);
   }
 
   /** The ceiling is all that the record says of stops, so it stands for the first of them. */

@@ -1,10 +1,9 @@
 import type { RecordedTank } from '@/models/dive';
-import { Fault } from '@/models/fault';
 import type { Sample, TankReading } from '@/models/sample';
 
 import { REBREATHER } from './items';
 
-// Far more than a diver carries. Each tank costs a column as long as the dive.
+// Far more than a diver carries, so any more are garbled. Each tank costs a column as long as the dive.
 const MOST_TANKS = 32;
 
 /** The tanks in the order of their first readings. */
@@ -19,9 +18,7 @@ export class TankList {
     let tankIndex = this.indexes.get(key);
     if (tankIndex === undefined) {
       tankIndex = this.tanks.length;
-      if (tankIndex === MOST_TANKS) {
-        throw new Fault('bad-record', `The record has more than ${MOST_TANKS} tanks`);
-      }
+      if (tankIndex === MOST_TANKS) return;
       const role = type === REBREATHER.type ? 'oxygen' : null;
       this.tanks.push({ index: tankIndex, gasIndex: gas, role, startBar: bar });
       this.indexes.set(key, tankIndex);

@@ -24,7 +24,7 @@ const footer = (stamp) => item(0x0c, 16, 0, 0, 0, 0, 0, 0, ...littleEndian(stamp
 const depth = (cm = 1000) => item(0x03, 4, ...u16(cm));
 const deco = (ndlMin, ceilingM, ttsSec) =>
   item(0x0a, 16, ndlMin, ceilingM, 7, 0, 0, 0, ...u16(ttsSec));
-const gasRow = (id, o2Pct) => item(0x11, 8, id, o2Pct);
+const gasRow = (id, o2Pct, isOn = 0) => item(0x11, 8, id, o2Pct, 0, isOn);
 const gasPod = (id, bar, serial = 1) =>
   item(0x06, 12, id, 0, 0, 0, ...u16(bar * 10), ...u16(serial));
 const lonePod = (slot, hundredths) => item(0x12, 8, slot, 0, 0, 0, ...u16(hundredths));
@@ -135,13 +135,22 @@ describe('halcyon: items', () => {
     expect(column(dive, 'depthM')).toEqual([2.5, 10]);
   });
 
+  it('keeps the depth and duration of a dive whose interval is zero', () => {
+    const dive = readRaw(header({ intervalSec: 0 }), depth(1250), depth(), footer(86_400 + 600));
+    expect(dive).toMatchObject({ maxDepthM: 12.5, durationSec: 600, samples: [] });
+  });
+
+  it('keeps a dive with more tanks than anyone carries', () => {
+    const pods = Array.from({ length: 40 }, (_, slot) => lonePod(slot, 100));
+    expect(read(depth(), ...pods).tanks).toHaveLength(32);
+  });
+
   it.each([
     [/no header/, [depth()]],
     [/cannot have 0 bytes/, [header(), [0x7f, 0]]],
     [/cannot have 3 bytes/, [header(), item(0x03, 3), depth()]],
     [/cannot have 16 bytes/, [header(), footer(0).slice(0, 12)]],
-    [/no sample interval/, [header({ intervalSec: 0 }), depth()]],
-    [/more than 32 tanks/, [header(), ...Array.from({ length: 33 }, (_, at) => lonePod(at, 1))]],
+    [/neither a sample interval nor an end/, [header({ intervalSec: 0 }), depth()]],
   ])('refuses a record, naming the cause %s', (cause, items) => {
     expect(() => readRaw(...items)).toThrow(cause);
   });
@@ -186,11 +195,25 @@ describe('halcyon: gases and tanks', () => {
     const table = [gasRow(0, 21), gasRow(1, 0)];
     const dive = read(...table, depth(), depth(), gasRow(0, 50), depth(), gasPod(0, 200));
     expect(dive.gases).toMatchObject([{ o2Pct: 21 }, { o2Pct: 50 }]);
-    expect(column(dive, 'gasIndex')).toEqual([null, 1, 1]);
+    expect(column(dive, 'gasIndex')).toEqual([null, 1, null]);
+  });
+
+  it('lists no gas that is switched off, until a pod names it', () => {
+    const table = [gasRow(0, 28), gasRow(1, 21, 1), gasRow(4, 50), gasRow(5, 18)];
+    const mixes = (dive) => dive.gases.map(({ o2Pct }) => o2Pct);
+    expect(mixes(read(...table, depth()))).toEqual([21, 18]);
+    const dive = read(...table, depth(), depth(), gasPod(4, 200));
+    expect(mixes(dive)).toEqual([21, 18, 50]);
+    expect(column(dive, 'gasIndex')).toEqual([null, 2]);
+    expect(dive.tanks).toMatchObject([{ gasIndex: 2 }]);
+  });
+
+  it('lists every gas of a record that flags none', () => {
+    expect(read(gasRow(0, 28), gasRow(1, 21), depth()).gases).toHaveLength(2);
   });
 
   it('keeps the pressure of a pod whose gas is not in the table', () => {
-    const dive = read(gasRow(0, 21), depth(), gasPod(4, 200));
+    const dive = read(gasRow(0, 21), gasRow(1, 50), depth(), gasPod(4, 200));
     expect(dive.samples).toMatchObject([{ gasIndex: null, tankPressures: [{ bar: 200 }] }]);
     expect(dive.tanks).toMatchObject([{ gasIndex: null, startBar: 200 }]);
   });
