@@ -1,14 +1,19 @@
 import { Fault, isFault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { bigEndian, hex, sameBytes } from '@/wire/bytes';
+import { Lockstep } from '@/wire/lockstep';
 import type { PacketQueue } from '@/wire/packetQueue';
-import { nullOn } from '@/wire/retry';
+import { nullOn, REPLY_FAULTS, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 import { FRAMINGS, readBody, toPackets, type Framing } from './framing';
 
 export const REPLY_TIMEOUT_MS = 5000;
+// No part of a transfer can be asked for twice, so it gets as long as any other app allows.
+const TRANSFER_TIMEOUT_MS = 12_000;
 const QUIET_MS = 300;
+const TRIES = 3;
+const MOST_EMPTY_BLOCKS = 16;
 const MOST_STALE_REPLIES = 16;
 
 const READ = 0x22;
@@ -28,14 +33,17 @@ export const COMPRESSED = 0x10;
 export class Channel {
   readonly wire: Wire;
   readonly framing: Framing;
+  readonly lockstep: Lockstep;
   /** While the computer holds a transfer, it refuses to open another. */
   mayHoldTransfer = false;
   private readonly input: PacketQueue;
+  private emptyBlocks = 0;
 
   private constructor(wire: Wire, framing: Framing, input: PacketQueue) {
     this.wire = wire;
     this.framing = framing;
     this.input = input;
+    this.lockstep = new Lockstep({ tries: TRIES, settle: () => input.waitForQuiet(QUIET_MS) });
   }
 
   static async open(wire: Wire): Promise<Channel> {
@@ -43,13 +51,21 @@ export class Channel {
     return new Channel(wire, framing, await wire.listen(framing.replies));
   }
 
-  read(identifier: number, timeoutMs = REPLY_TIMEOUT_MS): Promise<ByteReader> {
-    return this.ask(`read ${hex(identifier)}`, [READ, ...bigEndian(identifier, 2)], 2, timeoutMs);
+  read(
+    identifier: number,
+    { tries = TRIES, timeoutMs = REPLY_TIMEOUT_MS } = {},
+  ): Promise<ByteReader> {
+    const request = [READ, ...bigEndian(identifier, 2)];
+    // A refusal does not name its identifier, so it may be the late one of an earlier read.
+    const on = this.lockstep.mayStillAnswer(READ) ? REPLY_FAULTS_OR_REFUSAL : REPLY_FAULTS;
+    const attempt = (): Promise<ByteReader> =>
+      this.ask(`read ${hex(identifier)}`, request, 2, timeoutMs);
+    return this.lockstep.run(attempt, { kind: READ, tries, on });
   }
 
   async write(identifier: number, value: number): Promise<void> {
     const request = [WRITE, ...bigEndian(identifier, 2), ...bigEndian(value, 4)];
-    await this.ask(`write ${hex(identifier)}`, request, 2);
+    await this.ask(`write ${hex(identifier)}`, request, 2, REPLY_TIMEOUT_MS);
   }
 
   async openTransfer(method: number, address: number, size: number): Promise<void> {
@@ -69,19 +85,16 @@ export class Channel {
   async block(number: number): Promise<Uint8Array> {
     const request = [BLOCK, number & 0xff, ...(this.framing.isWide ? [0] : [])];
     const { bytes } = await this.ask(`block ${number}`, request, 1);
-    if (bytes.length === 0) throw new Fault('bad-reply', `Block ${number} is empty`);
+    this.emptyBlocks = bytes.length === 0 ? this.emptyBlocks + 1 : 0;
+    if (this.emptyBlocks > MOST_EMPTY_BLOCKS) throw new Fault('bad-reply', 'The blocks stay empty');
     return bytes;
   }
 
   /** Only an answer, even a refusal, proves that no transfer is open. */
-  async closeTransfer(timeoutMs = REPLY_TIMEOUT_MS): Promise<void> {
+  async closeTransfer(timeoutMs = TRANSFER_TIMEOUT_MS): Promise<void> {
     this.mayHoldTransfer = true;
     await nullOn(['refused'], this.ask('close', [CLOSE], 0, timeoutMs));
     this.mayHoldTransfer = false;
-  }
-
-  waitForQuiet(): Promise<void> {
-    return this.input.waitForQuiet(QUIET_MS);
   }
 
   /** It gets no reply. */
@@ -94,15 +107,26 @@ export class Channel {
     return this.wire.send(this.framing.commands, label, ...toPackets(this.framing, request));
   }
 
-  /** Gives what follows the echo. A reply with another echo is a late one, and is dropped. */
-  private async ask(
+  private ask(
     label: string,
     request: number[],
     echoLength: number,
-    timeoutMs = REPLY_TIMEOUT_MS,
+    timeoutMs = TRANSFER_TIMEOUT_MS,
+  ): Promise<ByteReader> {
+    return this.lockstep.once(async () => {
+      await this.send(label, request);
+      return this.receive(label, request, echoLength, timeoutMs);
+    });
+  }
+
+  /** Gives what follows the echo. A reply with another echo is a late one, and is dropped. */
+  private async receive(
+    label: string,
+    request: number[],
+    echoLength: number,
+    timeoutMs: number,
   ): Promise<ByteReader> {
     const echo = [request[0] + ACCEPTED, ...request.slice(1, 1 + echoLength)];
-    await this.send(label, request);
     for (let stale = 0; stale < MOST_STALE_REPLIES; stale++) {
       const body = await readBody(this.framing, this.input, timeoutMs);
       if (sameBytes(body.subarray(0, echo.length), echo)) {

@@ -1,5 +1,5 @@
 import { Fault, isFault } from '@/models/fault';
-import { nullOn, retry, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
+import { nullOn, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import { phoneTime } from '@/wire/timer';
 
 import { type Channel } from './channel';
@@ -15,7 +15,7 @@ const TICK_MS = 1000;
 
 export async function setClock(channel: Channel, modelNumber: number): Promise<void> {
   try {
-    await retry({ tries: 3, recover: () => channel.waitForQuiet() }, async () => {
+    await channel.lockstep.run(async () => {
       const now = phoneTime(channel.wire.timer);
       if (modelNumber !== TERIC) return channel.write(LOCAL_TIME, now.localSec);
       await channel.write(UTC_TIME, now.utcSec);
@@ -38,7 +38,7 @@ async function measureDrift(channel: Channel, modelNumber: number): Promise<numb
   const { wire } = channel;
   const isTeric = modelNumber === TERIC;
   const read = async (identifier: number): Promise<number> => {
-    const value = await channel.read(identifier, READ_TIMEOUT_MS);
+    const value = await channel.read(identifier, { tries: 1, timeoutMs: READ_TIMEOUT_MS });
     if (value.length !== 4) throw new Fault('bad-reply', 'The value is no clock');
     return identifier === ZONE_MINUTES ? value.s32be(0) : value.u32be(0);
   };

@@ -1,86 +1,82 @@
 import { Fault, isFault } from '@/models/fault';
-import type { DiveEntry } from '@/models/fingerprint';
-import { ByteReader } from '@/wire/byteReader';
-import { bytesToHex, joinBytes, sameBytes, splitBytes } from '@/wire/bytes';
+import { bytesToHex, joinBytes } from '@/wire/bytes';
+import { retry } from '@/wire/retry';
 
 import { PLAIN, type Channel } from './channel';
+import { readSlots, SLOT_SIZE, type Slot } from './slots';
 
 const INDEX_ADDRESS = 0xe0000000;
-const PAGE_SIZE = 1536;
-const SLOT_SIZE = 32;
+const SLOTS_A_PAGE = 48;
+const PAGE_SIZE = SLOTS_A_PAGE * SLOT_SIZE;
 const MOST_PAGES = 1000;
-const DIVE = 0xa5c4;
-const DELETED_DIVE = 0x5a23;
-const SLOT = { mark: 0, startTime: 4, endTime: 8, duration: 12, startAddress: 20 };
-// End time, duration and greatest depth. The dive number is left out: the diver can edit it.
-const TIEBREAKER_LENGTH = 10;
 
-export interface Slot extends DiveEntry {
-  durationSec: number;
-  address: number;
-}
+/** Told once, as soon as it is known; null if the page has no slot. */
+type OnFirstSlot = (slot: Slot | null) => Promise<void>;
 
 /**
- * The computer moves on a page with each request and never rewinds. So the pages are kept for later
- * walks on this link, and a page that fails is never asked for again: 48 dives would go unseen.
+ * The computer moves on a page with each request, and what rewinds it is unknown. So the pages are
+ * kept for later walks on this link, and a page that fails is never asked for again: 48 dives would
+ * go unseen.
  */
 export class DiveIndex {
+  readonly pages: Slot[][] = [];
+  /** True until the computer has accepted a request for a page. */
+  isUnmoved = true;
+  isComplete = false;
+  /** True if it ended right after a dive transfer, which may be what ended it. */
+  mayBeCutShort = false;
   private readonly channel: Channel;
-  private readonly pages: Uint8Array[] = [];
-  private isComplete = false;
+  private readonly everSeen = new Set<string>();
+  private readonly seenSinceTransfer = new Set<string>();
 
   constructor(channel: Channel) {
     this.channel = channel;
   }
 
-  /** The dives of one page, newest first; null past the end. Ask for the pages in order. */
-  async page(number: number): Promise<Slot[] | null> {
-    if (number === this.pages.length && !this.isComplete) await this.readNextPage();
-    const page = this.pages[number];
-    return page ? listedSlots(page).filter(isDive).map(toSlot) : null;
+  /** A transfer may rewind the index, so the pages that come again after it are not its end. */
+  noteDiveTransfer(): void {
+    this.seenSinceTransfer.clear();
   }
 
-  private async readNextPage(): Promise<void> {
+  /** Adds a page, or finds the end. */
+  async readOn(onFirstSlot?: OnFirstSlot): Promise<void> {
     if (this.pages.length >= MOST_PAGES) throw new Fault('bad-reply', 'The index has no end');
-    const page = await this.transferPage();
-    const isNew = page !== null && !this.pages.some((earlier) => sameBytes(earlier, page));
-    if (isNew) this.pages.push(page);
-    this.isComplete = !isNew || listedSlots(page).length < PAGE_SIZE / SLOT_SIZE;
+    const count = this.pages.length;
+    while (this.pages.length === count && !this.isComplete) {
+      const bytes = await this.transferPage(onFirstSlot);
+      const page = bytesToHex(bytes);
+      const slots = readSlots(bytes);
+      this.mayBeCutShort = count > 0 && slots.length === 0 && this.seenSinceTransfer.size === 0;
+      this.isComplete = slots.length < SLOTS_A_PAGE || this.seenSinceTransfer.has(page);
+      if (!this.everSeen.has(page)) this.pages.push(slots);
+      this.everSeen.add(page);
+      this.seenSinceTransfer.add(page);
+    }
   }
 
-  private async transferPage(): Promise<Uint8Array | null> {
+  /** Empty if a page after the first is refused. */
+  private async transferPage(onFirstSlot?: OnFirstSlot): Promise<Uint8Array> {
+    const { channel } = this;
     // One left open by an earlier walk would cause a refusal, and so pass for the end of the index.
-    if (this.channel.mayHoldTransfer) await this.channel.closeTransfer();
+    if (channel.mayHoldTransfer) await channel.closeTransfer();
     try {
-      await this.channel.openTransfer(PLAIN, INDEX_ADDRESS, PAGE_SIZE);
+      // So may one of an earlier connection. A refused request moves nothing, so it can be repeated.
+      const tries = this.isUnmoved ? 2 : 1;
+      await retry({ tries, on: ['refused'], recover: () => channel.closeTransfer() }, () =>
+        channel.openTransfer(PLAIN, INDEX_ADDRESS, PAGE_SIZE),
+      );
     } catch (error) {
-      if (isFault(error, 'refused') && this.pages.length > 0) return null;
+      if (isFault(error, 'refused') && !this.isUnmoved) return new Uint8Array();
       throw error;
     }
-    const blocks: Uint8Array[] = [];
-    for (let length = 0; length < PAGE_SIZE; length += blocks[blocks.length - 1].length) {
-      blocks.push(await this.channel.block(blocks.length + 1));
+    this.isUnmoved = false;
+    let page: Uint8Array = new Uint8Array();
+    for (let number = 1; page.length < PAGE_SIZE; number++) {
+      const hadSlot = page.length >= SLOT_SIZE;
+      page = joinBytes([page, await channel.block(number)]);
+      if (!hadSlot && page.length >= SLOT_SIZE) await onFirstSlot?.(readSlots(page)[0] ?? null);
     }
-    await this.channel.closeTransfer();
-    return joinBytes(blocks).subarray(0, PAGE_SIZE);
+    await channel.closeTransfer();
+    return page.subarray(0, PAGE_SIZE);
   }
-}
-
-function listedSlots(page: Uint8Array): ByteReader[] {
-  const slots = splitBytes(page, SLOT_SIZE).map((slot) => new ByteReader(slot, 'reply'));
-  const end = slots.findIndex((slot) => !isDive(slot) && slot.u16be(SLOT.mark) !== DELETED_DIVE);
-  return end < 0 ? slots : slots.slice(0, end);
-}
-
-function isDive(slot: ByteReader): boolean {
-  return slot.u16be(SLOT.mark) === DIVE;
-}
-
-function toSlot(slot: ByteReader): Slot {
-  return {
-    fingerprint: bytesToHex(slot.slice(SLOT.startTime, 4)),
-    tiebreaker: bytesToHex(slot.slice(SLOT.endTime, TIEBREAKER_LENGTH)),
-    durationSec: slot.u32be(SLOT.duration),
-    address: slot.u32be(SLOT.startAddress),
-  };
 }

@@ -8,10 +8,11 @@ import {
   REPLY_FAULTS_OR_LINK_LOSS,
 } from '@/wire/retry';
 
+import type { ReportProgress } from '../diveVisitor';
 import { COMPRESSED, type Channel } from './channel';
-import type { Slot } from './diveIndex';
 import { Expander } from './expander';
 import { checkByteHolds, expectedLength, startTimeBytes } from './rawRecord';
+import type { Slot } from './slots';
 
 const TRIES = 3;
 const WHOLE_DIVE = 0xffffff;
@@ -27,27 +28,34 @@ export class DiveReader {
     this.baseAddress = baseAddress;
   }
 
-  async read(slot: Slot, report: (fraction: number) => void): Promise<Uint8Array> {
-    const isListedDive = (record: Uint8Array): boolean =>
-      bytesToHex(startTimeBytes(record)) === slot.fingerprint;
-    let doubted: Uint8Array | null = null;
+  /**
+   * No other client checks a record, so a check that keeps failing costs tries but not the dive.
+   * `isAnotherDive` is asked about a record that does not start when its slot says.
+   */
+  async read(
+    slot: Slot,
+    isAnotherDive: (fingerprint: string) => boolean,
+    report: ReportProgress,
+  ): Promise<Uint8Array> {
+    const doubted: Uint8Array[] = [];
     return retry(
       { tries: TRIES, on: REPLY_FAULTS_OR_REFUSAL, recover: () => this.reset() },
       async () => {
         const record = await this.transfer(slot, report);
-        if (isListedDive(record) && checkByteHolds(record)) return record;
-        // The same bytes twice are what the computer holds, whatever their check byte says.
-        if (doubted && sameBytes(doubted, record)) {
-          if (isListedDive(record)) return record;
-          throw new Fault('dive-gone', 'Another dive has taken its place');
+        const fingerprint = bytesToHex(startTimeBytes(record));
+        const isAsListed = fingerprint === slot.fingerprint;
+        if (isAsListed && checkByteHolds(record)) return record;
+        const cameBefore = doubted.some((earlier) => sameBytes(earlier, record));
+        if (!cameBefore && doubted.push(record) < TRIES) {
+          throw new Fault('bad-reply', 'The record fails its checks');
         }
-        doubted = record;
-        throw new Fault('bad-reply', 'The record fails its checks');
+        if (isAsListed || !isAnotherDive(fingerprint)) return record;
+        throw new Fault('dive-gone', 'Another dive has taken its place');
       },
     );
   }
 
-  private async transfer(slot: Slot, report: (fraction: number) => void): Promise<Uint8Array> {
+  private async transfer(slot: Slot, report: ReportProgress): Promise<Uint8Array> {
     await this.open(slot);
     const expander = new Expander();
     for (let number = 1; !expander.isComplete; number++) {
@@ -77,7 +85,6 @@ export class DiveReader {
   }
 
   private async reset(): Promise<void> {
-    await this.channel.waitForQuiet();
     await nullOn(REPLY_FAULTS, this.channel.closeTransfer());
   }
 }

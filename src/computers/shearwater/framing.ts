@@ -1,5 +1,5 @@
 import { Fault } from '@/models/fault';
-import { bigEndian, sameBytes, splitBytes } from '@/wire/bytes';
+import { bigEndian, joinBytes, sameBytes, splitBytes } from '@/wire/bytes';
 import type { PacketSource, WriteTarget } from '@/wire/gatt';
 import type { PacketQueue } from '@/wire/packetQueue';
 
@@ -60,42 +60,64 @@ export function toPackets(framing: Framing, body: number[]): Uint8Array[] {
   );
 }
 
-/** Gathers one frame and gives its body. With no checksum, numbers and length are all the proof. */
+/**
+ * Gathers one frame and gives its body. With no checksum, its length is all the proof: what the two
+ * bytes in front of each packet count from is not known for every firmware.
+ */
 export async function readBody(
   framing: Framing,
   input: PacketQueue,
   timeoutMs: number,
 ): Promise<Uint8Array> {
-  const frame: number[] = [];
-  let isEscaped = false;
-  let previous: Uint8Array | null = null;
-  let dueNumber = 0;
-  for (let packets = 0; packets < LONGEST_FRAME && frame.length <= LONGEST_FRAME; packets++) {
+  const packets: Uint8Array[] = [];
+  let hasBegun = false;
+  for (let length = 0; length < 2 * LONGEST_FRAME;) {
     const packet = await input.next(timeoutMs);
-    if (!framing.isWide) {
-      if (previous && sameBytes(packet, previous)) continue;
-      if (packet[1] !== dueNumber++) throw new Fault('bad-reply', 'A packet is missing');
-      previous = packet;
+    packets.push(packet);
+    length += packet.length;
+    for (const byte of payloadOf(framing, packet)) {
+      if (byte !== END) hasBegun = true;
+      else if (hasBegun) return bodyOf(framing, packets);
     }
-    for (let at = framing.isWide ? 0 : 2; at < packet.length; at++) {
-      const byte = packet[at];
-      if (isEscaped) {
-        if (byte === END || byte === ESCAPE) throw new Fault('bad-reply', 'A broken escape');
-        frame.push(byte === ESCAPED_END ? END : byte === ESCAPED_ESCAPE ? ESCAPE : byte);
-        isEscaped = false;
-      } else if (byte === ESCAPE) isEscaped = true;
-      else if (byte !== END) frame.push(byte);
-      else if (frame.length > 0) return bodyOf(framing, frame);
-    }
-    if (frame.length === 0 && packet[packet.length - 1] === END) dueNumber = 0;
   }
   throw new Fault('bad-reply', 'A frame has no end');
 }
 
-function bodyOf(framing: Framing, frame: number[]): Uint8Array {
-  const headerLength = framing.isWide ? 5 : 4;
-  const body = new Uint8Array(frame).subarray(headerLength);
+function payloadOf({ isWide }: Framing, packet: Uint8Array): Uint8Array {
+  return isWide ? packet : packet.subarray(2);
+}
+
+function bodyOf(framing: Framing, packets: Uint8Array[]): Uint8Array {
+  const isNoRepeat = (packet: Uint8Array, at: number): boolean =>
+    at === 0 || !sameBytes(packet, packets[at - 1]);
+  // Android can deliver each notification twice. Only numbered packets show that.
+  const body =
+    fittingBody(framing, packets) ??
+    (framing.isWide ? null : fittingBody(framing, packets.filter(isNoRepeat)));
+  if (!body) throw new Fault('bad-reply', 'A frame has the wrong header or length');
+  return body;
+}
+
+function fittingBody(framing: Framing, packets: Uint8Array[]): Uint8Array | null {
+  const frame = unescaped(joinBytes(packets.map((packet) => payloadOf(framing, packet))));
+  const body = frame.subarray(framing.isWide ? 5 : 4);
   const due = header(framing, FROM_COMPUTER, body.length);
-  if (body.length > 0 && sameBytes(frame.slice(0, headerLength), due)) return body;
-  throw new Fault('bad-reply', 'A frame has the wrong header or length');
+  return body.length > 0 && sameBytes(frame.subarray(0, due.length), due) ? body : null;
+}
+
+/** Gives the first frame that is not empty. */
+function unescaped(escaped: Uint8Array): Uint8Array {
+  const frame: number[] = [];
+  for (let at = 0; at < escaped.length; at++) {
+    let byte = escaped[at];
+    if (byte === END && frame.length > 0) break;
+    if (byte === END) continue;
+    if (byte === ESCAPE) {
+      byte = escaped[++at];
+      if (byte === END || byte === ESCAPE) return new Uint8Array();
+      byte = byte === ESCAPED_END ? END : byte === ESCAPED_ESCAPE ? ESCAPE : byte;
+    }
+    frame.push(byte);
+  }
+  return Uint8Array.from(frame);
 }

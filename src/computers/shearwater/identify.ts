@@ -1,11 +1,9 @@
 import type { Identity } from '@/models/device';
 import { Fault } from '@/models/fault';
-import type { ByteReader } from '@/wire/byteReader';
 import { hex } from '@/wire/bytes';
-import { nullOn, retry } from '@/wire/retry';
+import { nullOn } from '@/wire/retry';
 import { PAIRING_TIMEOUT_MS } from '@/wire/wire';
 
-import type { DriverContext } from '../family';
 import { identityOf } from '../identity';
 import { REPLY_TIMEOUT_MS, type Channel } from './channel';
 import { BRAND, FAMILY, modelByName, MODELS } from './models';
@@ -15,51 +13,45 @@ const FIRMWARE = 0x8011;
 const LOG_FORMAT = 0x8021;
 const HARDWARE = 0x8050;
 const MODEL = 0x8060;
-const TRIES = 3;
 
 const NATIVE_BASE = 0x80000000;
 const LEGACY_BASE = 0xc0000000;
 const OFFERS_OF_LEGACY = [LEGACY_BASE, 0x90000000, 0xdd000000];
 
-function read(channel: Channel, identifier: number, tries = TRIES): Promise<ByteReader> {
-  return retry({ tries, recover: () => channel.waitForQuiet() }, () => channel.read(identifier));
-}
-
-/** A computer met before costs one request; its firmware is then the remembered one. */
-export async function identify(channel: Channel, context: DriverContext): Promise<Identity> {
+/** In the order in which libdivecomputer asks. */
+export async function identify(channel: Channel, advertisedName: string): Promise<Identity> {
   // The Perdix 3 bonds, and its first request waits on the system's dialog.
-  const tries = channel.framing.isWide ? PAIRING_TIMEOUT_MS / REPLY_TIMEOUT_MS : TRIES;
+  const tries = channel.framing.isWide ? PAIRING_TIMEOUT_MS / REPLY_TIMEOUT_MS : undefined;
   const serial = await readSerial(channel, tries);
-  const remembered = context.remembered.find((identity) => identity.serial === serial);
-  if (remembered) return remembered;
-  const modelNumber = await readModelNumber(channel, context.advertisedName);
+  const firmware = await readFirmware(channel);
+  const modelNumber = await readModelNumber(channel, advertisedName);
   return identityOf({
     family: FAMILY,
     modelNumber,
     brand: BRAND,
-    model: MODELS.find((model) => model.number === modelNumber)?.product ?? context.advertisedName,
+    model: MODELS.find((model) => model.number === modelNumber)?.product ?? advertisedName,
     serial,
-    firmware: await readFirmware(channel),
+    firmware,
     supportsClockSet: true,
   });
 }
 
-export async function readSerial(channel: Channel, tries = TRIES): Promise<string> {
-  const serial = (await read(channel, SERIAL, tries)).ascii(0).toUpperCase();
+export async function readSerial(channel: Channel, tries?: number): Promise<string> {
+  const serial = (await channel.read(SERIAL, { tries })).ascii(0).toUpperCase();
   if (!/^[0-9A-F]{8}$/.test(serial)) throw new Fault('bad-reply', 'The serial is not 8 hex digits');
   return serial;
 }
 
-export async function readFirmware(channel: Channel): Promise<string | null> {
-  const reply = await nullOn(['refused'], read(channel, FIRMWARE));
+async function readFirmware(channel: Channel): Promise<string | null> {
+  const reply = await nullOn(['refused'], channel.read(FIRMWARE));
   const version = /^.(\d+)/.exec(reply?.ascii(0) ?? '');
   return version ? `v${version[1]}` : null;
 }
 
 async function readModelNumber(channel: Channel, advertisedName: string): Promise<number> {
-  const reply = await nullOn(['refused'], read(channel, MODEL));
+  const reply = await nullOn(['refused'], channel.read(MODEL));
   if (reply) return reply.u8(0);
-  const code = (await nullOn(['refused'], read(channel, HARDWARE)))?.u16be(0) ?? -1;
+  const code = (await nullOn(['refused'], channel.read(HARDWARE)))?.u16be(0) ?? -1;
   const model =
     MODELS.find(({ hardware }) => hardware.includes(code)) ?? modelByName(advertisedName);
   if (!model) throw new Fault('unsupported-model', 'The computer does not say what it is');
@@ -67,7 +59,7 @@ async function readModelNumber(channel: Channel, advertisedName: string): Promis
 }
 
 export async function readBaseAddress(channel: Channel): Promise<number> {
-  const offer = (await read(channel, LOG_FORMAT)).u32be(1);
+  const offer = (await channel.read(LOG_FORMAT)).u32be(1);
   if (offer === NATIVE_BASE) return offer;
   if (OFFERS_OF_LEGACY.includes(offer)) return LEGACY_BASE;
   throw new Fault('unsupported-model', `The log format ${hex(offer)} is unknown`);

@@ -4,11 +4,15 @@ import { FRAMINGS } from './framing';
 import { BRAND, FAMILY, MODELS, recognise } from './models';
 import { parse } from './parser';
 
+const SERVICES = FRAMINGS.map(({ service }) => service);
+
 export const shearwater: Family = {
   id: FAMILY,
   products: MODELS.map(({ product }) => ({ brand: BRAND, model: product, supportsClockSet: true })),
   order: 'newest-first',
-  services: FRAMINGS.map(({ service }) => service),
+  services: SERVICES,
+  ownServices: SERVICES,
+  reports: () => ['clock'],
   worksAtSmallestMtu: () => true,
   recognise,
   open: openDriver,

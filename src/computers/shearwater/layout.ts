@@ -8,7 +8,8 @@ export const DEFAULT_INTERVAL_MS = 10_000;
 export const DECO_MODEL = { buhlmann: 0, vpm: 1, vpmWithSurfacingGf: 2, dciem: 3 };
 
 const FINAL_ROW = 0xff;
-const REQUIRED_ROWS = [0x10, 0x11, 0x12, 0x13, 0x14, 0x20, 0x21, 0x22, 0x23, 0x24];
+const OPENING_ROWS = [0x10, 0x11, 0x12, 0x13, 0x14];
+const CLOSING_ROW = 0x20;
 const LEGACY_BLOCK = 128;
 const LEGACY_MARK = { opening: 0xffff, closing: 0xfffe, final: 0xfffd };
 
@@ -43,8 +44,8 @@ export const FIELDS = {
   tankName2: [0x16, 23],
   tankName3: [0x17, 2],
   tankName4: [0x17, 12],
-  maxDepth: [0x20, 4, 4],
-  duration: [0x20, 6, 6],
+  maxDepth: [CLOSING_ROW, 4, 4],
+  duration: [CLOSING_ROW, 6, 6],
   checkByte: [FINAL_ROW, 9],
   model: [FINAL_ROW, 13, 13],
 } as const satisfies Record<string, Place>;
@@ -57,29 +58,24 @@ export class Layout {
   readonly isLegacy: boolean;
   /** Where each row of the profile starts. A legacy sample starts one early, for its lack of a type. */
   readonly profileRows: number[] = [];
+  /** Where the row of each type starts, or the legacy block that stands for it. */
   private readonly rows = new Map<number, number>();
 
   constructor(record: Uint8Array) {
     this.bytes = new ByteReader(record, 'record');
     this.isLegacy = this.bytes.u16be(0) === LEGACY_MARK.opening;
-    if (record.length % ROW_SIZE !== 0) {
-      throw new Fault('bad-record', 'The record is cut short in the middle of a row');
-    }
     if (this.isLegacy) this.findLegacyParts();
     else this.findNativeRows();
   }
 
   has(field: Field): boolean {
     const [row, , legacyOffset]: Place = FIELDS[field];
-    return this.isLegacy ? legacyOffset !== undefined : this.rows.has(row);
+    return this.rows.has(row) && (!this.isLegacy || legacyOffset !== undefined);
   }
 
   at(field: Field): number {
     const [row, offset, legacyOffset]: Place = FIELDS[field];
-    if (!this.isLegacy) return (this.rows.get(row) ?? NaN) + offset;
-    const blocksFromEnd = row === FINAL_ROW ? 1 : 2;
-    const block = row < 0x20 ? 0 : this.bytes.length - blocksFromEnd * LEGACY_BLOCK;
-    return block + (legacyOffset ?? NaN);
+    return (this.rows.get(row) ?? NaN) + (this.isLegacy ? (legacyOffset ?? NaN) : offset);
   }
 
   u8(field: Field, skip = 0): number {
@@ -96,12 +92,12 @@ export class Layout {
 
   private findNativeRows(): void {
     const profileTypes = Object.values(ROW);
-    for (let row = 0; row < this.bytes.length; row += ROW_SIZE) {
+    for (let row = 0; row + ROW_SIZE <= this.bytes.length; row += ROW_SIZE) {
       const type = this.bytes.u8(row);
       if (profileTypes.includes(type)) this.profileRows.push(row);
       else this.rows.set(type, row);
     }
-    const missing = REQUIRED_ROWS.find((type) => !this.rows.has(type));
+    const missing = OPENING_ROWS.find((type) => !this.rows.has(type));
     if (missing !== undefined) {
       throw new Fault('bad-record', `The record is incomplete: it lacks row ${hex(missing)}`);
     }
@@ -109,12 +105,17 @@ export class Layout {
 
   private findLegacyParts(): void {
     const closing = this.bytes.length - 2 * LEGACY_BLOCK;
-    const isWhole =
-      closing >= LEGACY_BLOCK &&
-      this.bytes.u16be(closing) === LEGACY_MARK.closing &&
-      this.bytes.u16be(closing + LEGACY_BLOCK) === LEGACY_MARK.final;
-    if (!isWhole) throw new Fault('bad-record', 'The record lacks its closing blocks');
-    for (let row = LEGACY_BLOCK; row < closing; row += ROW_SIZE) {
+    if (closing < LEGACY_BLOCK) throw new Fault('bad-record', 'The record is too short for a dive');
+    const final = closing + LEGACY_BLOCK;
+    for (const type of OPENING_ROWS) this.rows.set(type, 0);
+    // With neither mark, what lies there is not believed, and the samples must tell the dive.
+    if (
+      this.bytes.u16be(closing) === LEGACY_MARK.closing ||
+      this.bytes.u16be(final) === LEGACY_MARK.final
+    ) {
+      this.rows.set(CLOSING_ROW, closing).set(FINAL_ROW, final);
+    }
+    for (let row = LEGACY_BLOCK; row + ROW_SIZE <= closing; row += ROW_SIZE) {
       if (!isFilledWith(this.bytes.slice(row, ROW_SIZE), 0)) this.profileRows.push(row - 1);
     }
   }

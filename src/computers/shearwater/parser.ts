@@ -1,9 +1,11 @@
 import type { RecordedDive } from '@/models/dive';
-import type { DiveMode } from '@/models/sample';
-import { isRealOffset, wallClock, type WallClock } from '@/models/wallClock';
+import { diveStart, type DiveStart } from '@/models/diveStart';
+import { Fault } from '@/models/fault';
+import { deepestM } from '@/models/deepest';
+import { isLoop, type DiveMode } from '@/models/sample';
 
 import type { ParseContext } from '../family';
-import { listGases } from './gases';
+import { trackGases } from './gases';
 import { DECO_MODEL, Layout } from './layout';
 import { TERIC } from './models';
 import { SampleLog } from './samples';
@@ -26,35 +28,52 @@ export function parse(record: Uint8Array, { modelNumber }: ParseContext): Record
   const version = layout.u8('logVersion');
   const log = new SampleLog(layout, version);
   const mode = version < 8 ? log.impliedMode : (MODES[layout.u8('mode')] ?? 'unknown');
-  const isLoop = mode === 'ccr' || mode === 'scr';
   const density = layout.u16('density') || null;
-  log.markModeChanges(mode);
+  // Without an interval no sample has a time.
+  const samples = log.intervalMs > 0 ? log.samples : [];
   return {
     number: layout.u16('number'),
-    startTime: readStartTime(layout, version, modelNumber),
+    ...readStart(layout, version, modelNumber),
     mode,
-    rawDurationSec: layout.isLegacy
-      ? layout.u16('duration') * 60
-      : layout.bytes.u24be(layout.at('duration')),
-    durationIsWholeMinutes: layout.isLegacy,
-    maxDepthM: (layout.u16('maxDepth') / (layout.isLegacy ? 1 : 10)) * log.metresPerUnit,
+    ...readExtent(layout, log),
     surfacePressureBar: layout.u16('surfacePressure') / 1000 || null,
     salinity: density === null ? null : density === FRESH_WATER_KG_M3 ? 'fresh' : 'salt',
     densityKgM3: density,
     ...readDecoSettings(layout),
-    gases: mode === 'freedive' ? [] : listGases(layout, log.gasSwitches, isLoop),
-    tanks: log.tanks.listTanks(isLoop),
-    samples: log.samples,
+    gases: mode === 'freedive' ? [] : trackGases(layout, log.supplies, mode),
+    tanks: log.tanks.listTanks(isLoop(mode)),
+    samples,
   };
 }
 
 /** The stored time is the local wall clock already. Only a Teric says which zone that was. */
-function readStartTime(layout: Layout, version: number, connectedModel: number): WallClock {
+function readStart(layout: Layout, version: number, connectedModel: number): DiveStart {
   const localSec = layout.bytes.u32be(layout.at('startTime'));
   const model = layout.has('model') ? layout.u8('model') : connectedModel;
-  if (model !== TERIC || version < 9 || !layout.has('zoneMinutes')) return wallClock(localSec);
+  if (model !== TERIC || version < 9 || !layout.has('zoneMinutes')) return diveStart(localSec);
   const offsetMin = layout.bytes.s32be(layout.at('zoneMinutes')) + 60 * layout.u8('summerHours');
-  return wallClock(localSec, isRealOffset(offsetMin) ? offsetMin : null);
+  return diveStart(localSec, { offsetMin });
+}
+
+function readExtent(
+  layout: Layout,
+  { samples, metresPerUnit, intervalMs }: SampleLog,
+): Pick<RecordedDive, 'rawDurationSec' | 'durationIsWholeMinutes' | 'maxDepthM'> {
+  if (!layout.has('duration')) {
+    if (samples.length > 0 && intervalMs > 0)
+      return { rawDurationSec: samples[samples.length - 1].tSec };
+    throw new Fault('bad-record', 'The record ends before its profile');
+  }
+  const maxDepth = layout.u16('maxDepth') * metresPerUnit;
+  if (!layout.isLegacy) {
+    return { rawDurationSec: layout.bytes.u24be(layout.at('duration')), maxDepthM: maxDepth / 10 };
+  }
+  return {
+    rawDurationSec: layout.u16('duration') * 60,
+    durationIsWholeMinutes: true,
+    // The stored figure drops the fraction.
+    maxDepthM: Math.max(maxDepth, deepestM(samples)),
+  };
 }
 
 function readDecoSettings(layout: Layout): Pick<RecordedDive, 'decoModel' | 'gfLow' | 'gfHigh'> {

@@ -1,9 +1,8 @@
-import { Fault } from '@/models/fault';
 import { addEvent, newSample, type DiveMode, type Sample } from '@/models/sample';
 import { celsiusFromFahrenheit, METRES_PER_FOOT } from '@/models/units';
 import { isFilledWith } from '@/wire/bytes';
 
-import type { GasSwitch } from './gases';
+import type { Supply } from './gases';
 import { DECO_MODEL, DEFAULT_INTERVAL_MS, ROW, ROW_SIZE, type Layout } from './layout';
 import { TankLog } from './tanks';
 
@@ -31,19 +30,17 @@ const GRAVITY = 9.80665;
 /** Turns the rows of the profile into samples, and notes what the header needs from them. */
 export class SampleLog {
   readonly samples: Sample[] = [];
-  readonly gasSwitches: GasSwitch[] = [];
+  readonly supplies: Supply[] = [];
   readonly tanks: TankLog;
   readonly metresPerUnit: number;
+  readonly intervalMs: number;
   /** For logs too old to state their mode. */
   impliedMode: DiveMode = 'oc';
   private readonly layout: Layout;
   private readonly isImperial: boolean;
-  private readonly intervalMs: number;
   private readonly hasCeiling: boolean;
   private readonly cellFactors: (number | null)[];
-  private readonly circuitChanges: { sample: Sample; circuit: DiveMode }[] = [];
-  private lastGas = 0;
-  private lastCircuit: DiveMode | null = null;
+  private lastSupply = -1;
 
   constructor(layout: Layout, version: number) {
     this.layout = layout;
@@ -55,14 +52,6 @@ export class SampleLog {
     this.hasCeiling = !layout.isLegacy && layout.u8('decoModel') !== DECO_MODEL.dciem;
     this.cellFactors = readCellFactors(layout);
     this.readRows();
-  }
-
-  /** Marks bailouts and returns to the loop, once the dive's own mode is known. */
-  markModeChanges(mode: DiveMode): void {
-    if (mode !== 'oc' && mode !== 'ccr' && mode !== 'scr') return;
-    this.circuitChanges.forEach(({ sample, circuit }, change) => {
-      if (change > 0 || circuit !== mode) sample.modeChange = circuit;
-    });
   }
 
   private readRows(): void {
@@ -83,7 +72,6 @@ export class SampleLog {
   }
 
   private nextSample(depthM: number): Sample {
-    if (this.intervalMs === 0) throw new Fault('bad-record', 'The sample interval is zero');
     const sample = newSample(((this.samples.length + 1) * this.intervalMs) / 1000, depthM);
     this.samples.push(sample);
     return sample;
@@ -125,15 +113,13 @@ export class SampleLog {
     const { bytes } = this.layout;
     const isLoop = !(status & STATUS.openCircuit);
     const circuit = !isLoop ? 'oc' : status & STATUS.semiClosed ? 'scr' : 'ccr';
-    if (circuit !== this.lastCircuit) this.circuitChanges.push({ sample, circuit });
-    this.lastCircuit = circuit;
-
     const o2Pct = bytes.u8(row + SCUBA.oxygen);
     const hePct = bytes.u8(row + SCUBA.helium);
-    const gas = (o2Pct << 16) | (hePct << 8) | (isLoop ? 1 : 0);
-    if (o2Pct + hePct > 0 && gas !== this.lastGas) {
-      this.gasSwitches.push({ sample, gas: { o2Pct, hePct, isDiluent: isLoop } });
-      this.lastGas = gas;
+    const supply = (o2Pct << 16) | (hePct << 8) | status;
+    if (supply !== this.lastSupply) {
+      const gas = o2Pct + hePct > 0 ? { o2Pct, hePct, isDiluent: isLoop } : null;
+      this.supplies.push({ sample, circuit, gas });
+      this.lastSupply = supply;
     }
 
     if (!isLoop) return;

@@ -5,7 +5,7 @@ import { SimulatedShearwater } from '@/standin/shearwater/computer';
 
 import { decodeDive, describeParser, fixture } from '../../support/parserSuite';
 
-describeParser('shearwater');
+describeParser('shearwater', { beyondFixtures: ['samples.ppo2Bar'] });
 
 const read = (name) => decodeDive('shearwater', fixture('shearwater', name));
 const FIRST_SAMPLE = 6 * 32;
@@ -90,11 +90,53 @@ describe('shearwater: fields', () => {
     expect(dive).toMatchObject({ mode: 'unknown', decoModel: null, gfLow: null });
   });
 
-  it('names the cause when a record is cut short', () => {
-    expect(() => scripted((bytes) => bytes.subarray(0, 1000))).toThrow(/middle of a row/);
-    expect(() => scripted((bytes) => bytes.subarray(0, 1024))).toThrow(/lacks row 20/);
-    const legacy = fixture('shearwater', 'legacy-v8-vpm-ice');
-    const bytes = legacy.bytes.subarray(0, legacy.bytes.length - 64);
-    expect(() => decodeDive('shearwater', { ...legacy, bytes })).toThrow(/closing blocks/);
+  it('ends a tank at its last reading under water, not after the valve is shut', () => {
+    const { tanks, samples } = read('valve-shut-after-surfacing');
+    expect(tanks[0].endBar).toBeCloseTo(146.72, 1);
+    expect(samples.at(-1).tankPressures[0].bar).toBeLessThan(2);
+  });
+});
+
+describe('shearwater: damaged records', () => {
+  const legacy = fixture('shearwater', 'legacy-v7-two-tanks-imperial');
+  const editedLegacy = (edit) => {
+    const bytes = legacy.bytes.slice();
+    return decodeDive('shearwater', { ...legacy, bytes: edit(bytes) ?? bytes });
+  };
+
+  it('tells a dive without closing rows by its samples', () => {
+    const dive = scripted((bytes) => bytes.subarray(0, FIRST_SAMPLE + 30 * 32 + 9));
+    expect(dive.samples).toHaveLength(30);
+    expect(dive).toMatchObject({ rawDurationSec: 300, maxDepthM: 42.3 });
+  });
+
+  it('believes a legacy closing block by either mark, and not without one', () => {
+    const { rawDurationSec, maxDepthM, samples } = read('legacy-v7-two-tanks-imperial');
+    const [closing, final] = [legacy.bytes.length - 256, legacy.bytes.length - 128];
+    for (const mark of [closing, final]) {
+      expect(editedLegacy((bytes) => void (bytes[mark] = 0))).toMatchObject({ rawDurationSec });
+    }
+    const unmarked = editedLegacy((bytes) => void bytes.fill(1, closing));
+    expect(unmarked).toMatchObject({ rawDurationSec: samples.at(-1).tSec, maxDepthM });
+  });
+
+  it("takes a legacy record's greatest depth from the header if that is deeper, and from no garbled sample", () => {
+    const dive = editedLegacy((bytes) => {
+      bytes.set([0, 200], bytes.length - 256 + 4);
+      bytes.set([0xff, 0xf0], 128 + 5 * 32);
+    });
+    expect(dive.maxDepthM).toBeCloseTo(60.96);
+  });
+
+  it('gives no sample a time when the interval is zero', () => {
+    expect(read('odd/interval-zero').samples).toEqual([]);
+  });
+
+  it('names the cause when nothing of the dive is left', () => {
+    expect(() => scripted((bytes) => bytes.subarray(0, 100))).toThrow(/lacks row 13/);
+    expect(() => scripted((bytes) => bytes.subarray(0, FIRST_SAMPLE))).toThrow(
+      /before its profile/,
+    );
+    expect(() => editedLegacy((bytes) => bytes.subarray(0, 352))).toThrow(/too short/);
   });
 });
