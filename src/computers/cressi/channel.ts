@@ -1,13 +1,13 @@
 import { Fault, isFault } from '@/models/fault';
 import type { ByteReader } from '@/wire/byteReader';
 import { sameBytes } from '@/wire/bytes';
+import { Lockstep } from '@/wire/lockstep';
 import type { PacketQueue } from '@/wire/packetQueue';
-import { retry } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 import { COMMANDS, REPLIES } from './gatt';
 import { readNameplate, readSerialAndModel } from './identify';
-import { receiveTransfer, SILENCE_MS } from './transfer';
+import { receiveTransfer, SILENCE_MS, type Transfer } from './transfer';
 
 // Most transfers fail without a pause, and no shorter one is known to work.
 const PAUSE_MS = 2000;
@@ -28,8 +28,8 @@ export class Channel {
   readonly nameplate: ByteReader;
   private readonly wire: Wire;
   private readonly replies: PacketQueue;
+  private readonly lockstep = new Lockstep({ tries: TRIES, settle: () => this.settle() });
   private idleSince: number;
-  private isInStep = true;
 
   private constructor(wire: Wire, replies: PacketQueue, nameplate: ByteReader) {
     this.wire = wire;
@@ -39,7 +39,7 @@ export class Channel {
   }
 
   static async open(wire: Wire): Promise<Channel> {
-    const replies = await wire.listen(wire.pickService(REPLIES));
+    const replies = await wire.listen(wire.pickService({ ...REPLIES, COMMANDS }));
     return new Channel(wire, replies, await readNameplate(wire));
   }
 
@@ -56,36 +56,46 @@ export class Channel {
 
   fetch(request: Request): Promise<Uint8Array> {
     let unanswered = 0;
+    let lastShort: Uint8Array | null = null;
     const recover = async (): Promise<void> => {
       if (unanswered < MOST_UNANSWERED) return;
       throw new Fault('no-answer', 'The computer has left PC mode, or is off the interface');
     };
-    return retry({ tries: TRIES, recover }, () =>
-      this.fetchOnce(request).catch((error: unknown) => {
+    // A short transfer looks just like one that lost a packet, until the same bytes come again.
+    const attempt = async (): Promise<Uint8Array> => {
+      const { payload, isShort } = await this.transfer(request);
+      const before = lastShort;
+      if (!isShort || (before && sameBytes(payload, before))) return payload;
+      lastShort = payload;
+      if (before) throw new Fault('bad-reply', 'A short transfer reads differently each time');
+      return attempt();
+    };
+    const countingSilence = (): Promise<Uint8Array> =>
+      attempt().catch((error: unknown) => {
         if (isFault(error, 'no-answer')) unanswered++;
         throw error;
-      }),
-    );
+      });
+    return this.lockstep.run(countingSilence, { recover });
   }
 
-  private async fetchOnce({ label, command, accepts, report }: Request): Promise<Uint8Array> {
+  private async transfer({ label, command, accepts, report }: Request): Promise<Transfer> {
     await this.rest();
-    this.isInStep = false;
     await this.wire.send(COMMANDS, label, Uint8Array.from(command));
-    const payload = await receiveTransfer(this.replies, report);
-    if (accepts && !accepts(payload)) throw new Fault('bad-reply', `The reply is not ${label}`);
-    this.isInStep = true;
+    const transfer = await receiveTransfer(this.replies, report);
     this.idleSince = this.wire.timer.now();
-    return payload;
+    if (accepts?.(transfer.payload) === false)
+      throw new Fault('bad-reply', `The reply is not ${label}`);
+    return transfer;
+  }
+
+  private async settle(): Promise<void> {
+    await this.replies.waitForQuiet(SILENCE_MS);
+    // Lifting one computer off for another shows first as a failed transfer.
+    await this.requireSameComputer();
   }
 
   /** The pause runs from the last traffic, so the time spent on storing a dive counts. */
   private async rest(): Promise<void> {
-    if (!this.isInStep) {
-      await this.replies.waitForQuiet(SILENCE_MS);
-      // Lifting one computer off for another shows first as a failed transfer.
-      await this.requireSameComputer();
-    }
     const restedMs = Math.max(0, this.wire.timer.now() - this.idleSince);
     if (restedMs < PAUSE_MS) await this.wire.pause(PAUSE_MS - restedMs);
     if (this.replies.waitingBytes > 0) await this.replies.waitForQuiet(PAUSE_MS);

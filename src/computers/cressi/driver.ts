@@ -1,10 +1,19 @@
+import { diveStart } from '@/models/diveStart';
 import type { DiveEntry } from '@/models/fingerprint';
 import { ByteReader } from '@/wire/byteReader';
 import { bigEndian, bytesToHex, joinBytes, sameBytes, splitBytes } from '@/wire/bytes';
 
 import type { Driver, DriverContext } from '../family';
 import { Channel } from './channel';
-import { ENTRY, formatOf, indexLayoutOf, NAMEPLATE, START_SIZE, type IndexLayout } from './formats';
+import {
+  ENTRY,
+  formatOf,
+  indexLayoutOf,
+  NAMEPLATE,
+  readStart,
+  START_SIZE,
+  type IndexLayout,
+} from './formats';
 import { toIdentity } from './identify';
 import { failsChecksum } from './summary';
 
@@ -43,13 +52,17 @@ export async function openDriver({ wire }: DriverContext): Promise<Driver> {
     isSameComputer: () => channel.holdsSameComputer(),
 
     async walk(visitor) {
+      // The index does not say whose it is, and the link may have been open for a while.
+      await channel.requireSameComputer();
       const index = await channel.fetch({ label: 'index', command: INDEX_COMMAND });
-      const dives = listDives(index, layout);
-      const wanted = dives.filter((dive) =>
-        visitor.show({ ...dive, read: (report) => readDive(dive, report) }),
-      );
-      // The index does not say whose it is, and the pause before it is time enough for a swap.
-      if (wanted.length > 0) await channel.requireSameComputer();
+      for (const dive of listDives(index, layout)) {
+        visitor.show({
+          fingerprint: dive.fingerprint,
+          tiebreaker: dive.tiebreaker,
+          startTime: () => diveStart(readStart(dive.entry.part(layout.startInEntry))).startTime,
+          read: (report) => readDive(dive, report),
+        });
+      }
     },
   };
 }

@@ -1,3 +1,6 @@
+import type { CalendarTime } from '@/models/wallClock';
+import type { ByteReader } from '@/wire/byteReader';
+
 /** The version of the log's layout. The firmware decides it, whatever the model. */
 export type Format = number;
 
@@ -36,6 +39,11 @@ const LATEST_FORMAT = 5;
 
 export function formatOf(firmware: number): Format {
   return FORMATS_BY_FIRMWARE.find(({ upTo }) => firmware <= upTo)?.format ?? LATEST_FORMAT;
+}
+
+export function readStart(start: ByteReader): CalendarTime {
+  const [month, day, hour, minute] = start.slice(2, START_SIZE - 2);
+  return { year: start.u16le(0), month, day, hour, minute };
 }
 
 export function indexLayoutOf(format: Format): IndexLayout {

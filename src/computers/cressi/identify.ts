@@ -35,8 +35,8 @@ export async function readNameplate(wire: Wire): Promise<ByteReader> {
 
 export function toIdentity(nameplate: ByteReader): Identity {
   const modelNumber = nameplate.u8(NAMEPLATE.model);
-  const model = MODELS.get(modelNumber);
-  if (!model) throw new Fault('unsupported-model', `${BRAND} model ${modelNumber} is unknown`);
+  // The firmware alone decides how the log is read.
+  const model = MODELS.get(modelNumber) ?? `Model ${modelNumber}`;
   const serial = String(nameplate.u32le(NAMEPLATE.serial));
   return identityOf({
     family: FAMILY,

@@ -6,9 +6,15 @@ import { parse } from './parser';
 
 export const cressi: Family = {
   id: FAMILY,
-  products: [...MODELS.values()].map((model) => ({ brand: BRAND, model, supportsClockSet: false })),
+  products: [...MODELS.values()].map((model) => ({
+    brand: BRAND,
+    model,
+    supportsClockSet: false,
+    needs: 'interface',
+  })),
   order: 'newest-first',
   services: [SERVICE],
+  ownServices: [SERVICE],
   worksAtSmallestMtu: () => true,
   recognise,
   open: openDriver,

@@ -1,9 +1,9 @@
 import type { RecordedDive, RecordedGas } from '@/models/dive';
+import { diveStart } from '@/models/diveStart';
 import { Fault } from '@/models/fault';
-import { secondsOf, wallClock, type WallClock } from '@/models/wallClock';
 import { ByteReader } from '@/wire/byteReader';
 
-import { ENTRY, formatOf, indexLayoutOf, NAMEPLATE, START_SIZE, type Format } from './formats';
+import { ENTRY, formatOf, indexLayoutOf, NAMEPLATE, readStart, type Format } from './formats';
 import { readSamples } from './samples';
 import { findSummary, FREEDIVE_SESSION, type Summary } from './summary';
 
@@ -22,7 +22,7 @@ export function parse(record: Uint8Array): RecordedDive {
   const wordBytes = Math.min(2 * body.u16le(summary.wordCount), body.length - summary.size);
   return {
     number: body.u16le(ENTRY.number),
-    startTime: readStartTime(body.part(indexLayoutOf(format).startInBody, START_SIZE)),
+    ...diveStart(readStart(body.part(indexLayoutOf(format).startInBody))),
     mode: summary.mode,
     rawDurationSec: body.u16le(summary.duration),
     maxDepthM: body.u16le(summary.maxDepth) / 10,
@@ -30,12 +30,7 @@ export function parse(record: Uint8Array): RecordedDive {
     minTempC: body.s16le(summary.minTemp) / 10,
     surfacePressureBar: airPressure === undefined ? null : body.u16le(airPressure) / 1000 || null,
     gases,
-    samples: readSamples(
-      body.part(summary.size, wordBytes),
-      summary.format,
-      intervalSec,
-      gases.length,
-    ),
+    samples: readSamples(body.part(summary.size, wordBytes), summary.format, intervalSec, gases),
   };
 }
 
@@ -49,11 +44,6 @@ function unwrap(record: ByteReader): { format: Format; modeCode: number; body: B
   }
   const body = record.part(2 + nameplate.length + entry.length);
   return { format, modeCode: entry.u8(ENTRY.mode), body };
-}
-
-function readStartTime(start: ByteReader): WallClock {
-  const [month, day, hour, minute] = start.slice(2);
-  return wallClock(secondsOf({ year: start.u16le(0), month, day, hour, minute }));
 }
 
 /** A slot with no oxygen is switched off, and so are those after it. */

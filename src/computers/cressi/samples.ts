@@ -1,3 +1,5 @@
+import type { RecordedGas } from '@/models/dive';
+import { GasTracker } from '@/models/gasTracker';
 import { newSample, type Sample } from '@/models/sample';
 import type { ByteReader } from '@/wire/byteReader';
 
@@ -15,15 +17,15 @@ export function readSamples(
   words: ByteReader,
   format: Format,
   intervalSec: number,
-  gasCount: number,
+  gases: readonly RecordedGas[],
 ): Sample[] {
   const slotMask = format < FIRST_FORMAT_WITH_THREE_GASES ? 0b01 : 0b11;
   const freeDepthMask = format < FIRST_COMPACT_FORMAT ? DEPTH_MASK : 0xfff;
   const samples: Sample[] = [];
+  const gas = new GasTracker(gases);
   let tSec = 0;
   let waitingTempC: number | null = null;
   let slot = 0;
-  let lastGivenSlot = -1;
   for (let at = 0; at + 2 <= words.length; at += 2) {
     const word = words.u16le(at);
     const kind = word & 0b11;
@@ -42,12 +44,12 @@ export function readSamples(
       tSec += intervalSec;
       depthM = (value & (kind === DEPTH_WITH_GAS ? DEPTH_MASK : freeDepthMask)) / 10;
       const namedSlot = (value >> DEPTH_BITS) & slotMask;
-      if (kind === DEPTH_WITH_GAS && namedSlot < gasCount) slot = namedSlot;
+      if (kind === DEPTH_WITH_GAS && namedSlot < gases.length) slot = namedSlot;
     }
     const sample = newSample(tSec, depthM);
     sample.tempC = waitingTempC;
     waitingTempC = null;
-    if (gasCount > 0 && slot !== lastGivenSlot) sample.gasIndex = lastGivenSlot = slot;
+    gas.switchTo(sample, slot);
     samples.push(sample);
   }
   return samples;

@@ -8,44 +8,59 @@ export const SILENCE_MS = 5000;
 
 const LENGTH_SIZE = 2;
 const BLOCK_SIZE = 512;
-const END_MARKER = asciiBytes('EOT xmodem\0\0\0\0\0\0');
+/** Up to six zeros follow it. */
+const END_MARKER = asciiBytes('EOT xmodem');
+// Filler can be anything, the marker's text too, so an early marker counts only if it comes last.
+const AFTER_EARLY_MARKER_MS = 1000;
+
+export interface Transfer {
+  payload: Uint8Array;
+  /** The marker came early: the filler was cut, or has moved up in place of a lost packet. */
+  isShort: boolean;
+}
 
 /**
  * Takes a length, the payload, filler up to a whole block, and the end marker. There is no
- * checksum, so the count must be exact. It is a `no-answer` only if nothing at all comes.
+ * checksum, so only the count protects it. It is a `no-answer` only if nothing at all comes.
  */
 export async function receiveTransfer(
   replies: PacketQueue,
   report?: (fraction: number) => void,
-): Promise<Uint8Array> {
-  const head = new ByteReader(await replies.bytes(LENGTH_SIZE, SILENCE_MS), 'reply');
-  const length = head.u16le(0);
-  const blocksSize = Math.ceil((LENGTH_SIZE + length) / BLOCK_SIZE) * BLOCK_SIZE - LENGTH_SIZE;
-  const blocks = await nullOn(
+): Promise<Transfer> {
+  const length = new ByteReader(await replies.bytes(LENGTH_SIZE, SILENCE_MS), 'reply').u16le(0);
+  const payload = await nullOn(
     ['no-answer'],
-    replies.bytes(blocksSize, SILENCE_MS, (received) => report?.(received / blocksSize)),
+    replies.bytes(length, SILENCE_MS, (received) => report?.(received / length)),
   );
-  if (!blocks) throw new Fault('bad-reply', 'The transfer stops short');
-  const ending = await receiveEnding(replies);
+  if (!payload) throw new Fault('bad-reply', 'The transfer stops short');
+
+  const fillerSize = (BLOCK_SIZE - ((LENGTH_SIZE + length) % BLOCK_SIZE)) % BLOCK_SIZE;
+  const tail = await receiveTail(replies, fillerSize + END_MARKER.length);
+  const markerAt = lastMarkerIn(tail);
   // Real interfaces lose the marker alone. But after any other lost packet it fills the gap.
-  const isWhole = ending.length === 0 ? !holdsMarker(blocks) : sameBytes(ending, END_MARKER);
-  if (!isWhole) throw new Fault('bad-reply', 'The end marker is out of place');
-  return blocks.subarray(0, length);
+  const lacksOnlyMarker =
+    tail.length === fillerSize && lastMarkerIn(joinBytes([payload, tail])) < 0;
+  if (markerAt === fillerSize || lacksOnlyMarker) return { payload, isShort: false };
+  if (markerAt >= 0 && markerAt < fillerSize) return { payload, isShort: true };
+  throw new Fault('bad-reply', 'The end marker is out of place');
 }
 
-async function receiveEnding(replies: PacketQueue): Promise<Uint8Array> {
-  let ending: Uint8Array = new Uint8Array();
-  while (ending.length < END_MARKER.length) {
-    const packet = await nullOn(['no-answer'], replies.next(SILENCE_MS));
+/** Whole packets, until there are that many bytes or no more come. */
+async function receiveTail(replies: PacketQueue, size: number): Promise<Uint8Array> {
+  let tail: Uint8Array = new Uint8Array();
+  for (let patienceMs = SILENCE_MS; tail.length < size;) {
+    const packet = await nullOn(['no-answer'], replies.next(patienceMs));
     if (!packet) break;
-    ending = joinBytes([ending, packet]);
+    tail = joinBytes([tail, packet]);
+    patienceMs = lastMarkerIn(packet) < 0 ? SILENCE_MS : AFTER_EARLY_MARKER_MS;
   }
-  return ending;
+  return tail;
 }
 
-function holdsMarker(bytes: Uint8Array): boolean {
-  return bytes.some(
-    (byte, at) =>
-      byte === END_MARKER[0] && sameBytes(bytes.subarray(at, at + END_MARKER.length), END_MARKER),
-  );
+function lastMarkerIn(bytes: Uint8Array): number {
+  for (let at = bytes.length - END_MARKER.length; at >= 0; at--) {
+    if (bytes[at] !== END_MARKER[0]) continue;
+    if (sameBytes(bytes.subarray(at, at + END_MARKER.length), END_MARKER)) return at;
+  }
+  return -1;
 }

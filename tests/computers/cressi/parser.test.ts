@@ -100,7 +100,6 @@ describe('cressi: summary', () => {
     [/checksum/, record([]).map((byte, at) => (at === 90 ? 1 : byte))],
     [/cut short/, record([]).subarray(0, 60)],
     [/index entry/, record([], { firmware: 102 })],
-    [/no real date/, record([], { fields: { 6: [13] } })],
   ])('refuses a record, naming the cause %s', (cause, bytes) => {
     expect(() => read(bytes)).toThrow(cause);
   });
