@@ -2,9 +2,12 @@ import { Fault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { joinBytes, sameBytes } from '@/wire/bytes';
 import type { PacketSource, WriteTarget } from '@/wire/gatt';
+import { Lockstep } from '@/wire/lockstep';
 import type { PacketQueue } from '@/wire/packetQueue';
-import { nullOn, retry } from '@/wire/retry';
+import { nullOn } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
+
+import { END, START, Strays, unasked } from './strays';
 
 export const SERVICE = '544e326b-5b72-c6b0-1c46-41c1bc448118';
 const COMMANDS: WriteTarget = {
@@ -19,8 +22,6 @@ const REPLIES: PacketSource = {
 };
 
 export const TRIES = 5;
-const START = 0xaa;
-const END = 0xea;
 const REPLY_TIMEOUT_MS = 5000;
 const QUIET_MS = 1000;
 // Two usual connection intervals: the rest of an overlong reply is in by then.
@@ -33,8 +34,8 @@ interface Request {
   label: string;
   /** Called just before they are written. */
   args?: () => ArrayLike<number>;
-  /** The reply before this one is not yet trusted, so stray bytes are a fault and not skipped. */
-  vouchesForLast?: boolean;
+  /** The reply before counts only if this one starts cleanly, so bytes between them are judged. */
+  confirmsPreviousReply?: boolean;
 }
 
 /** Commands and their replies, which have neither length, checksum nor sequence number. */
@@ -43,32 +44,20 @@ export class Channel {
   hasLargePackets = false;
   /** Whether the last reply to `ask` took more than one packet. */
   wasReplyCut = false;
+  readonly lockstep: Lockstep;
   private readonly wire: Wire;
   private readonly replies: PacketQueue;
-  private isDisturbed = false;
+  private readonly strays = new Strays();
 
   private constructor(wire: Wire, replies: PacketQueue) {
     this.wire = wire;
     this.replies = replies;
+    this.lockstep = new Lockstep({ tries: TRIES, settle: () => replies.waitForQuiet(QUIET_MS) });
   }
 
   static async open(wire: Wire): Promise<Channel> {
-    wire.pickService(REPLIES);
+    wire.pickService({ ...REPLIES, COMMANDS });
     return new Channel(wire, await wire.listen(REPLIES));
-  }
-
-  /** Runs one try. If it fails, the next command waits for silence and drops what came. */
-  async attempt<Result>(exchanges: () => Promise<Result>): Promise<Result> {
-    try {
-      return await exchanges();
-    } catch (error) {
-      this.isDisturbed = true;
-      throw error;
-    }
-  }
-
-  withRetries<Result>(exchanges: () => Promise<Result>, tries = TRIES): Promise<Result> {
-    return retry({ tries }, () => this.attempt(exchanges));
   }
 
   /** Gives the body of a reply whose size is known, however it is cut into packets. */
@@ -76,8 +65,10 @@ export class Channel {
     const begun = (await this.send(request)) ?? (await this.findStart(request));
     const rest = await this.replies.bytes(Math.max(0, size + 2 - begun.length), REPLY_TIMEOUT_MS);
     this.wasReplyCut = rest.length > 0;
-    const body = bodyOf(joinBytes([begun, rest]), size);
-    if (!this.hasLargePackets && this.replies.waitingBytes > 0) throw unasked();
+    const reply = joinBytes([begun, rest]);
+    if (this.hasLargePackets) return bodyOf(reply, size);
+    const body = bodyOf(reply.subarray(0, size + 2), size);
+    this.strays.requireHarmless(joinBytes([reply.subarray(size + 2), await this.takeWaiting()]));
     return body;
   }
 
@@ -100,16 +91,26 @@ export class Channel {
 
   /** A reply with a repeated packet can show the end byte at the right place, and then go on. */
   async requireSilence(): Promise<void> {
-    if (await nullOn(['no-answer'], this.replies.next(AFTERMATH_MS))) throw unasked();
+    for (let skipped = 0; skipped <= MOST_STRAY_BYTES;) {
+      const packet = await nullOn(['no-answer'], this.replies.next(AFTERMATH_MS));
+      if (!packet) return;
+      this.strays.requireHarmless(packet);
+      skipped += packet.length;
+    }
+    throw unasked();
+  }
+
+  private takeWaiting(): Promise<Uint8Array> {
+    return this.replies.bytes(this.replies.waitingBytes, REPLY_TIMEOUT_MS);
   }
 
   /** Gives the start of the reply, if the arguments had to wait for it. */
   private async send(request: Request): Promise<Uint8Array | null> {
-    const { code, label, args, vouchesForLast } = request;
-    const hasStrayBytes = this.replies.waitingBytes > 0;
-    if (hasStrayBytes && vouchesForLast) throw unasked();
-    if (hasStrayBytes || this.isDisturbed) await this.replies.waitForQuiet(QUIET_MS);
-    this.isDisturbed = false;
+    const { code, label, args, confirmsPreviousReply } = request;
+    if (this.replies.waitingBytes > 0) {
+      if (confirmsPreviousReply) this.strays.requireHarmless(await this.takeWaiting());
+      else await this.replies.waitForQuiet(QUIET_MS);
+    }
 
     const command = Uint8Array.of(code, code ^ 0xa5);
     if (args && !this.hasLargePackets) {
@@ -125,10 +126,12 @@ export class Channel {
     return start;
   }
 
-  private findStart({ vouchesForLast }: Request): Promise<Uint8Array> {
+  private findStart({ confirmsPreviousReply }: Request): Promise<Uint8Array> {
     return this.skipTo((packet) => {
-      if (vouchesForLast && packet[0] !== START) throw unasked();
-      return packet.indexOf(START);
+      const at = packet.indexOf(START);
+      if (confirmsPreviousReply)
+        this.strays.requireHarmless(at < 0 ? packet : packet.subarray(0, at));
+      return at;
     });
   }
 
@@ -149,8 +152,4 @@ function bodyOf(reply: Uint8Array, mostSize: number): ByteReader {
     throw new Fault('bad-reply', 'The reply does not start and end as it should');
   }
   return new ByteReader(reply.subarray(1, -1), 'reply');
-}
-
-function unasked(): Fault {
-  return new Fault('bad-reply', 'The computer sent bytes that were not asked for');
 }

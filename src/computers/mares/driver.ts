@@ -28,8 +28,12 @@ export async function openDriver({ wire, advertisedName }: DriverContext): Promi
   const variant = model?.variant ?? 'modern';
   channel.hasLargePackets = variant === 'modern';
   const objects = new ObjectLogbook(new ObjectReader(channel, cameInPieces), variant === 'modern');
-  const modelNumber = model?.number ?? (await objects.readModelNumber());
-  const logbook: Logbook = variant === 'clip' ? new FlashLogbook(channel, modelNumber) : objects;
+  // Other clients always ask for the number first, though they too go by the name.
+  const ownNumber = variant === 'clip' ? null : await objects.readModelNumber();
+  const modelNumber = model?.number ?? ownNumber;
+  if (modelNumber === null) throw new Fault('refused', 'The computer does not give its model');
+  const logbook: Logbook =
+    variant === 'clip' ? await FlashLogbook.open(channel, modelNumber) : objects;
   const serial = await logbook.readSerial();
   const identity = identityOf({
     family: FAMILY,

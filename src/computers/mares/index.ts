@@ -13,6 +13,7 @@ export const mares: Family = {
   products: PRODUCTS,
   order: 'newest-first',
   services: [SERVICE],
+  ownServices: [SERVICE],
   worksAtSmallestMtu: (name) => !advertisesAsModern(name),
   recognise,
   open: openDriver,

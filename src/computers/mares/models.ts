@@ -48,6 +48,7 @@ export const PRODUCTS: readonly Product[] = MODELS.map(({ product, variant }) =>
   brand: BRAND,
   model: product,
   supportsClockSet: variant !== 'clip',
+  ...(variant === 'clip' && { needs: 'clip' as const }),
 }));
 
 const ADVERTISED = [

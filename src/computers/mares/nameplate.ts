@@ -12,7 +12,7 @@ interface Nameplate {
 
 /** Every model answers this alike, so it comes first and decides the protocol. */
 export function readNameplate(channel: Channel): Promise<Nameplate> {
-  return channel.withRetries(async () => {
+  return channel.lockstep.run(async () => {
     const block = await channel.ask(IDENTIFY, IDENTITY.size);
     const cameInPieces = channel.wasReplyCut;
     if (cameInPieces) await channel.requireSilence();

@@ -1,6 +1,7 @@
-import type { RecordedTank } from '@/models/dive';
+import type { RecordedGas, RecordedTank } from '@/models/dive';
+import { GasTracker } from '@/models/gasTracker';
 import type { Sample } from '@/models/sample';
-import { LITRES_PER_CUBIC_FOOT } from '@/models/units';
+import { BAR_PER_PSI, LITRES_PER_CUBIC_FOOT } from '@/models/units';
 import type { ByteReader } from '@/wire/byteReader';
 
 /** How long a computer records at the surface before it ends the dive, unless that can be set. */
@@ -28,11 +29,12 @@ export function readTanks(
     const storedEnd = fields.u16le(pressuresAt + 2);
     const end = storedEnd === NO_TRANSMITTER ? 0 : storedEnd;
     if (start === 0 && end === 0) break;
-    const size = fields.u16le(sizeAt);
+    const [size, rated] = [fields.u16le(sizeAt), fields.u16le(sizeAt + 2)];
     tanks.push({
       index: tanks.length,
       gasIndex: tanks.length,
-      volumeL: (isMetric ? size : waterLitres(size, fields.u16le(sizeAt + 2))) || null,
+      volumeL: (isMetric ? size : waterLitres(size, rated)) || null,
+      workingBar: (isMetric ? rated : rated * BAR_PER_PSI) || null,
       startBar: start / 100 || null,
       endBar: end / 100 || null,
     });
@@ -52,20 +54,24 @@ export function averageDepthM(storedDm: number, maxDepthM: number): number | nul
 /** Collects samples, each of which names a gas slot, and the tank readings between them. */
 export class ScubaLog {
   readonly samples: Sample[] = [];
-  private readonly gasCount: number;
+  private readonly gas: GasTracker;
   private readonly tankCount: number;
-  private gasIndex = -1;
   private slot = Infinity;
 
-  constructor(gasCount: number, tankCount: number) {
-    this.gasCount = gasCount;
+  constructor(gases: readonly RecordedGas[], tankCount: number) {
+    this.gas = new GasTracker(gases);
     this.tankCount = tankCount;
   }
 
   add(sample: Sample, slot: number): void {
     this.slot = slot;
-    if (slot !== this.gasIndex && slot < this.gasCount) sample.gasIndex = this.gasIndex = slot;
+    this.gas.switchTo(sample, slot);
     this.samples.push(sample);
+  }
+
+  /** A sample that cannot be read has no gas, and so takes no tank reading. */
+  skip(): void {
+    this.slot = Infinity;
   }
 
   /** For the last sample. A value is stored even where that sample's gas has no transmitter. */

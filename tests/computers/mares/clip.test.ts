@@ -125,11 +125,11 @@ describe('mares: the flash ring', () => {
   it('counts a dive with a wrong length word, and does not call the log finished', async () => {
     const rig = await createRig(maresWith(4, 'Puck Pro'));
     rig.computer.dives[1][0] ^= 8;
-    expect(await rig.download()).toMatchObject({
-      newCount: 2,
-      unreadableCount: 1,
-      isUnfinished: true,
-    });
+    expect(await rig.download()).toMatchObject({ newCount: 2, owedCount: 1, isUnfinished: true });
+    // By the third time it is left for last, and so passed before it is read.
+    for (let again = 0; again < 2; again++) {
+      expect(await rig.download('smart')).toMatchObject({ owedCount: 1, isUnfinished: true });
+    }
   });
 
   it('does not step over a length that it doubts but cannot read again', async () => {
@@ -141,8 +141,7 @@ describe('mares: the flash ring', () => {
     const isUnanswered = (log) => log.split(' at A000 ').length > 2 && /at A000 [^>]*$/.test(log);
     rig.radio.interfere = (packet) =>
       toPhone(packet) && isUnanswered(rig.link.connectionLog()) ? 'drop' : undefined;
-    expect(await rig.download()).toMatchObject({ state: 'failed' });
-    expect(await rig.download()).toMatchObject({ setAsideCount: 1, isUnfinished: true });
+    expect(await rig.download()).toMatchObject({ newCount: 0, owedCount: 1, isUnfinished: true });
   });
 
   it('keeps two dives that start in the same minute', async () => {
@@ -262,7 +261,7 @@ describe('mares: replies that nothing ties to their read', () => {
       packet.bytes.length === 20 && new ByteReader(packet.bytes, 'reply').u16le(2) === 48;
     const garble = ({ bytes }) => ({ bytes: bytes.map((byte, at) => (at === 3 ? mask : byte)) });
     rig.atPacket(0, garble, opensTrailer);
-    if ((await rig.download()).state === 'failed') await rig.download('smart');
+    if ((await rig.download()).isUnfinished) await rig.download('smart');
     await expectRecords(rig);
   });
 });

@@ -3,7 +3,7 @@ import { describe, expect, it } from '@jest/globals';
 import { joinBytes } from '@/wire/bytes';
 
 import { fixture } from '../../support/parserSuite';
-import { createRig, toPhone } from '../../support/rig';
+import { createRig, toComputer, toPhone } from '../../support/rig';
 import { expectRecords, maresWith, SHORT } from './support';
 
 const isFullSegment = (packet) => toPhone(packet) && packet.bytes.length === 244;
@@ -18,6 +18,30 @@ describe('mares: objects', () => {
     await expectRecords(rig);
   });
 
+  it.each([
+    ['command', toComputer, 1],
+    ['reply', toPhone, 2],
+  ])('repeats a segment for a Genius, whose %s was lost', async (_name, matches, openings) => {
+    const rig = await createRig(maresWith(1, 'Genius'));
+    await rig.pair();
+    rig.atPacket(5, 'drop', (packet) => matches(packet) && timesOpened(rig, '3000/3') > 0);
+    await rig.download();
+    expect(timesOpened(rig, '3000/3')).toBe(openings);
+    await expectRecords(rig);
+  });
+
+  it('finds the dives of a computer whose count is erased', async () => {
+    const rig = await createRig(maresWith(5, 'Sirius', { announcedCount: 0xffff }));
+    expect(await rig.download()).toMatchObject({ newCount: 5, goneCount: 0 });
+  });
+
+  it('reads a scuba record in freedive mode as it stands', async () => {
+    const rig = await createRig(maresWith(1, 'Sirius'));
+    rig.computer.dives[0][0x0c] = 5;
+    await rig.download();
+    await expectRecords(rig);
+  });
+
   it('fetches a profile again that fails its checksums', async () => {
     const rig = await createRig(maresWith(1, 'Sirius'));
     const flip = ({ bytes }) => ({ bytes: bytes.map((byte, at) => (at === 20 ? byte ^ 1 : byte)) });
@@ -26,9 +50,9 @@ describe('mares: objects', () => {
     await expectRecords(rig);
   });
 
-  it('keeps a profile that fails them twice as unreadable, and goes on', async () => {
+  it('keeps a profile that is garbled twice as unreadable, and goes on', async () => {
     const rig = await createRig(maresWith(3, 'Sirius'));
-    rig.computer.dives[1][220] ^= 1;
+    rig.computer.dives[1][204] ^= 1;
     expect(await rig.download()).toMatchObject({ state: 'done', newCount: 2, unreadableCount: 1 });
     expect(timesOpened(rig, '3001/3')).toBe(2);
   });

@@ -4,21 +4,21 @@ import type { Ring } from '@/wire/ring';
 
 import type { FlashReader } from './reader';
 
-/** A place in the ring that moves backwards from the write pointer, at most once around. */
+/** A place in the ring, reached backwards from the write pointer and at most once around. */
 export class Cursor {
   readonly ring: Ring;
   /** How many bytes lie behind it before the write pointer comes again. */
-  remaining: number;
+  readonly remaining: number;
   private readonly flash: FlashReader;
   private readonly pointer: number;
   /** The bytes just before it that are already read. */
   private held: Uint8Array = new Uint8Array();
 
-  constructor(flash: FlashReader, ring: Ring, pointer: number) {
+  constructor(flash: FlashReader, ring: Ring, pointer: number, remaining = ring.size) {
     this.flash = flash;
     this.ring = ring;
     this.pointer = pointer;
-    this.remaining = ring.size;
+    this.remaining = remaining;
   }
 
   get heldCount(): number {
@@ -48,14 +48,16 @@ export class Cursor {
     return new ByteReader(word, 'reply').u32le(0);
   }
 
-  /** Another cursor, at a place where this one has been. */
-  at(remaining: number): Cursor {
-    return Object.assign(new Cursor(this.flash, this.ring, this.pointer), { remaining });
-  }
-
-  moveBack(count: number): void {
-    this.remaining -= count;
-    this.held = this.held.subarray(0, Math.max(0, this.held.length - count));
+  /** The place that many bytes further back. It inherits what is already read there. */
+  back(count: number): Cursor {
+    const older = new Cursor(
+      this.flash,
+      this.ring,
+      this.pointer,
+      Math.max(0, this.remaining - count),
+    );
+    older.held = this.held.slice(0, Math.max(0, this.held.length - count));
+    return older;
   }
 
   forget(): void {

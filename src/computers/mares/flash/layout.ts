@@ -1,3 +1,4 @@
+import type { CalendarTime } from '@/models/wallClock';
 import type { ByteReader } from '@/wire/byteReader';
 import { Ring } from '@/wire/ring';
 
@@ -109,6 +110,16 @@ export function readTrailer(tail: ByteReader, modelNumber: number): Trailer | nu
     recordLength += 2 * depthsPerSecond(fields) * fields.u32le(layout.wetSeconds);
   }
   return { layout, mode, count, fields, recordLength };
+}
+
+export function longestTrailer(modelNumber: number): number {
+  return FLASH_MODELS[modelNumber].usual.trailerSize;
+}
+
+export function startOf({ layout, fields }: Trailer): CalendarTime {
+  const time = fields.part(layout.startTime, START_TIME_SIZE);
+  const [hour, minute, day, month, year] = [0, 2, 4, 6, 8].map((at) => time.u16le(at));
+  return { year: year + 1900, month: month + 1, day, hour, minute };
 }
 
 /** Of a Smart Apnea. */

@@ -1,8 +1,9 @@
 import type { RecordedDive, RecordedGas, Salinity } from '@/models/dive';
+import { diveStart } from '@/models/diveStart';
 import { Fault } from '@/models/fault';
 import { addEvent, newSample } from '@/models/sample';
-import { secondsOf, wallClock, type WallClock } from '@/models/wallClock';
 import type { ByteReader } from '@/wire/byteReader';
+import { signedBits } from '@/wire/bytes';
 
 import { DipLog } from '../dips';
 import { PUCK_PRO } from '../models';
@@ -13,6 +14,7 @@ import {
   MODE,
   PRESSURE,
   readTrailer,
+  startOf,
   type FreediveLayout,
   type Trailer,
 } from './layout';
@@ -40,7 +42,7 @@ export function parseFlashRecord(record: ByteReader, modelNumber: number): Recor
   const isSession = layout.kind === 'free' || layout.kind === 'apnea';
   const surfaceMbar = fields.u16le(layout.surfacePressure) / (isSession ? 1 : 8);
   return {
-    startTime: readStartTime(fields.part(layout.startTime)),
+    ...diveStart(startOf(trailer)),
     maxDepthM: fields.u16le(layout.maxDepth) / 10,
     minTempC: Math.min(...temperatures),
     maxTempC: Math.max(...temperatures),
@@ -52,11 +54,6 @@ export function parseFlashRecord(record: ByteReader, modelNumber: number): Recor
         ? readDips(rows, trailer)
         : readScuba(rows, trailer, modelNumber === PUCK_PRO)),
   };
-}
-
-function readStartTime(time: ByteReader): WallClock {
-  const [hour, minute, day, month, year] = [0, 2, 4, 6, 8].map((at) => time.u16le(at));
-  return wallClock(secondsOf({ year: year + 1900, month: month + 1, day, hour, minute }));
 }
 
 function readWater({ layout, fields }: Trailer): { salinity: Salinity; densityKgM3?: number } {
@@ -97,12 +94,12 @@ function readScuba(rows: ByteReader, trailer: Trailer, hasAscentAlarm: boolean):
   }));
   const tanks = readTanks(fields, tankSlots, (settings & SETTING.metric) !== 0);
 
-  const log = new ScubaLog(gases.length, tanks.length);
+  const log = new ScubaLog(gases, tanks.length);
   for (let number = 1; number <= count; number++) {
     const at = rowOf(trailer, number - 1);
     const sample = newSample(number * intervalSec, rows.u16le(at + SAMPLE.depth) / 10);
     const packed = rows.u16le(at + SAMPLE.temperatureAndGas);
-    sample.tempC = ((packed << 20) >> 20) / 10;
+    sample.tempC = signedBits(packed, 0, 12) / 10;
     if (hasAscentAlarm && rows.u8(at + SAMPLE.alarms) & FAST_ASCENT) addEvent(sample, 'ascent');
     log.add(sample, packed >> 12);
     if (layout.kind === 'withTanks' && number % PRESSURE.everySamples === 0) {
@@ -133,8 +130,7 @@ function readDips(rows: ByteReader, trailer: Trailer): Body {
   for (let dip = 0; dip < trailer.count; dip++) {
     const at = rowOf(trailer, dip);
     const wetSeconds = rows.u16le(at + DIP.wetSeconds);
-    log.addRest(rows.u16le(at + DIP.restSeconds));
-    log.addDepth(wetSeconds, rows.u16le(at + DIP.maxDepth));
+    log.addOutline(rows.u16le(at + DIP.restSeconds), wetSeconds, rows.u16le(at + DIP.maxDepth));
     rawDurationSec += wetSeconds;
   }
   return { mode: 'freedive', rawDurationSec, samples: log.samples };
@@ -144,12 +140,12 @@ function readProfiledDips(rows: ByteReader, trailer: Trailer): Pick<Body, 'mode'
   const rate = depthsPerSecond(trailer.fields);
   const log = new DipLog();
   for (let dip = 0, at = 0; dip < trailer.count; dip++) {
-    const depthCount = rows.u16le(at + DIP.wetSeconds) * rate;
-    log.addRest(rows.u16le(at + DIP.restSeconds));
-    at += trailer.layout.sampleSize;
-    for (let depth = 0; depth < depthCount; depth++, at += 2) {
-      log.addDepth(1 / rate, rows.u16le(at));
-    }
+    const restSec = rows.u16le(at + DIP.restSeconds);
+    const size = 2 * rate * rows.u16le(at + DIP.wetSeconds);
+    const depths = rows.part(at + trailer.layout.sampleSize, size);
+    const depthsDm = Array.from({ length: size / 2 }, (_, place) => depths.u16le(2 * place));
+    log.addProfile(restSec, 1 / rate, depthsDm);
+    at += trailer.layout.sampleSize + size;
   }
   return { mode: 'freedive', samples: log.samples };
 }

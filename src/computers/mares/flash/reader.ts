@@ -1,14 +1,14 @@
 import { Fault, isFault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { hex, littleEndian } from '@/wire/bytes';
-import { REPLY_FAULTS, nullOn, retry } from '@/wire/retry';
+import { Lockstep } from '@/wire/lockstep';
+import { REPLY_FAULTS, nullOn } from '@/wire/retry';
 
 import { TRIES, type Channel } from '../channel';
 
 export const LONGEST_READ = 256;
 const READ_FLASH = 0xe7;
 const FLASH_SIZE = { code: 0xb3, label: 'flash size' };
-const FLASH_SIZE_TRIES = 2;
 const SERIAL_ADDRESS = 0x0c;
 // Shorter reads do not overflow the clip's buffer, but take half as long again.
 const CAUTIOUS = { read: 128, afterLosses: 3, untilGoodReads: 100 };
@@ -20,8 +20,8 @@ const CAUTIOUS = { read: 128, afterLosses: 3, untilGoodReads: 100 };
  */
 export class FlashReader {
   private readonly channel: Channel;
+  private readonly lockstep = new Lockstep({ tries: TRIES, settle: () => this.hearSerialAgain() });
   private serial: number | null = null;
-  private isInStep = true;
   private lastLength = 0;
   private lossCount = 0;
   private goodReadsInARow = 0;
@@ -32,7 +32,7 @@ export class FlashReader {
 
   /** The first one read is the one that later proves the link to be in step. */
   async readSerial(): Promise<number> {
-    const serial = await retry({ tries: TRIES }, () => this.attempt(() => this.askSerial()));
+    const serial = await this.lockstep.run(() => this.attempt(() => this.askSerial()));
     this.serial ??= serial;
     return serial;
   }
@@ -40,15 +40,12 @@ export class FlashReader {
   /** Null for an early Quad, which does not know the command. */
   async readSize(): Promise<number | null> {
     const ask = async (): Promise<number> => {
-      const reply = await this.channel.ask(FLASH_SIZE, 4);
-      this.lastLength = reply.length;
+      this.lastLength = 4;
+      const reply = await this.channel.ask(FLASH_SIZE, this.lastLength);
       await this.channel.requireSilence();
       return reply.u32le(0);
     };
-    return nullOn(
-      REPLY_FAULTS,
-      retry({ tries: FLASH_SIZE_TRIES }, () => this.attempt(ask)),
-    );
+    return nullOn(REPLY_FAULTS, this.channel.lockstep.run(ask));
   }
 
   async readU32(address: number): Promise<number> {
@@ -64,7 +61,6 @@ export class FlashReader {
     let trusted = 0;
     let received = 0;
     const readNext = async (isRetry: boolean): Promise<void> => {
-      await this.getInStep();
       const block = await this.askBlock(address + received, length - received, received > trusted);
       const endsInSilence = isRetry || received + block.length === length;
       if (endsInSilence) await this.channel.requireSilence();
@@ -74,7 +70,7 @@ export class FlashReader {
       onProgress?.(received);
     };
     while (received < length) {
-      await retry({ tries: TRIES }, (failedTries) =>
+      await this.lockstep.run((failedTries) =>
         this.attempt(() => readNext(failedTries > 0)).catch((error: unknown) => {
           // Too many bytes cast doubt on the block before; too few clear it.
           if (isFault(error, 'bad-reply')) received = trusted;
@@ -88,23 +84,21 @@ export class FlashReader {
 
   private async attempt<Result>(exchanges: () => Promise<Result>): Promise<Result> {
     try {
-      const result = await this.channel.attempt(exchanges);
+      const result = await this.channel.lockstep.once(exchanges);
       if (++this.goodReadsInARow >= CAUTIOUS.untilGoodReads) this.lossCount = 0;
       return result;
     } catch (error) {
-      this.isInStep = false;
       this.goodReadsInARow = 0;
       this.lossCount++;
       throw error;
     }
   }
 
-  private async getInStep(): Promise<void> {
-    if (this.isInStep) return;
-    if ((await this.askSerial()) !== this.serial && (await this.askSerial()) !== this.serial) {
-      throw new Fault('wrong-computer', 'The clip now sits on another computer');
-    }
-    this.isInStep = true;
+  private async hearSerialAgain(): Promise<void> {
+    const isHeard = async (): Promise<boolean> =>
+      (await this.attempt(() => this.askSerial())) === this.serial;
+    if (this.serial === null || (await isHeard()) || (await isHeard())) return;
+    throw new Fault('wrong-computer', 'The clip now sits on another computer');
   }
 
   private async askSerial(): Promise<number> {
@@ -117,7 +111,7 @@ export class FlashReader {
   private async askBlock(
     address: number,
     wanted: number,
-    vouchesForLast: boolean,
+    confirmsPreviousReply: boolean,
   ): Promise<Uint8Array> {
     const longest = this.lossCount >= CAUTIOUS.afterLosses ? CAUTIOUS.read : LONGEST_READ;
     const size = Math.min(wanted, this.lastLength === longest ? longest - 1 : longest);
@@ -129,7 +123,7 @@ export class FlashReader {
         code: READ_FLASH,
         label: `read ${length} at ${hex(address - lead)}`,
         args: () => [...littleEndian(address - lead, 4), ...littleEndian(length, 4)],
-        vouchesForLast,
+        confirmsPreviousReply,
       },
       length,
     );

@@ -1,14 +1,13 @@
 import { Fault, readsCleanly } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { asciiBytes } from '@/wire/bytes';
-import { crc16 } from '@/wire/checksums';
+import { crc16Xmodem } from '@/wire/checksums';
 
 import { headerSize, isSession, VERSION_SIZE } from './header';
 
 /** A block is its tag, a payload, the payload's checksum and the tag again. */
 const TAG_SIZE = 4;
 const CHECKSUM_SIZE = 2;
-const xmodem = crc16(0x1021, 0);
 
 const tag = (letters: string): number => new ByteReader(asciiBytes(letters), 'record').u32le(0);
 
@@ -52,7 +51,8 @@ export function findProfile(record: ByteReader): ByteReader {
   throw new Fault('bad-record', 'The record has no profile');
 }
 
-type Visit = (tag: number, payloadAt: number) => void;
+/** `isSound` is false for a block whose checksum is wrong. */
+type Visit = (tag: number, payloadAt: number, isSound: boolean) => void;
 
 export function forEachScubaBlock(profile: ByteReader, visit: Visit): void {
   forEachBlock(profile, SCUBA_PAYLOADS, true, visit);
@@ -76,10 +76,9 @@ function forEachBlock(
     const payloadAt = at + TAG_SIZE;
     const sumAt = payloadAt + size;
     if (profile.u32le(sumAt + CHECKSUM_SIZE) !== opening) throw badBlock(at, 'a wrong closing tag');
-    if (isSummed && xmodem(profile.slice(payloadAt, size)) !== profile.u16le(sumAt)) {
-      throw badBlock(at, 'a wrong checksum');
-    }
-    visit(opening, payloadAt);
+    const isSound =
+      !isSummed || crc16Xmodem(profile.slice(payloadAt, size)) === profile.u16le(sumAt);
+    visit(opening, payloadAt, isSound);
     at = sumAt + CHECKSUM_SIZE + TAG_SIZE;
   }
 }
@@ -90,5 +89,7 @@ function badBlock(at: number, flaw: string): Fault {
 
 export function isProfileSound(record: ByteReader): boolean {
   const forEach = isSession(record) ? forEachSessionBlock : forEachScubaBlock;
-  return readsCleanly(() => forEach(findProfile(record), () => undefined));
+  let areAllSound = true;
+  const note: Visit = (_tag, _at, isSound) => (areAllSound &&= isSound);
+  return readsCleanly(() => forEach(findProfile(record), note)) && areAllSound;
 }

@@ -1,5 +1,7 @@
 import { Fault } from '@/models/fault';
+import type { CalendarTime } from '@/models/wallClock';
 import type { ByteReader } from '@/wire/byteReader';
+import { bits } from '@/wire/bytes';
 
 const KIND = { scuba: 1, session: 4 };
 
@@ -34,6 +36,21 @@ const IS_WIDE = 0x10;
 /** A freedive session, as opposed to a scuba dive. */
 export function isSession(header: ByteReader): boolean {
   return header.u16le(COMMON.kind) === KIND.session;
+}
+
+export function modeOf(header: ByteReader): number {
+  return bits(header.u32le(COMMON.settings), 0, 4);
+}
+
+export function startOf(header: ByteReader): CalendarTime {
+  const packed = header.u32le(COMMON.startTime);
+  return {
+    hour: bits(packed, 0, 5),
+    minute: bits(packed, 5, 6),
+    day: bits(packed, 11, 5),
+    month: bits(packed, 16, 4),
+    year: bits(packed, 20, 12),
+  };
 }
 
 function widening(header: ByteReader): number {

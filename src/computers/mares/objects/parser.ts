@@ -1,12 +1,22 @@
 import type { RecordedDive, RecordedGas } from '@/models/dive';
+import { diveStart } from '@/models/diveStart';
 import type { DiveMode } from '@/models/sample';
-import { secondsOf, wallClock, type WallClock } from '@/models/wallClock';
 import type { ByteReader } from '@/wire/byteReader';
+import { bits } from '@/wire/bytes';
 
 import { DipLog } from '../dips';
 import { averageDepthM, readTanks, ScubaLog, USUAL_TIME_OUT_SEC } from '../scuba';
 import { findProfile, forEachSessionBlock, TAG } from './blocks';
-import { COMMON, GRADIENT_FACTORS, isSession, SCUBA, scubaFields, SESSION } from './header';
+import {
+  COMMON,
+  GRADIENT_FACTORS,
+  isSession,
+  modeOf,
+  SCUBA,
+  scubaFields,
+  SESSION,
+  startOf,
+} from './header';
 import { INTERVAL_SEC, readSamples } from './samples';
 
 const MODES: DiveMode[] = ['oc', 'oc', 'oc', 'oc', 'gauge', 'freedive', 'scr', 'oc'];
@@ -23,43 +33,27 @@ const HIGHEST_NUMBER = 0xffff;
 
 type Body = Omit<RecordedDive, 'startTime'>;
 
-function bits(word: number, lowest: number, count: number): number {
-  return (word >>> lowest) & ((1 << count) - 1);
-}
-
 export function parseObjectRecord(record: ByteReader): RecordedDive {
   const profile = findProfile(record);
   const header = record.part(0, record.length - profile.length);
   const number = header.u32le(COMMON.number);
   const read = isSession(header) ? readSession : readScuba;
   return {
-    startTime: unpackTime(header.u32le(COMMON.startTime)),
+    ...diveStart(startOf(header)),
     number: number > 0 && number <= HIGHEST_NUMBER ? number : null,
     ...WATERS[bits(header.u32le(COMMON.settings), 5, 2)],
     ...read(header, profile),
   };
 }
 
-function unpackTime(packed: number): WallClock {
-  return wallClock(
-    secondsOf({
-      hour: bits(packed, 0, 5),
-      minute: bits(packed, 5, 6),
-      day: bits(packed, 11, 5),
-      month: bits(packed, 16, 4),
-      year: bits(packed, 20, 12),
-    }),
-  );
-}
-
 function readScuba(header: ByteReader, profile: ByteReader): Body {
   const fields = scubaFields(header);
   const settings = header.u32le(COMMON.settings);
-  const mode = MODES[bits(settings, 0, 4)] ?? 'unknown';
+  const mode = MODES[modeOf(header)] ?? 'unknown';
   const gases = readGases(fields);
   const tankSlots = SCUBA.gasSlots.map((at) => ({ pressuresAt: at + 4, sizeAt: at + 8 }));
   const tanks = readTanks(fields, tankSlots, fields.u8(SCUBA.isMetric) !== 0);
-  const log = new ScubaLog(gases.length, tanks.length);
+  const log = new ScubaLog(gases, tanks.length);
   readSamples(profile, log);
 
   // An older dive gets a newer header after an update; only its profile tells that it had no setting.
@@ -103,8 +97,12 @@ function readSession(header: ByteReader, dips: ByteReader): Body {
   const log = new DipLog();
   forEachSessionBlock(dips, (tag, at) => {
     if (tag !== TAG.dip) return;
-    log.addRest(dips.u16le(at + DIP.restSeconds));
-    const bottom = log.addDepth(dips.u16le(at + DIP.wetSeconds), dips.u16le(at + DIP.maxDepth));
+    const field = (offset: number): number => dips.u16le(at + offset);
+    const bottom = log.addOutline(
+      field(DIP.restSeconds),
+      field(DIP.wetSeconds),
+      field(DIP.maxDepth),
+    );
     bottom.tempC = dips.s16le(at + DIP.minTemperature) / 10;
   });
   return {

@@ -1,6 +1,7 @@
 import { Fault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { hex, littleEndian, sameBytes } from '@/wire/bytes';
+import type { Turn } from '@/wire/lockstep';
 import { MAX_TRANSFER_BYTES } from '@/wire/packetQueue';
 
 import type { Channel } from '../channel';
@@ -10,6 +11,9 @@ const STATUS = { inSegments: 0x41, whole: 0x42, refused: 0x80 };
 const SEGMENT_CODES = [0xac, 0xfe];
 const SMALL_SEGMENT = 124;
 const LONGEST_SEGMENT = 241;
+// A Puck 4 refuses a repeated segment command. Nobody has seen a Genius do so, and other clients
+// repeat it, so a Genius gets that chance before some hundred segments are read again.
+const ONCE_MORE: Turn = { tries: 2, on: ['no-answer'] };
 
 export interface ObjectName {
   index: number;
@@ -29,9 +33,9 @@ export class ObjectReader {
     this.areRepliesCut = areRepliesCut;
   }
 
-  /** Null if refused. A segment cannot be asked for twice, so each try starts the object afresh. */
+  /** Null if refused. The computer moves on with each segment, so each try starts the object afresh. */
   read(name: ObjectName, onProgress?: OnProgress): Promise<ByteReader | null> {
-    return this.channel.withRetries(() => this.readOnce(name, onProgress));
+    return this.channel.lockstep.run(() => this.readOnce(name, onProgress));
   }
 
   private async readOnce(
@@ -75,10 +79,13 @@ export class ObjectReader {
 
   private async readSegment(toggle: number, due: number): Promise<Uint8Array> {
     const { channel } = this;
-    const request = { code: SEGMENT_CODES[toggle], label: 'segment', vouchesForLast: true };
+    const request = { code: SEGMENT_CODES[toggle], label: 'segment', confirmsPreviousReply: true };
     const body = await (channel.hasLargePackets
       ? channel.askForPacket(request, 1 + Math.min(LONGEST_SEGMENT, due), this.areRepliesCut)
-      : channel.ask(request, 1 + Math.min(SMALL_SEGMENT, due)));
+      : channel.lockstep.run(
+          () => channel.ask(request, 1 + Math.min(SMALL_SEGMENT, due)),
+          ONCE_MORE,
+        ));
     if (body.length < 2 || body.u8(0) >> 4 !== toggle) {
       throw new Fault('bad-reply', 'A segment is refused or out of turn');
     }

@@ -1,3 +1,4 @@
+import type { DiveEvent } from '@/models/diveEvent';
 import { addEvent, newSample, type Sample } from '@/models/sample';
 import type { ByteReader } from '@/wire/byteReader';
 
@@ -14,7 +15,7 @@ const STATE = { bookmark: 0x3c, narrowStop: 1 << 18, wideStop: 1 << 10 };
 const TRANSMITTER_LOST = 254;
 
 /** By alarm bit. Gas changes are left out, as the samples show those. */
-const ALARMS: readonly (readonly [number, string])[] = [
+const ALARMS: readonly (readonly [number, DiveEvent])[] = [
   [1, 'slow-down'],
   [2, 'ascent'],
   [3, 'ascent'],
@@ -43,13 +44,15 @@ const LASTING_ALARMS = (1 << 2) | (1 << 3) | (1 << 7) | (1 << 8);
 
 export function readSamples(profile: ByteReader, log: ScubaLog): void {
   let lastAlarms = 0;
-  forEachScubaBlock(profile, (tag, at) => {
-    if (tag === TAG.tank && profile.u8(at + TANK.minutesLeft) !== TRANSMITTER_LOST) {
+  let tSec = 0;
+  forEachScubaBlock(profile, (tag, at, isSound) => {
+    if (tag === TAG.tank && isSound && profile.u8(at + TANK.minutesLeft) !== TRANSMITTER_LOST) {
       log.addPressure(profile.u16le(at + TANK.pressure));
     }
     if (tag !== TAG.sample && tag !== TAG.wideSample) return;
+    tSec += INTERVAL_SEC;
+    if (!isSound) return log.skip();
     const field = tag === TAG.sample ? NARROW : WIDE;
-    const tSec = (log.samples.length + 1) * INTERVAL_SEC;
     const sample = newSample(tSec, profile.u16le(at + field.depth) / 10);
     sample.tempC = profile.s16le(at + field.temperature) / 10;
 
