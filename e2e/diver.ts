@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { expect } from '@playwright/test';
 
+import { SKIP_LATENCY } from '../tools/preview/browser';
+
 export const button = (page, name) => page.getByRole('button', { name }).last();
 export const rows = (page) => page.getByTestId('dive-row');
 export const text = (page, words) => page.getByText(words).filter({ visible: true }).last();
@@ -57,9 +59,40 @@ export async function fillList(page, more = 0) {
 
 export const longPress = (row) => row.click({ delay: 900 });
 
-export async function exportUddf(page) {
-  const shared = page.waitForEvent('download');
-  await button(page, 'Export UDDF').click();
+/** Gives the file that reaches the share sheet after the action. */
+export async function sharedBy(page, action) {
+  const shared = page.waitForEvent('download', { timeout: 70_000 });
+  await action();
   const file = await shared;
   return { name: file.suggestedFilename(), xml: readFileSync(await file.path(), 'utf8') };
+}
+
+export const exportUddf = (page) => sharedBy(page, () => button(page, 'Export UDDF').click());
+export const diveCount = ({ xml }) => xml.match(/<dive /g).length;
+export const chip = (page, name) => page.getByRole('radio', { name, exact: true });
+
+/** 255 dives, two a day from 2025-03-14 to 2025-07-19. */
+export async function fillSeason(page) {
+  await page.addInitScript(SKIP_LATENCY);
+  await fillList(page, 250);
+}
+
+export async function press(page, ...names) {
+  for (const name of names) await button(page, name).click();
+}
+
+/** From the list: the Perdix gains two dives, and their result sheet stays open. */
+export async function downloadTwoMore(page) {
+  await addDives(page, 2);
+  await tab(page, 'Devices');
+  await button(page, /^Main/).click();
+  await download(page, 'Smart', '2 new dives');
+}
+
+/** Slows the page, so that a job lasts long enough to meet. Gives the way back to full speed. */
+export async function slowDown(page) {
+  const devTools = await page.context().newCDPSession(page);
+  const setRate = (rate) => devTools.send('Emulation.setCPUThrottlingRate', { rate });
+  await setRate(12);
+  return () => setRate(1);
 }

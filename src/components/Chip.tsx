@@ -3,6 +3,13 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from './Text';
 
+// One of several is solid. One that toggles is only tinted, so that its dot can be seen.
+const LOOKS = {
+  idle: { frame: 'border-line bg-card', tone: 'muted' },
+  radio: { frame: 'border-accent bg-accent', tone: 'onFill' },
+  checkbox: { frame: 'border-link bg-tint', tone: 'link' },
+} as const;
+
 interface Props {
   label: string;
   role: 'radio' | 'checkbox';
@@ -13,7 +20,7 @@ interface Props {
 }
 
 export function Chip({ label, role, isChosen, dot, onPress }: Props): ReactElement {
-  const frame = isChosen ? 'border-link bg-tint' : 'border-line bg-card';
+  const { frame, tone } = LOOKS[isChosen ? role : 'idle'];
   return (
     <Pressable
       role={role}
@@ -23,12 +30,7 @@ export function Chip({ label, role, isChosen, dot, onPress }: Props): ReactEleme
     >
       <View className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 ${frame}`}>
         {dot && <View className="h-2 w-2 rounded-full" style={{ backgroundColor: dot }} />}
-        <Text
-          look="label"
-          tone={isChosen ? 'link' : 'muted'}
-          numberOfLines={1}
-          className="max-w-56"
-        >
+        <Text look="label" tone={tone} numberOfLines={1} className="max-w-56">
           {label}
         </Text>
       </View>

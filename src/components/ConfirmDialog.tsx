@@ -6,6 +6,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useConfirmation, type Question } from '@/stores/confirmation';
 
 import { Button } from './Button';
+import { Notice } from './Notice';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -13,14 +14,14 @@ export function ConfirmDialog(): ReactElement | null {
   const { asked } = useConfirmation();
   if (!asked) return null;
   return (
-    <Overlay>
+    <Overlay key={asked.title}>
       <Dialog {...asked} />
     </Overlay>
   );
 }
 
 function Dialog(props: Question & { answer(isConfirmed: boolean): void }): ReactElement {
-  const { title, message, action, isDestructive, answer } = props;
+  const { title, warning, message, action, isDestructive, answer } = props;
   const { t } = useTranslation();
   const decline = (): void => answer(false);
   useBackButton(decline);
@@ -37,6 +38,7 @@ function Dialog(props: Question & { answer(isConfirmed: boolean): void }): React
           <Text look="heading" role="heading">
             {title}
           </Text>
+          {warning ? <Notice tone="warn" title={warning} /> : null}
           <Text tone="muted">{message}</Text>
           <View className="mt-3 flex-row flex-wrap gap-2.5">
             <Button label={t('common.cancel')} kind="bordered" onPress={decline} className="grow" />

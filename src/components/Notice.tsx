@@ -15,8 +15,13 @@ const TONES = {
   danger: { frame: 'bg-dangerTint', ink: 'dangerInk', icon: CircleAlert },
 } as const;
 
+interface Props extends ToastMessage {
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
 /** A tinted card: a banner in a page, or the body of a toast. */
-export function Notice(props: ToastMessage & { children?: ReactNode }): ReactElement {
+export function Notice(props: Props): ReactElement {
   const { frame, ink, icon } = TONES[props.tone];
   return (
     <View role="alert" className={`flex-row gap-3 rounded-card border border-line p-4 ${frame}`}>
@@ -28,6 +33,7 @@ export function Notice(props: ToastMessage & { children?: ReactNode }): ReactEle
         {props.message !== undefined && <Text look="small">{props.message}</Text>}
         {props.children}
       </View>
+      {props.trailing}
     </View>
   );
 }

@@ -27,6 +27,10 @@ export function Overlay({ children }: { children: ReactNode }): null {
   return null;
 }
 
+export function useHasOverlay(): boolean {
+  return useLayers(({ layers }) => layers.size > 0);
+}
+
 /** Holds the app and its overlays. A screen reader reaches only what is on top. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const layers = [...useLayers((state) => state.layers)];

@@ -3,7 +3,12 @@ import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'r
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
@@ -12,10 +17,12 @@ import { guardTaps } from '@/stores/tapGuard';
 import { Captioned } from './Captioned';
 import { HeaderButton } from './HeaderButton';
 import { Overlay } from './Overlay';
+import { SheetToast } from './Toast';
 
 const RISE = 160;
 const DRAG_TO_CLOSE = 80;
 const MOTION = { duration: 200 };
+const UNNOTICED_MS = 150;
 
 interface Props {
   title: string;
@@ -24,6 +31,8 @@ interface Props {
   onClose?(): void;
   /** For the back button, if a stray tap must not close the sheet. Left out, it is `onClose`. */
   onBack?(): void;
+  /** It covers the screen at once but rises a little later, so that a short job does not flash. */
+  mayBeBrief?: boolean;
   children: ReactNode;
 }
 
@@ -35,12 +44,19 @@ export function Sheet(props: Props): ReactElement {
   );
 }
 
-function SheetFrame({ title, subtitle, onClose, onBack = onClose, children }: Props): ReactElement {
+function SheetFrame(props: Props): ReactElement {
+  const { title, subtitle, onClose, onBack = onClose, mayBeBrief, children } = props;
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const drop = useSharedValue(RISE);
-  const motion = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
-  useEffect(() => drop.set(withTiming(0, MOTION)), [drop]);
+  const motion = useAnimatedStyle(() => ({
+    opacity: mayBeBrief && drop.get() === RISE ? 0 : 1,
+    transform: [{ translateY: drop.get() }],
+  }));
+  useEffect(
+    () => drop.set(withDelay(mayBeBrief ? UNNOTICED_MS : 0, withTiming(0, MOTION))),
+    [drop, mayBeBrief],
+  );
   useBackButton(onBack);
   // A new title or height is a new step, with other buttons where the last ones were.
   useLayoutEffect(guardTaps, [title]);
@@ -88,6 +104,7 @@ function SheetFrame({ title, subtitle, onClose, onBack = onClose, children }: Pr
               </View>
             </View>
           </GestureDetector>
+          <SheetToast />
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"

@@ -2,6 +2,8 @@ import { create } from 'zustand';
 
 export interface Question {
   title: string;
+  /** What the diver stands to lose. It is shown first, and stands out. */
+  warning?: string;
   message: string;
   action: string;
   isDestructive?: boolean;

@@ -1,46 +1,48 @@
-import { create } from 'zustand';
-
-import { exportDives } from '@/services/export/exportDives';
+import { outbox, pickFolder } from '@/lib/outbox';
+import { toStorageFault } from '@/models/fault';
+import type { Outbox } from '@/models/outbox';
+import { exportDives, type ExportResult } from '@/services/export/exportDives';
 import type { ExportFormat } from '@/services/export/formats';
 import { app } from '@/setup';
 
-const MOST_DIVES_WITHOUT_PROGRESS = 200;
+import { runAlone, showProgress } from './diveJob';
 
-interface Exporting {
-  isBusy: boolean;
-  progress: { percent: number; total: number } | null;
-}
+export type Destination = 'share' | 'folder';
 
-export const useExporting = create<Exporting>(() => ({ isBusy: false, progress: null }));
-
-let running: AbortController | null = null;
-
-function showProgress(written: number, total: number): void {
-  const percent = Math.floor((100 * written) / total);
-  if (
-    total > MOST_DIVES_WITHOUT_PROGRESS &&
-    percent !== useExporting.getState().progress?.percent
-  ) {
-    useExporting.setState({ progress: { percent, total } });
-  }
-}
-
-/** Writes the file and opens the share sheet. A second tap meanwhile does nothing. */
-export async function shareDives(diveIds: readonly string[], format: ExportFormat): Promise<void> {
-  if (running) return;
-  const { signal } = (running = new AbortController());
-  useExporting.setState({ isBusy: true });
-  showProgress(0, diveIds.length);
-  const request = { diveIds, format, signal, onProgress: showProgress };
-  const { file } = await app()
-    .keepAwake(() => exportDives(app(), request))
-    .finally(() => {
-      running = null;
-      useExporting.setState({ isBusy: false, progress: null });
-    });
+async function handOver({ file, writtenIds }: ExportResult): Promise<void> {
   await file.share();
+  await app().store.list.markExported(writtenIds);
 }
 
-export function cancelExport(): void {
-  running?.abort();
+function write(
+  diveIds: readonly string[],
+  format: ExportFormat,
+  folder: Outbox | null,
+): Promise<ExportResult | null> {
+  const stop = new AbortController();
+  const request = { diveIds, format, signal: stop.signal, onProgress: showProgress };
+  return runAlone({ kind: 'export', count: diveIds.length, cancel: () => stop.abort() }, () =>
+    app().keepAwake(async () => {
+      const result = await exportDives({ ...app(), outbox: folder ?? outbox }, request);
+      if (folder) await handOver(result);
+      return result;
+    }),
+  );
+}
+
+/** Writes one file and hands it over. Gives null if another export or a delete was in the way. */
+export async function sendDives(
+  diveIds: readonly string[],
+  format: ExportFormat,
+  destination: Destination,
+): Promise<ExportResult | null> {
+  try {
+    if (destination === 'folder') return await write(diveIds, format, await pickFolder());
+    const result = await write(diveIds, format, null);
+    // After the job, since the share sheet stays for as long as the diver likes.
+    if (result) await handOver(result);
+    return result;
+  } catch (error) {
+    throw toStorageFault(error, 'export-failed');
+  }
 }

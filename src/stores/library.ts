@@ -4,16 +4,17 @@ import type { Device } from '@/models/device';
 import type { Dive, DiveListItem } from '@/models/dive';
 import type { Profile } from '@/models/profile';
 import { readDive } from '@/services/storedDives';
+import type { ExportCounts } from '@/services/store/diveList';
 import { app } from '@/setup';
 
-import { keepOnlyTicked } from './selection';
-
-/** A device's id, every dive, or the dives of removed devices. */
-export type DiveFilter = { deviceId: string | null } | 'all';
+/** Every dive, those of a device (null for the removed ones), or those of a download. */
+export type DiveFilter = 'all' | { deviceId: string | null } | { downloadedAt: string };
 
 interface Library {
   devices: Device[];
   dives: DiveListItem[];
+  /** Of the latest download that has dives in the list. */
+  lastDownloadedAt: string;
   filter: DiveFilter;
   /** The dives that pass the filter: all that the diver can see or act on. */
   shown: DiveListItem[];
@@ -22,17 +23,25 @@ interface Library {
 export const useLibrary = create<Library>(() => ({
   devices: [],
   dives: [],
+  lastDownloadedAt: '',
   filter: 'all',
   shown: [],
 }));
 
 function show(devices: Device[], dives: DiveListItem[], wanted: DiveFilter): void {
-  const matching = wanted === 'all' ? dives : dives.filter((d) => d.deviceId === wanted.deviceId);
+  const lastDownloadedAt = dives.reduce(
+    (last, { downloadedAt }) => (downloadedAt > last ? downloadedAt : last),
+    '',
+  );
+  const matching = dives.filter((dive) => {
+    if (wanted === 'all') return true;
+    if ('deviceId' in wanted) return dive.deviceId === wanted.deviceId;
+    return dive.downloadedAt === wanted.downloadedAt && dive.downloadedAt === lastDownloadedAt;
+  });
   // A filter whose chip has gone, or that has nothing left to show, would be a dead end.
   const filter = matching.length > 0 ? wanted : 'all';
   const shown = filter === 'all' ? dives : matching;
-  keepOnlyTicked(shown);
-  useLibrary.setState({ devices, dives, filter, shown });
+  useLibrary.setState({ devices, dives, lastDownloadedAt, filter, shown });
 }
 
 export function filterDives(filter: DiveFilter): void {
@@ -48,6 +57,10 @@ export async function refreshLibrary(): Promise<void> {
 
 export function loadDive(id: string): Promise<{ dive: Dive; profile: Profile }> {
   return readDive(app(), id);
+}
+
+export function countExports(ids: readonly string[]): Promise<ExportCounts> {
+  return app().store.list.exportCounts(ids);
 }
 
 export async function deleteDives(ids: readonly string[]): Promise<void> {

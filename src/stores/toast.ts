@@ -7,19 +7,20 @@ export interface ToastMessage {
   message?: string;
 }
 
-const SHOWN_MS = { good: 4000, warn: 10_000, danger: 10_000 };
+const GOOD_NEWS_MS = 4000;
 
-export const useToast = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
+export const useToasts = create<{ toasts: readonly ToastMessage[] }>(() => ({ toasts: [] }));
 
-let timeout: ReturnType<typeof setTimeout> | undefined;
-
+/** Good news passes. Anything else stays until the diver closes it, and only its twin replaces it. */
 export function showToast(toast: ToastMessage): void {
-  clearTimeout(timeout);
-  timeout = setTimeout(hideToast, SHOWN_MS[toast.tone]);
-  useToast.setState({ toast });
-  AccessibilityInfo.announceForAccessibility(`${toast.title}. ${toast.message ?? ''}`);
+  const { tone, title, message = '' } = toast;
+  const isKept = (old: ToastMessage): boolean =>
+    old.tone === 'good' ? tone !== 'good' : old.title !== title || old.message !== toast.message;
+  useToasts.setState(({ toasts }) => ({ toasts: [toast, ...toasts.filter(isKept)] }));
+  if (tone === 'good') setTimeout(() => hideToast(toast), GOOD_NEWS_MS);
+  AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
 }
 
-export function hideToast(): void {
-  useToast.setState({ toast: null });
+export function hideToast(toast: ToastMessage): void {
+  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((other) => other !== toast) }));
 }

@@ -1,11 +1,11 @@
-import { mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { clearOldFiles, outbox } from '@/lib/outbox';
+import { clearOldFiles, outbox, pickFolder } from '@/lib/outbox';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => ({
@@ -19,14 +19,20 @@ jest.mock('expo-file-system', () => {
       this.name = name;
       this.uri = path.join(parent.uri, name);
     }
+    delete = () => fs.rmSync(this.uri, { recursive: true });
   }
   class Directory extends Entry {
+    static pickDirectoryAsync = jest.fn();
+    createFile(name) {
+      const file = new File(this, name);
+      file.create();
+      return file;
+    }
     get exists() {
       return fs.existsSync(this.uri);
     }
     create = (options) => fs.mkdirSync(this.uri, { recursive: options?.intermediates });
     list = () => fs.readdirSync(this.uri).map((name) => new Directory(this, name));
-    delete = () => fs.rmSync(this.uri, { recursive: true });
   }
   class File extends Entry {
     create = () => fs.writeFileSync(this.uri, '', { flag: 'wx' });
@@ -39,7 +45,7 @@ jest.mock('expo-file-system', () => {
     }
   }
   const uri = fs.mkdtempSync(path.join(jest.requireActual('node:os').tmpdir(), 'cache-'));
-  return { Directory, File, FileMode: { Truncate: 'w' }, Paths: { cache: { uri } } };
+  return { Directory, File, FileMode: { WriteOnly: 'r+' }, Paths: { cache: { uri } } };
 });
 
 const XML = { mimeType: 'application/xml', uti: 'public.xml' };
@@ -110,4 +116,42 @@ describe('the outbox', () => {
     clearOldFiles();
     expect(readdirSync(Paths.cache.uri)).toEqual([]);
   });
+});
+
+describe('a picked folder', () => {
+  const path = (name = '') => join(Paths.cache.uri, 'Logs', name);
+
+  function picked() {
+    const folder = new Directory(Paths.cache, 'Logs');
+    folder.create();
+    writeFileSync(path('dives.uddf'), 'last year');
+    Directory.pickDirectoryAsync.mockResolvedValue(folder);
+    return pickFolder();
+  }
+
+  it('gets the file under a free name, with no share sheet', async () => {
+    shareAsync.mockClear();
+    const file = (await picked()).create('dives.uddf', XML);
+    file.append('this year');
+    await file.share();
+    expect(file.savedAs).toBe('dives (2).uddf');
+    expect(readFileSync(path(file.savedAs), 'utf8')).toBe('this year');
+    expect(readFileSync(path('dives.uddf'), 'utf8')).toBe('last year');
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+
+  it('is left as it was by a discarded file', async () => {
+    const file = (await picked()).create('dives.uddf', XML);
+    file.append('half');
+    file.discard();
+    expect(readdirSync(path())).toEqual(['dives.uddf']);
+  });
+
+  it.each(['The file picker was cancelled by the user', 'File picking was cancelled by the user'])(
+    'takes "%s" for a cancel',
+    async (message) => {
+      Directory.pickDirectoryAsync.mockRejectedValue(new Error(message));
+      await expect(pickFolder()).rejects.toMatchObject({ kind: 'cancelled' });
+    },
+  );
 });

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -8,11 +8,14 @@ import type { DiveListItem } from '@/models/dive';
 import { useLibrary } from '@/stores/library';
 import { useSelection } from '@/stores/selection';
 
-import { DeviceChips } from './DeviceChips';
+import { byMonth } from './byMonth';
 import { DiveMenu } from './DiveMenu';
 import { DiveRow } from './DiveRow';
+import { FilterChips } from './FilterChips';
+import { MonthHeading } from './MonthHeading';
+import { useScrollRequest } from './viewDives';
 
-const ROWS_ON_SCREEN = 7;
+const LINES_ON_SCREEN = 8;
 
 function openDive({ id }: DiveListItem): void {
   router.navigate({ pathname: '/dive/[id]', params: { id } });
@@ -20,19 +23,38 @@ function openDive({ id }: DiveListItem): void {
 
 export function DiveList(): ReactElement {
   const shown = useLibrary((library) => library.shown);
+  const lines = useMemo(() => byMonth(shown), [shown]);
   const isSelecting = useSelection((selection) => selection.isActive);
   // React draws deferred rows in slices. In select mode, one that lingered could be ticked unseen.
-  const deferred = useDeferredValue(shown);
+  const deferred = useDeferredValue(lines);
   const [menuDive, setMenuDive] = useState<DiveListItem | null>(null);
+
+  const list = useRef<FlatList>(null);
+  const { isTopWanted } = useScrollRequest();
+  useFocusEffect(
+    useCallback(() => {
+      if (!isTopWanted) return;
+      useScrollRequest.setState({ isTopWanted: false });
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [isTopWanted]),
+  );
+
   return (
     <>
       {/* Not FlashList: filled while another screen hides it, that draws every row. */}
       <FlatList
-        data={isSelecting ? shown : deferred}
-        keyExtractor={(dive) => dive.id}
-        renderItem={({ item }) => <DiveRow dive={item} onOpen={openDive} onMenu={setMenuDive} />}
+        ref={list}
+        data={isSelecting ? lines : deferred}
+        keyExtractor={(line) => line.id}
+        renderItem={({ item }) =>
+          'diveIds' in item ? (
+            <MonthHeading {...item} />
+          ) : (
+            <DiveRow dive={item} onOpen={openDive} onMenu={setMenuDive} />
+          )
+        }
         ListHeaderComponent={ListHeading}
-        initialNumToRender={ROWS_ON_SCREEN}
+        initialNumToRender={LINES_ON_SCREEN}
         windowSize={3}
         contentContainerStyle={{ padding: 20 }}
       />
@@ -46,12 +68,12 @@ function ListHeading(): ReactElement {
   const { dives, shown } = useLibrary();
   const key = shown.length === dives.length ? 'dives.subtitle' : 'dives.filtered';
   return (
-    <View className="gap-2.5 pb-2.5">
+    <View className="gap-2.5 pb-0.5">
       <PageTitle
         title={t('dives.title')}
         subtitle={t(key, { count: dives.length, shown: shown.length })}
       />
-      <DeviceChips />
+      <FilterChips />
     </View>
   );
 }

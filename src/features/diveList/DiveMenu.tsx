@@ -1,6 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/Card';
@@ -11,10 +11,16 @@ import { dateOf, timeOf } from '@/models/wallClock';
 import { select } from '@/stores/selection';
 
 import { ExportOptions } from '../export/ExportOptions';
+import { ExportSheet } from '../export/ExportSheet';
 import { confirmAndDelete } from './confirmAndDelete';
 
 export function DiveMenu({ dive, onClose }: { dive: DiveListItem; onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  const [isFolderWanted, setIsFolderWanted] = useState(false);
+  if (isFolderWanted) {
+    return <ExportSheet diveIds={[dive.id]} firstDestination="folder" onClose={onClose} />;
+  }
+
   const closeAnd = (action: (ids: string[]) => unknown) => (): void => {
     onClose();
     action([dive.id]);
@@ -33,7 +39,12 @@ export function DiveMenu({ dive, onClose }: { dive: DiveListItem; onClose(): voi
           onPress={closeAnd(select)}
         />
       </Group>
-      <ExportOptions diveIds={[dive.id]} onChosen={onClose} />
+      <ExportOptions
+        diveIds={[dive.id]}
+        destination="share"
+        onChosen={onClose}
+        onFolderWanted={() => setIsFolderWanted(true)}
+      />
       <Group>
         <Row
           icon={Trash}

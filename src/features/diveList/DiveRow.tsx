@@ -5,8 +5,8 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import Watch from 'lucide-react-native/icons/watch';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable as PlainPressable, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Figure } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
@@ -16,7 +16,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { feelLongPress, feelTick } from '@/lib/haptics';
 import type { DiveListItem } from '@/models/dive';
 import { dateOf, timeOf } from '@/models/wallClock';
-import { toggleTick, useSelection } from '@/stores/selection';
+import { tickUpTo, toggleTicks, useSelection } from '@/stores/selection';
+import { guardTaps } from '@/stores/tapGuard';
 
 // Seconds matter on a freedive, and are noise beyond this.
 const LONGEST_WITH_SECONDS = 600;
@@ -33,7 +34,7 @@ export const DiveRow = memo(function DiveRow({ dive, onOpen, onMenu }: Props): R
   const format = useFormat();
   const isSelecting = useSelection((selection) => selection.isActive);
   const isTicked = useSelection((selection) => selection.ticked.has(dive.id));
-  const { startTime, durationSec, deviceId, deviceName } = dive;
+  const { number, startTime, durationSec, deviceId, deviceName } = dive;
   const shown = {
     date: dateOf(startTime),
     time: timeOf(startTime),
@@ -44,64 +45,65 @@ export const DiveRow = memo(function DiveRow({ dive, onOpen, onMenu }: Props): R
     device: deviceId ? deviceName : t('dives.removedDevice', { name: deviceName }),
   };
 
-  const common = {
-    testID: 'dive-row',
-    'aria-label': t('dives.rowLabel', shown),
-    style: { marginBottom: 10 },
-  };
-  const card = ({ pressed }: { pressed: boolean }): ReactElement => (
-    <View
-      className={`flex-row items-center gap-3 rounded-row border p-3.5 ${isTicked ? 'border-link' : 'border-line'} ${isTicked || pressed ? 'bg-tint' : 'bg-card'}`}
-    >
-      {isSelecting && <Tick isOn={isTicked} />}
-      <View className="flex-1 gap-1.5">
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text look="strong">{shown.date}</Text>
-          <Text tone="muted">{shown.time}</Text>
-        </View>
-        <View className="flex-row flex-wrap gap-x-3.5 gap-y-1">
-          <Figure icon={ArrowDownToLine} value={shown.depth} />
-          <Figure icon={Timer} value={shown.duration} />
-          <Figure icon={deviceId ? Watch : Unlink} value={shown.device} />
-        </View>
-      </View>
-      {!isSelecting && <Icon of={ChevronRight} tone="muted" size={18} />}
-    </View>
-  );
-
-  // gesture-handler's Pressable takes no taps in the browser unless its role is that of a button.
-  if (isSelecting) {
-    const tick = (): void => {
-      feelTick();
-      toggleTick(dive.id);
-    };
-    return (
-      <PlainPressable {...common} role="checkbox" aria-checked={isTicked} onPress={tick}>
-        {card}
-      </PlainPressable>
-    );
+  function press(): void {
+    if (!isSelecting) return onOpen(dive);
+    feelTick();
+    toggleTicks([dive.id]);
   }
 
-  const open = (): void => onOpen(dive);
-  const openMenu = (): void => {
+  function hold(): void {
     feelLongPress();
-    onMenu(dive);
-  };
+    // Or a browser would take the lifting of the finger for a tap.
+    guardTaps();
+    if (isSelecting) tickUpTo(dive.id);
+    else onMenu(dive);
+  }
+
+  const longPress = Gesture.LongPress().runOnJS(true).withTestId(`hold-${dive.id}`).onStart(hold);
+  const frame = isTicked ? 'border-link bg-tint' : 'border-line bg-card';
   return (
-    <Pressable
-      {...common}
-      role="button"
-      accessibilityActions={[
-        { name: 'activate' },
-        { name: 'longpress', label: t('dives.moreActions') },
-      ]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        nativeEvent.actionName === 'activate' ? open() : openMenu()
-      }
-      onPress={open}
-      onLongPress={openMenu}
-    >
-      {card}
-    </Pressable>
+    <GestureDetector gesture={longPress} touchAction="manipulation">
+      <Pressable
+        testID="dive-row"
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isTicked : undefined}
+        aria-label={t(number === null ? 'dives.rowLabel' : 'dives.numberedRowLabel', {
+          ...shown,
+          number,
+        })}
+        accessibilityActions={[
+          { name: 'longpress', label: t(isSelecting ? 'selection.range' : 'dives.moreActions') },
+        ]}
+        onAccessibilityAction={hold}
+        onPress={press}
+        className={`mb-2.5 flex-row items-center gap-3 rounded-row border p-3.5 active:bg-tint ${frame}`}
+      >
+        {isSelecting && <Tick isOn={isTicked} />}
+        <View className="flex-1 gap-1.5">
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text look="strong">{shown.date}</Text>
+            <Text tone="muted" className="grow">
+              {shown.time}
+            </Text>
+            {number !== null && (
+              <Text look="label" tone="muted">
+                {t('dives.number', { number })}
+              </Text>
+            )}
+          </View>
+          <View className="flex-row flex-wrap gap-x-3.5 gap-y-1">
+            <Figure icon={ArrowDownToLine} value={shown.depth} />
+            <Figure icon={Timer} value={shown.duration} />
+            <Figure icon={deviceId ? Watch : Unlink} value={shown.device} />
+          </View>
+        </View>
+        {!isSelecting && (
+          // As wide as a tick, so that the row wraps alike and keeps its height in select mode.
+          <View className="w-6 items-end">
+            <Icon of={ChevronRight} tone="muted" size={18} />
+          </View>
+        )}
+      </Pressable>
+    </GestureDetector>
   );
 });

@@ -1,12 +1,10 @@
 import Share from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
-import { useExporting } from '@/stores/exporting';
+import { useDiveJob } from '@/stores/diveJob';
 
-import { ExportOptions } from './ExportOptions';
+import { ExportSheet } from './ExportSheet';
 
 interface Props {
   label: string;
@@ -16,25 +14,19 @@ interface Props {
 }
 
 export function ExportButton({ label, diveIds, isDisabled }: Props): ReactElement {
-  const { t } = useTranslation();
-  const isBusy = useExporting((exporting) => exporting.isBusy);
+  const running = useDiveJob(({ job }) => job?.kind);
   const [chosen, setChosen] = useState<readonly string[] | null>(null);
-  const close = (): void => setChosen(null);
   return (
     <>
       <Button
         label={label}
         icon={Share}
-        isBusy={isBusy}
-        isDisabled={isDisabled}
+        isBusy={running === 'export'}
+        isDisabled={isDisabled || running === 'delete'}
         onPress={() => setChosen(diveIds())}
         className="grow"
       />
-      {chosen && (
-        <Sheet title={t('export.title', { count: chosen.length })} onClose={close}>
-          <ExportOptions diveIds={chosen} onChosen={close} />
-        </Sheet>
-      )}
+      {chosen && <ExportSheet diveIds={chosen} onClose={() => setChosen(null)} />}
     </>
   );
 }

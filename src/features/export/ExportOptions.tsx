@@ -1,40 +1,53 @@
 import FileCode from 'lucide-react-native/icons/file-code';
-import Share from 'lucide-react-native/icons/share-2';
+import FileText from 'lucide-react-native/icons/file-text';
+import FolderDown from 'lucide-react-native/icons/folder-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { shareDives } from '@/stores/exporting';
+import { canPickFolder } from '@/lib/outbox';
+import type { Destination } from '@/stores/exporting';
 
-import { toastFault } from '../faults/faultText';
+import { exportAndReport } from './exportAndReport';
 
-const OPTIONS = [
-  { variant: 'standard', icon: Share },
-  { variant: 'subsurface', icon: FileCode },
+const FORMATS = [
+  { format: 'uddf', icon: FileText },
+  { format: 'subsurface', icon: FileCode },
 ] as const;
 
 interface Props {
   diveIds: readonly string[];
+  destination: Destination;
   onChosen(): void;
+  onFolderWanted(): void;
 }
 
-export function ExportOptions({ diveIds, onChosen }: Props): ReactElement {
+export function ExportOptions(props: Props): ReactElement {
+  const { diveIds, destination, onChosen, onFolderWanted } = props;
   const { t } = useTranslation();
   return (
     <Group>
-      {OPTIONS.map(({ variant, icon }) => (
+      {FORMATS.map(({ format, icon }) => (
         <Row
-          key={variant}
+          key={format}
           icon={icon}
-          title={t(`export.${variant}`)}
-          subtitle={t(`export.${variant}Hint`)}
+          title={t(`export.${destination}.${format}`)}
+          subtitle={t(`export.${format}Hint`)}
           onPress={() => {
             onChosen();
-            shareDives(diveIds, variant === 'standard' ? 'uddf' : variant).catch(toastFault);
+            void exportAndReport(diveIds, format, destination);
           }}
         />
       ))}
+      {destination === 'share' && canPickFolder && (
+        <Row
+          icon={FolderDown}
+          title={t('export.toFolder')}
+          subtitle={t('export.toFolderHint')}
+          onPress={onFolderWanted}
+        />
+      )}
     </Group>
   );
 }

@@ -2,18 +2,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { ProgressBar } from '@/components/Progress';
+import { ProgressBar, Waiting } from '@/components/Progress';
 import { Sheet } from '@/components/Sheet';
-import { cancelExport, useExporting } from '@/stores/exporting';
+import { useDiveJob } from '@/stores/diveJob';
 
+/** Covers every screen while an export or a delete of any size runs. */
 export function ExportProgress(): ReactElement | null {
   const { t } = useTranslation();
-  const progress = useExporting((exporting) => exporting.progress);
-  if (!progress) return null;
+  const job = useDiveJob((state) => state.job);
+  if (!job) return null;
+  const { kind, count, cancel } = job;
   return (
-    <Sheet title={t('export.title', { count: progress.total })}>
-      <ProgressBar label={t('export.writing')} percent={progress.percent} />
-      <Button label={t('common.cancel')} kind="bordered" onPress={cancelExport} />
+    <Sheet title={t(`jobs.${kind}.title`, { count })} onBack={cancel} mayBeBrief>
+      {kind === 'export' ? <Written /> : <Waiting label={t('jobs.delete.step')} />}
+      {cancel && <Button label={t('common.cancel')} kind="bordered" onPress={cancel} />}
     </Sheet>
   );
+}
+
+function Written(): ReactElement {
+  const { t } = useTranslation();
+  const percent = useDiveJob((state) => state.percent);
+  return <ProgressBar label={t('jobs.export.step')} percent={percent} />;
 }

@@ -1,42 +1,36 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
 import { leaveSelectMode, useSelection } from '@/stores/selection';
 
-import { confirmAndDelete } from '../diveList/confirmAndDelete';
+import { DeleteButton } from '../diveList/DeleteButton';
 import { ExportButton } from '../export/ExportButton';
 
-function tickedIds(): string[] {
-  return [...useSelection.getState().ticked];
-}
-
-async function deleteTicked(): Promise<void> {
-  if (await confirmAndDelete(tickedIds())) leaveSelectMode();
+function chosenIds(): readonly string[] {
+  return useSelection.getState().chosen;
 }
 
 /** Takes the place of the tab bar in select mode. */
 export function SelectionBar(): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const isEmpty = useSelection((selection) => selection.ticked.size === 0);
+  const isEmpty = useSelection(({ chosen }) => chosen.length === 0);
+  const hiddenCount = useSelection(({ ticked, chosen }) => ticked.size - chosen.length);
   return (
     <View
-      className="flex-row flex-wrap gap-3 border-t border-line bg-card px-5 pt-3"
+      className="gap-2 border-t border-line bg-card px-5 pt-2"
       style={{ paddingBottom: 12 + bottom }}
     >
-      <ExportButton label={t('export.action')} diveIds={tickedIds} isDisabled={isEmpty} />
-      <Button
-        label={t('common.delete')}
-        icon={Trash}
-        kind="risky"
-        isDisabled={isEmpty}
-        onPress={deleteTicked}
-        className="grow"
-      />
+      <Text look="small" tone="muted" maxFontSizeMultiplier={1.4} className="text-center">
+        {hiddenCount > 0 ? t('selection.hidden', { count: hiddenCount }) : t('selection.rangeHint')}
+      </Text>
+      <View className="flex-row flex-wrap gap-3">
+        <ExportButton label={t('export.action')} diveIds={chosenIds} isDisabled={isEmpty} />
+        <DeleteButton diveIds={chosenIds} isDisabled={isEmpty} onDeleted={leaveSelectMode} />
+      </View>
     </View>
   );
 }

@@ -7,18 +7,17 @@ import { HeaderButton } from '@/components/HeaderButton';
 import { useBackButton } from '@/hooks/useBackButton';
 import { feelTick } from '@/lib/haptics';
 import { useLibrary } from '@/stores/library';
-import { leaveSelectMode, select, useSelection } from '@/stores/selection';
+import { leaveSelectMode, toggleAllShown, useSelection } from '@/stores/selection';
 
 export function SelectionHeader(): ReactElement {
   const { t } = useTranslation();
-  const count = useSelection((selection) => selection.ticked.size);
-  const shown = useLibrary((library) => library.shown);
-  const isAllTicked = count === shown.length;
+  const count = useSelection((selection) => selection.chosen.length);
+  const isAllTicked = useLibrary((library) => library.shown.length) === count;
   useBackButton(leaveSelectMode);
 
   function toggleAll(): void {
     feelTick();
-    select(isAllTicked ? [] : shown.map((dive) => dive.id));
+    toggleAllShown();
   }
 
   return (

@@ -5,20 +5,9 @@ import { dateOf, timeOf, type WallClock } from '@/models/wallClock';
 export interface ExportContents {
   count: number;
   first: Pick<Dive, 'startTime'>;
+  last: Pick<Dive, 'startTime'>;
   /** Null if the dives come from several computers. */
   computerName: string | null;
-}
-
-/** `dive-2025-03-14-0930.uddf` by the dive's start, or `dives-2025-03-20.uddf` by today. */
-export function exportFileName(contents: ExportContents, today: WallClock): string {
-  const { startTime } = contents.first;
-  const stem =
-    contents.count === 1
-      ? `dive-${dateOf(startTime)}-${timeOf(startTime).replace(':', '')}`
-      : `dives-${dateOf(today)}`;
-  // Only letters and digits, so that no name can act as a path or upset a file system.
-  const words = contents.computerName?.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return `${[stem, ...words].join('-')}.uddf`;
 }
 
 // Letters and digits, with the marks that belong to a letter. Nothing else is safe in every file
@@ -34,7 +23,7 @@ const LONGEST_COMPUTER_NAME = 40;
  * `dives-2025-03-20.uddf`, or by their range, `dives-2025-03-14-to-2025-03-16.uddf`.
  */
 export function nameExport(
-  { count, first, last, computerName }: ExportContents & { last: Pick<Dive, 'startTime'> },
+  { count, first, last, computerName }: ExportContents,
   naming: FileNaming,
   today: WallClock,
   extension: string,

@@ -2,6 +2,7 @@ import type { SqlConnection } from '@/models/sql';
 
 import { Database } from './database';
 import { DeviceTable } from './deviceTable';
+import { DiveList } from './diveList';
 import { DiveTable } from './diveTable';
 import { DownloadTables } from './downloadTables';
 import { RecordTables } from './recordTables';
@@ -12,6 +13,7 @@ import { Space } from './space';
 export interface DiveStore {
   devices: DeviceTable;
   dives: DiveTable;
+  list: DiveList;
   downloads: DownloadTables;
   records: RecordTables;
   settings: SettingsTable;
@@ -28,6 +30,7 @@ export async function openDiveStore(
   return {
     devices: new DeviceTable(database, newId),
     dives: new DiveTable(database, space),
+    list: new DiveList(database),
     downloads: new DownloadTables(database, newId),
     records: new RecordTables(database, newId),
     settings: new SettingsTable(database),
