@@ -72,8 +72,3 @@ export async function renameDevice(id: string, name: string): Promise<void> {
   await app().store.devices.rename(id, name);
   await refreshLibrary();
 }
-
-export async function removeDevice(id: string): Promise<void> {
-  await app().store.devices.remove(id);
-  await refreshLibrary();
-}

@@ -1,5 +1,5 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { DiveMenu } from './DiveMenu';
 import { DiveRow } from './DiveRow';
 import { FilterChips } from './FilterChips';
 import { MonthHeading } from './MonthHeading';
-import { useScrollRequest } from './viewDives';
+import { useListVisit } from './viewDives';
 
 const LINES_ON_SCREEN = 8;
 
@@ -27,23 +27,14 @@ export function DiveList(): ReactElement {
   const isSelecting = useSelection((selection) => selection.isActive);
   // React draws deferred rows in slices. In select mode, one that lingered could be ticked unseen.
   const deferred = useDeferredValue(lines);
+  const { visit } = useListVisit();
   const [menuDive, setMenuDive] = useState<DiveListItem | null>(null);
-
-  const list = useRef<FlatList>(null);
-  const { isTopWanted } = useScrollRequest();
-  useFocusEffect(
-    useCallback(() => {
-      if (!isTopWanted) return;
-      useScrollRequest.setState({ isTopWanted: false });
-      list.current?.scrollToOffset({ offset: 0, animated: false });
-    }, [isTopWanted]),
-  );
 
   return (
     <>
       {/* Not FlashList: filled while another screen hides it, that draws every row. */}
       <FlatList
-        ref={list}
+        key={visit}
         data={isSelecting ? lines : deferred}
         keyExtractor={(line) => line.id}
         renderItem={({ item }) =>
