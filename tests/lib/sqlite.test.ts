@@ -7,29 +7,11 @@ import { createRig, expectInList } from '../support/rig';
 
 const mockPrepared = [];
 
-// expo-sqlite's calls over a real SQLite, whose statements also repeat their last failure.
-jest.mock('expo-sqlite', () => ({
-  async openDatabaseAsync() {
-    const database = new (jest.requireActual('node-sqlite3-wasm').Database)();
-    return {
-      execAsync: async (statements) => database.exec(statements),
-      async prepareAsync(source) {
-        mockPrepared.push(source);
-        const statement = database.prepare(source);
-        return {
-          async executeAsync(values) {
-            const rows = statement.all(values);
-            return {
-              ...database.get('SELECT changes() AS changes'),
-              getAllAsync: async () => rows,
-            };
-          },
-          finalizeAsync: async () => statement.finalize(),
-        };
-      },
-    };
-  },
-}));
+jest.mock('expo-sqlite', () =>
+  jest
+    .requireActual('../support/expoSqlite')
+    .expoSqlite({ onPrepare: (source) => mockPrepared.push(source) }),
+);
 
 describe("the app's SQLite connection", () => {
   it('saves many dives, preparing each write once', async () => {
