@@ -1,5 +1,14 @@
-import { BOUNDS, ifWithin, isWithin } from './bounds';
+import { BOUNDS, ifWithin } from './bounds';
 import { addEvent, UNKNOWN_GAS, type Sample, type TankReading } from './sample';
+
+// Without a JIT, a call or a look-up for each value would take as long as the parser does.
+const [LEAST_DEPTH_M, MOST_DEPTH_M] = BOUNDS.depthM;
+const [LEAST_TEMP_C, MOST_TEMP_C] = BOUNDS.tempC;
+const [, MOST_SEC] = BOUNDS.timeSec;
+const [, MOST_NDL_SEC] = BOUNDS.ndlSec;
+const [, MOST_PPO2_BAR] = BOUNDS.ppo2Bar;
+const [, MOST_CNS_PCT] = BOUNDS.cnsPct;
+const [, MOST_TANK_BAR] = BOUNDS.tankBar;
 
 /**
  * Drops each sample whose time or depth is impossible, and each impossible value of the others.
@@ -9,8 +18,6 @@ export function possibleSamples(
   samples: readonly Sample[],
   keptGasIndexes: readonly (number | undefined)[],
 ): Sample[] {
-  const [shallowestM, deepestM] = BOUNDS.depthM;
-  const lastSec = BOUNDS.timeSec[1];
   const kept: Sample[] = [];
   let previousSec = 0;
   let gasIndex: number | null = null;
@@ -24,8 +31,8 @@ export function possibleSamples(
       next.tSec < tSec &&
       next.tSec >= previousSec &&
       (samples[at + 2] ?? next).tSec < tSec;
-    const isTimely = tSec >= previousSec && tSec <= lastSec && !leapsAhead;
-    if (!isTimely || !(depthM >= shallowestM && depthM <= deepestM)) {
+    const isTimely = tSec >= previousSec && tSec <= MOST_SEC && !leapsAhead;
+    if (!isTimely || !(depthM >= LEAST_DEPTH_M && depthM <= MOST_DEPTH_M)) {
       if (next) handOn(sample, next);
       continue;
     }
@@ -48,31 +55,30 @@ function handOn(dropped: Sample, next: Sample): void {
   for (const event of dropped.events) addEvent(next, event);
 }
 
-// Each field is named and most are null: without a JIT, a loop over their names is too slow.
 function dropImpossibleValues(sample: Sample): void {
   const { tempC, ndlSec, ceilingM, stopDepthM, stopTimeSec, ttsSec } = sample;
   const { ppo2Bar, setpointBar, cnsPct, cellsBar, tankPressures } = sample;
-  if (tempC !== null && !isWithin(tempC, BOUNDS.tempC)) sample.tempC = null;
-  if (ndlSec !== null && !isWithin(ndlSec, BOUNDS.ndlSec)) sample.ndlSec = null;
-  if (ceilingM !== null && !isWithin(ceilingM, BOUNDS.diveDepthM)) sample.ceilingM = null;
-  if (stopDepthM !== null && !isWithin(stopDepthM, BOUNDS.diveDepthM)) sample.stopDepthM = null;
-  if (stopTimeSec !== null && !isWithin(stopTimeSec, BOUNDS.timeSec)) sample.stopTimeSec = null;
-  if (ttsSec !== null && !isWithin(ttsSec, BOUNDS.timeSec)) sample.ttsSec = null;
-  if (ppo2Bar !== null && !isWithin(ppo2Bar, BOUNDS.ppo2Bar)) sample.ppo2Bar = null;
-  if (setpointBar !== null && !isWithin(setpointBar, BOUNDS.setpointBar)) sample.setpointBar = null;
-  if (cnsPct !== null && !isWithin(cnsPct, BOUNDS.cnsPct)) sample.cnsPct = null;
-  if (cellsBar.length > 0 && !cellsBar.every(isPossibleCell)) {
-    sample.cellsBar = cellsBar.map((bar) => ifWithin(bar, BOUNDS.ppo2Bar));
+  if (tempC !== null && !(tempC >= LEAST_TEMP_C && tempC <= MOST_TEMP_C)) sample.tempC = null;
+  if (ndlSec !== null && !(ndlSec >= 0 && ndlSec <= MOST_NDL_SEC)) sample.ndlSec = null;
+  if (ttsSec !== null && !(ttsSec >= 0 && ttsSec <= MOST_SEC)) sample.ttsSec = null;
+  if (ppo2Bar !== null && !(ppo2Bar >= 0 && ppo2Bar <= MOST_PPO2_BAR)) sample.ppo2Bar = null;
+  if (cnsPct !== null && !(cnsPct >= 0 && cnsPct <= MOST_CNS_PCT)) sample.cnsPct = null;
+  for (let at = 0; at < tankPressures.length; at++) {
+    const { bar } = tankPressures[at];
+    if (!(bar >= 0 && bar <= MOST_TANK_BAR)) dropReading(sample, tankPressures[at]);
   }
-  if (tankPressures.length > 0 && !tankPressures.every(isPossibleReading)) {
-    sample.tankPressures = tankPressures.filter(isPossibleReading);
-  }
+  // The rest are absent from most samples.
+  if (ceilingM !== null) sample.ceilingM = ifWithin(ceilingM, BOUNDS.diveDepthM);
+  if (stopDepthM !== null) sample.stopDepthM = ifWithin(stopDepthM, BOUNDS.diveDepthM);
+  if (stopTimeSec !== null) sample.stopTimeSec = ifWithin(stopTimeSec, BOUNDS.timeSec);
+  if (setpointBar !== null) sample.setpointBar = ifWithin(setpointBar, BOUNDS.setpointBar);
+  if (cellsBar.length > 0) sample.cellsBar = cellsBar.map(possibleCell);
 }
 
-function isPossibleCell(bar: number | null): boolean {
-  return bar === null || isWithin(bar, BOUNDS.ppo2Bar);
+function dropReading(sample: Sample, reading: TankReading): void {
+  sample.tankPressures = sample.tankPressures.filter((other) => other !== reading);
 }
 
-function isPossibleReading({ bar }: TankReading): boolean {
-  return isWithin(bar, BOUNDS.tankBar);
+function possibleCell(bar: number | null): number | null {
+  return ifWithin(bar, BOUNDS.ppo2Bar);
 }
