@@ -81,3 +81,16 @@ describe('the names of two devices', () => {
     expect(await names(rig)).toEqual(['Main', 'Main (2)']);
   });
 });
+
+describe('what a driver is told of earlier meetings', () => {
+  it.each([
+    ['Perdix 2', 1],
+    ['Perdix', 1],
+    ['Teric', 0],
+    ['%', 0],
+  ])('under the name %s, it is %i of a Perdix 2', async (name, count) => {
+    const rig = await rigWith();
+    await rig.pair();
+    expect(await rig.store.devices.identitiesNamed(name)).toHaveLength(count);
+  });
+});

@@ -128,9 +128,10 @@ export class DeviceTable implements ComputerMemory {
     });
   }
 
+  /** A phone can report a name cut short, so a longer one that begins the same counts too. */
   async identitiesNamed(advertisedName: string): Promise<Identity[]> {
     const rows = await this.database.all<{ identity: string }>(
-      'SELECT identity FROM computers WHERE advertised_name = ?',
+      'SELECT identity FROM computers WHERE instr(advertised_name, ?) = 1',
       [advertisedName],
     );
     return rows.flatMap((row) => readIdentity(row.identity) ?? []);
