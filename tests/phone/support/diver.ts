@@ -75,10 +75,10 @@ export function createDiver(library, system, emit) {
     openScan,
     pair,
     download,
-    tapRow: (at, event = 'press') => touch(() => rows()[at], `row ${at}`, event),
+    tapRow: (at, event = 'press', ...data) => touch(() => rows()[at], `row ${at}`, event, ...data),
     async fillList(count) {
       await pair();
-      await download('Full', `${count} new dives`);
+      await download('Full', new RegExp(`^${count} new dives?$`));
       await tap('View dives');
       await until(() => rows().length === count);
     },

@@ -32,7 +32,7 @@ afterEach(() => {
  * but the native modules is the real thing.
  */
 export async function launchPhone(computers = [], options: any = {}) {
-  const { apiLevel = 34, hasStandIn = false, prepare = () => {} } = options;
+  const { apiLevel = 34, hasStandIn = false } = options;
   jest.resetModules();
   const emit = (name, body) => load('react-native').DeviceEventEmitter.emit(name, body);
   const system = new System(PLATFORM, emit);
@@ -48,7 +48,6 @@ export async function launchPhone(computers = [], options: any = {}) {
     wakeLocks: new Set(),
     onSql: (_source) => {},
   };
-  prepare(phone);
 
   mockLibraries(phone, hasStandIn);
   Object.assign(
@@ -62,6 +61,8 @@ export async function launchPhone(computers = [], options: any = {}) {
   if (IS_ANDROID) jest.spyOn(native.Platform, 'Version', 'get').mockReturnValue(apiLevel);
 
   const library = load('expo-router/testing-library');
+  // The stock stand-in for it is React Native's own, which would hide what it does not pass on.
+  jest.dontMock('react-native-gesture-handler/src/components/Pressable/Pressable');
   const app = library.renderRouter('app');
   system.start();
   cleanUp = () => {
@@ -69,6 +70,9 @@ export async function launchPhone(computers = [], options: any = {}) {
     jest.clearAllTimers();
   };
   Object.assign(phone, { native, path: app.getPathname }, createDiver(library, system, emit));
+  phone.lastInsets = () =>
+    jest.requireMock<any>('react-native-safe-area-context').useSafeAreaInsets.mock.results.at(-1)
+      .value;
   await phone.sees('No dives yet');
   return phone;
 }
