@@ -126,3 +126,18 @@ test('dives added to a simulated computer are still there after a reload', async
   await button(page, /Main/).click();
   await download(page, 'Full', '7 new dives');
 });
+
+test('Supported Devices says what a model needs, and which cannot be read', async ({ page }) => {
+  await page.goto('/');
+  await tab(page, 'Settings');
+  await button(page, 'Supported Devices').click();
+  for (const [search, answer] of [
+    ['Puck Pro Plus', 'Needs the BlueLink Pro clip'],
+    ['donatelo', 'Needs its Bluetooth interface'],
+    ['HW Frog', 'Not supported'],
+    ['zzzz', 'Nothing by that name'],
+  ]) {
+    await page.getByLabel('Search').fill(search);
+    await expect(page.getByText(answer)).toHaveCount(1);
+  }
+});

@@ -33,6 +33,16 @@ describe('the search of Supported Devices', () => {
     expect(found(search)).toEqual(found(plain));
   });
 
+  it('finds by "bluelink" the models that need that clip', () => {
+    expect(found('bluelink')).toContain('Mares Puck Pro');
+    expect(listings('bluelink')).toEqual(listings('').filter(({ needs }) => needs === 'clip'));
+  });
+
+  it('lists a known computer that cannot be read as that, after the others of its brand', () => {
+    expect(listings('frog')).toMatchObject([{ model: 'Frog', isReadable: false }]);
+    expect(listings('HW').at(-1).isReadable).toBe(false);
+  });
+
   it('finds every model by its own name, also with a letter of it left out', () => {
     for (const name of found('')) {
       expect(found(name)).toContain(name);

@@ -48,6 +48,21 @@ describe("a dive's screen", () => {
     expect(phone.shows('Unknown gas')).toBe(true);
   });
 
+  it('says that a dive is damaged beyond repair, and still deletes it', async () => {
+    const phone = await launchPhone([perdix(2)]);
+    await phone.fillList(2);
+    const { dives, records } = jest.requireActual<any>('@/setup').app().store;
+    jest.spyOn(dives, 'profile').mockResolvedValue(null);
+    jest.spyOn(records, 'get').mockResolvedValue(null);
+    await phone.tapRow(0);
+    await phone.sees('This dive is damaged on the phone');
+    expect(phone.shows('Share raw record')).toBe(true);
+    await phone.tap('Delete');
+    await phone.sees(/^Delete .*\?$/);
+    await phone.tap('Delete');
+    await phone.until(() => phone.rows().length === 1);
+  });
+
   it('offers no gas, deco model or CNS for a freedive', async () => {
     const phone = await openDive({ mode: 'freedive' });
     expect(['Freedive', 'Gas mixes', 'Deco model', 'CNS'].filter(phone.shows)).toEqual([

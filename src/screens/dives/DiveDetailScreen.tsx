@@ -1,10 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { BackHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
@@ -14,10 +12,11 @@ import { DiveFacts } from '@/features/diveDetail/DiveFacts';
 import { DiveFigures } from '@/features/diveDetail/DiveFigures';
 import { GasFacts } from '@/features/diveDetail/GasFacts';
 import { meaningful } from '@/features/diveDetail/meaningful';
-import { confirmAndDelete } from '@/features/diveList/confirmAndDelete';
+import { DeleteButton } from '@/features/diveList/DeleteButton';
 import { ExportButton } from '@/features/export/ExportButton';
 import { FaultNotice } from '@/features/faults/FaultNotice';
 import { ProfileChart } from '@/features/profile/ProfileChart';
+import { ShareRecordButton } from '@/features/reports/ShareRecordButton';
 import { useAttempt } from '@/hooks/useAttempt';
 import { goBack } from '@/lib/navigation';
 import { dateOf, timeOf } from '@/models/wallClock';
@@ -31,8 +30,19 @@ export function DiveDetailScreen(): ReactElement {
   const header = (
     <BackHeader title={number ? t('detail.numbered', { number }) : t('detail.title')} />
   );
-  if (!found)
+  const deleteButton = <DeleteButton diveIds={() => [id]} onDeleted={goBack} />;
+  if (fault?.kind === 'bad-record') {
+    return (
+      <ScrollPage header={header}>
+        <Notice tone="danger" title={t('detail.damaged')} message={t('detail.damagedAdvice')} />
+        <View className="flex-row">{deleteButton}</View>
+        <ShareRecordButton diveId={id} />
+      </ScrollPage>
+    );
+  }
+  if (!found) {
     return <ScrollPage header={header}>{fault && <FaultNotice kind={fault.kind} />}</ScrollPage>;
+  }
   const { dive, profile } = found;
   return (
     <ScrollPage header={header}>
@@ -55,16 +65,11 @@ export function DiveDetailScreen(): ReactElement {
       )}
       <View className="flex-row flex-wrap gap-3">
         <ExportButton label={t('export.standard')} diveIds={() => [id]} />
-        <Button
-          label={t('common.delete')}
-          icon={Trash}
-          kind="risky"
-          className="grow"
-          onPress={async () => (await confirmAndDelete([id])) && goBack()}
-        />
+        {deleteButton}
       </View>
       <DiveFacts dive={dive} profile={profile} />
       <GasFacts dive={dive} />
+      <ShareRecordButton diveId={id} />
     </ScrollPage>
   );
 }
