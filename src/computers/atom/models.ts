@@ -13,12 +13,17 @@ export interface AtomModel {
   product: string;
 }
 
-/** Two letters and the six-digit serial. Other makers use this shape too. */
-export function splitName(name: string): { modelNumber: number; serial: string } | null {
-  if (!/^[A-Z]{2}\d{6}$/i.test(name)) return null;
+export interface AtomName {
+  modelNumber: number;
+  serial: string;
+}
+
+/** Two letters and the six-digit serial, which more digits may follow. Other makers do so too. */
+export function splitName(name: string): AtomName | null {
+  if (!/^[A-Z]{2}\d{6,}$/i.test(name)) return null;
   const letters = name.toUpperCase();
   const modelNumber = (letters.charCodeAt(0) << 8) | letters.charCodeAt(1);
-  return { modelNumber, serial: name.slice(2) };
+  return { modelNumber, serial: name.slice(2, 8) };
 }
 
 export function matchName(

@@ -1,5 +1,6 @@
 import type { RecordedGas } from '@/models/dive';
 import { Fault } from '@/models/fault';
+import { celsiusFromFahrenheit } from '@/models/units';
 import type { ByteReader } from '@/wire/byteReader';
 
 export const AIR_O2_PCT = 21;
@@ -21,9 +22,12 @@ export function hasTransmitter(record: ByteReader, pressureMarkAt: number | unde
   return pressureMarkAt !== undefined && record.u16le(pressureMarkAt) !== NO_TRANSMITTER;
 }
 
-/** Every slot, used or not. A spare slot that holds no possible gas ends the list, not the dive. */
+/** No water is at 0 °F, so that is a field that was never written. */
+export function storedTempC(fahrenheit: number): number | null {
+  return fahrenheit === 0 ? null : celsiusFromFahrenheit(fahrenheit);
+}
+
+/** Every slot, used or not. */
 export function listGasSlots(slots: RecordedGas[]): RecordedGas[] {
-  const gases = slots.map((slot) => ({ ...slot, o2Pct: slot.o2Pct || AIR_O2_PCT }));
-  const impossible = gases.findIndex(({ o2Pct, hePct }) => o2Pct + hePct > 100);
-  return impossible > 0 ? gases.slice(0, impossible) : gases;
+  return slots.map((slot) => ({ ...slot, o2Pct: slot.o2Pct || AIR_O2_PCT }));
 }

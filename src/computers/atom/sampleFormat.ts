@@ -22,6 +22,8 @@ export interface SampleFormat {
   stopMin: Field;
   pressurePsi?: Field;
   ppo2Bar?: Field;
+  cnsPct?: Field;
+  ttsMin?: Field;
   bookmark?: Field;
   /** From 1. It names the gas as well. */
   tankNumber?: Field;

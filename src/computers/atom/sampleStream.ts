@@ -1,5 +1,5 @@
-import type { RecordedDive } from '@/models/dive';
-import { Fault } from '@/models/fault';
+import type { RecordedDive, RecordedGas } from '@/models/dive';
+import { GasTracker } from '@/models/gasTracker';
 import { addEvent, newSample, type Sample } from '@/models/sample';
 import { BAR_PER_PSI, celsiusFromFahrenheit, METRES_PER_FOOT } from '@/models/units';
 import type { ByteReader } from '@/wire/byteReader';
@@ -10,13 +10,14 @@ import type { SampleFormat } from './sampleFormat';
 const TANK_CHANGE = 0xaa;
 const SURFACE_SPELL = 0xbb;
 const SURFACE_SPELL_SIZE = 16;
-// Eleven hours at the fastest rate. Sixteen bytes can claim thousands of samples.
+// Eleven hours at the fastest rate. Sixteen bytes can claim thousands of samples, so past this
+// the time goes on without them.
 const MOST_SURFACE_SAMPLES = 20_000;
 
 interface StreamSettings {
   format: SampleFormat;
   intervalSec: number;
-  gasCount: number;
+  gases: RecordedGas[];
   hasTransmitter: boolean;
   /** What temperature steps start from. */
   startTempF?: number;
@@ -26,7 +27,8 @@ export type RecordedProfile = Pick<RecordedDive, 'samples' | 'rawDurationSec' | 
 
 /** Reads all that lies between a record's head and its foot. */
 export function readSampleStream(body: ByteReader, settings: StreamSettings): RecordedProfile {
-  if (settings.intervalSec === 0) throw new Fault('bad-record', 'The sample interval is 0');
+  // No sample can be placed in time.
+  if (settings.intervalSec === 0) return { samples: [], rawDurationSec: NaN };
   const stream = new SampleStream(body, settings);
   const { bytes } = body;
   const { size } = settings.format;
@@ -51,16 +53,17 @@ class SampleStream {
   private readonly settings: StreamSettings;
   private readonly samples: Sample[] = [];
   private readonly tanksRead: boolean[] = [];
+  private readonly breathed: GasTracker;
   private tSec = 0;
   private surfaceSec = 0;
   private surfaceSampleCount = 0;
   private tankNumber = 1;
-  private gasIndex: number | null = null;
   private tempF: number;
 
   constructor(body: ByteReader, settings: StreamSettings) {
     this.body = body;
     this.settings = settings;
+    this.breathed = new GasTracker(settings.gases);
     this.tempF = settings.startTempF ?? 0;
   }
 
@@ -73,13 +76,12 @@ class SampleStream {
     const seconds = this.body.bcd(at + 1) * 60 + this.body.bcd(at + 2);
     const count = Math.floor(seconds / intervalSec);
     this.surfaceSec += seconds;
-    this.surfaceSampleCount += count;
-    if (this.surfaceSampleCount > MOST_SURFACE_SAMPLES) {
-      throw new Fault('bad-record', 'The time at the surface is impossibly long');
+    const keptCount = Math.min(count, MOST_SURFACE_SAMPLES - this.surfaceSampleCount);
+    this.surfaceSampleCount += keptCount;
+    for (let step = 1; step <= keptCount; step++) {
+      this.samples.push(newSample(this.tSec + step * intervalSec, 0));
     }
-    for (let made = 0; made < count; made++) {
-      this.samples.push(newSample((this.tSec += intervalSec), 0));
-    }
+    this.tSec += count * intervalSec;
   }
 
   add(at: number): void {
@@ -106,11 +108,13 @@ class SampleStream {
       sample.stopTimeSec = format.stopMin(bytes, at) * 60;
     }
     if (format.ppo2Bar) sample.ppo2Bar = format.ppo2Bar(bytes, at) || null;
+    if (format.cnsPct) sample.cnsPct = format.cnsPct(bytes, at);
+    if (format.ttsMin) sample.ttsSec = format.ttsMin(bytes, at) * 60 || null;
     if (format.bookmark?.(bytes, at)) addEvent(sample, 'bookmark');
 
     if (format.tankNumber) this.tankNumber = format.tankNumber(bytes, at);
     const tankIndex = this.tankNumber - 1;
-    if (tankIndex !== this.gasIndex) this.switchGas(sample, tankIndex);
+    if (tankIndex !== this.breathed.gasIndex) this.switchGas(sample, tankIndex);
     // A reading of 0 is taken for a lost signal.
     const psi = hasTransmitter && tankIndex >= 0 ? format.pressurePsi?.(bytes, at) : 0;
     if (psi) {
@@ -126,8 +130,7 @@ class SampleStream {
 
   /** These computers tie transmitter n to gas n. A number without a gas leaves the gas as it was. */
   private switchGas(sample: Sample, tankIndex: number): void {
-    const { gasCount } = this.settings;
-    if (tankIndex >= 0 && tankIndex < gasCount) sample.gasIndex = this.gasIndex = tankIndex;
-    else if (this.gasIndex === null && gasCount > 0) sample.gasIndex = this.gasIndex = 0;
+    this.breathed.switchTo(sample, tankIndex);
+    if (this.breathed.gasIndex === null) this.breathed.switchTo(sample, 0);
   }
 }

@@ -3,21 +3,21 @@ import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex, sameBytes } from '@/wire/bytes';
 
 import { alignDown, BlockMemory } from '../atom/blockMemory';
-import { atomIdentity, requireModel, splitName } from '../atom/models';
+import { atomIdentity, requireModel, splitName, type AtomName } from '../atom/models';
 import { slotsBackFrom, walkLogbook } from '../atom/ringWalk';
 import type { DiveVisitor } from '../diveVisitor';
 import type { Driver, DriverContext } from '../family';
 import { Channel } from './channel';
 import { locateProfile, type Memory, type ReadCommand } from './memories';
-import { FAMILY, MODELS } from './models';
+import { announcedModel, FAMILY, MODELS } from './models';
 import { leave, readVersion, Session } from './session';
 
-const KEEP_ALIVE_MS = 8000;
 // The model number, high byte first, and then the serial in BCD.
 const NAMEPLATE = { at: 8, size: 5 };
 // The addresses of the oldest and the newest index entry.
 const POINTERS = { at: 0x44, size: 4 };
 
+/** Nothing is sent while the link is idle: no client is known to use the keep-alive command. */
 export async function openDriver(context: DriverContext): Promise<Driver> {
   const name = splitName(context.advertisedName);
   if (!name) throw new Fault('unsupported-model', 'The name holds no serial to unlock with');
@@ -28,7 +28,7 @@ export async function openDriver(context: DriverContext): Promise<Driver> {
     throw new Fault('connect-failed', 'The connection stays mute');
   });
   try {
-    return await identify(context, channel, version, name.serial);
+    return await identify(context, channel, version, name);
   } catch (error) {
     if (!isFault(error, 'cancelled', 'link-lost')) await leave(channel);
     throw error;
@@ -39,14 +39,11 @@ async function identify(
   { wire }: DriverContext,
   channel: Channel,
   version: string,
-  password: string,
+  name: AtomName,
 ): Promise<Driver> {
-  const announced = MODELS.find((model) => model.version.test(version));
-  if (!announced) {
-    throw new Fault('unsupported-model', `The version ${JSON.stringify(version)} is unknown`);
-  }
+  const announced = announcedModel(version, name.modelNumber);
   const { memory } = announced;
-  const session = new Session(channel, wire.timer, announced, password);
+  const session = new Session(channel, wire.timer, announced, name.serial);
   await session.unlock();
 
   const readNameplate = (from: BlockMemory): Promise<Uint8Array> =>
@@ -78,8 +75,6 @@ async function identify(
       main = blocksOf(session, memory.mainRead);
       return walk(session, memory, inherited, visitor);
     },
-
-    keepAlive: { everyMs: KEEP_ALIVE_MS, send: () => session.stayAwake() },
 
     goodbye: () => leave(channel),
   };

@@ -22,6 +22,8 @@ export interface RecordLayout extends EntryKind {
   gasCountAt?: number;
   pressureMarkAt?: number;
   waterAt?: number;
+  /** In the foot. */
+  minTempAt?: number;
   format: SampleFormat;
 }
 
@@ -111,7 +113,7 @@ export const LAYOUTS = {
   i470tc: { ...SCATTERED_DATE, headSize: 56, oxygenAt: [40, 42, 44], pressureMarkAt: 50, format: WRIST_16_STAMPED },
   geoAir: { ...SCATTERED_DATE, headSize: 56, oxygenAt: [52, 53, 54], pressureMarkAt: 50, format: WRIST_16_MARKED },
   proPlusX: { ...PLAIN_DATE, headSize: 48, oxygenAt: [36, 37, 38, 39], pressureMarkAt: 42, format: CONSOLE_16 },
-  i770r: { ...PLAIN_DATE, headSize: 80, oxygenAt: [48, 50, 52, 54], pressureMarkAt: 74, format: CONSOLE_16 },
+  i770r: { ...PLAIN_DATE, headSize: 80, oxygenAt: [48, 50, 52, 54], pressureMarkAt: 74, waterAt: 24, minTempAt: 6, format: CONSOLE_16 },
   sage: { ...PLAIN_DATE, headSize: 80, oxygenAt: [42, 43, 44, 45], gasCountAt: 57, pressureMarkAt: 74, format: CONSOLE_16 },
   i750tc: { ...PLAIN_DATE, headSize: 80, oxygenAt: [42, 43, 44, 45], gasCountAt: 57, pressureMarkAt: 88, waterAt: 24, format: CONSOLE_16 },
 } satisfies Record<string, RecordLayout>;

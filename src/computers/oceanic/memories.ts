@@ -23,15 +23,17 @@ export interface Memory extends Rings {
   /** Where the profiles have an address space of their own. */
   flashRead?: ReadCommand;
   pointerBits: number;
+  /** How the version text ends, where that is fixed. */
+  sizeText?: string;
 }
 
 /** By size: KiB of main memory, or MiB of flash. `m64p` is the Pro Plus 4's. */
 // prettier-ignore
 export const MEMORIES = {
-  m64: { mainRead: READ_16, index: new Ring(0x240, 0xa40), entrySize: 8, profiles: new Ring(0xa40, 0xfe00), pointerBits: 12 },
-  m64p: { mainRead: READ_128, index: new Ring(0x3e0, 0xa40), entrySize: 8, profiles: new Ring(0xa40, 0xfe00), pointerBits: 12 },
-  m128: { mainRead: READ_16, index: new Ring(0x240, 0xa40), entrySize: 8, profiles: new Ring(0xa40, 0x1fe00), pointerBits: 13 },
-  m256: { mainRead: READ_256, index: new Ring(0x900, 0x1000), entrySize: 16, profiles: new Ring(0x1000, 0x3fe00), pointerBits: 14 },
+  m64: { mainRead: READ_16, index: new Ring(0x240, 0xa40), entrySize: 8, profiles: new Ring(0xa40, 0xfe00), pointerBits: 12, sizeText: '512K' },
+  m64p: { mainRead: READ_128, index: new Ring(0x3e0, 0xa40), entrySize: 8, profiles: new Ring(0xa40, 0xfe00), pointerBits: 12, sizeText: '512K' },
+  m128: { mainRead: READ_16, index: new Ring(0x240, 0xa40), entrySize: 8, profiles: new Ring(0xa40, 0x1fe00), pointerBits: 13, sizeText: '1024' },
+  m256: { mainRead: READ_256, index: new Ring(0x900, 0x1000), entrySize: 16, profiles: new Ring(0x1000, 0x3fe00), pointerBits: 14, sizeText: '2048' },
   flash4: { mainRead: READ_256, flashRead: READ_FLASH, index: new Ring(0x1000, 0x10000), entrySize: 16, profiles: new Ring(0, 0x400000), pointerBits: 14 },
   flash6: { mainRead: READ_256, flashRead: READ_FLASH, index: new Ring(0x2000, 0x10000), entrySize: 16, profiles: new Ring(0, 0x600000), pointerBits: 15 },
 } satisfies Record<string, Memory>;

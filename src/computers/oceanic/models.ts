@@ -1,4 +1,6 @@
-import { matchName, splitName, type AtomModel } from '../atom/models';
+import { Fault } from '@/models/fault';
+
+import { matchName, type AtomModel } from '../atom/models';
 import type { NameMatch } from '../family';
 import { LAYOUTS, type RecordLayout } from './layouts';
 import { MEMORIES, type Memory } from './memories';
@@ -44,11 +46,22 @@ const WITHOUT_KNOWN_DOWNLOAD: readonly AtomModel[] = [
   { number: 0x454c, brand: 'Aeris', product: 'A300CS' },
 ];
 
+/** Under a version text that is new, the name's letters decide if the memory's size bears them out. */
+export function announcedModel(version: string, namedNumber: number): Model {
+  const model =
+    MODELS.find((known) => known.version.test(version)) ??
+    MODELS.find(
+      ({ number, memory }) => number === namedNumber && memory.sizeText === version.slice(-4),
+    );
+  if (model) return model;
+  throw new Fault('unsupported-model', `The version ${JSON.stringify(version)} is unknown`);
+}
+
 export function recognise(name: string): NameMatch | null {
   const known = matchName(MODELS, name) ?? matchName(WITHOUT_KNOWN_DOWNLOAD, name, false);
   if (known) return known;
   // All of this maker's model numbers so far begin with one of three letters. The match is short,
   // so that `pelagic` wins the names that it knows.
-  if (!/^[EFG]/i.test(name) || !splitName(name)) return null;
+  if (!/^[EFG][A-Z]\d{6}$/i.test(name)) return null;
   return { label: 'Oceanic or Aqualung', isSupported: false, matchedLength: 1 };
 }

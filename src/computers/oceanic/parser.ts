@@ -1,11 +1,11 @@
 import type { RecordedDive, RecordedGas, Salinity } from '@/models/dive';
+import { diveStart, type DiveStart } from '@/models/diveStart';
 import { METRES_PER_FOOT } from '@/models/units';
-import { secondsOf, wallClock, type WallClock } from '@/models/wallClock';
 import { ByteReader } from '@/wire/byteReader';
 
 import { reachesDepth, readFreedive } from '../atom/freedive';
 import { requireModel } from '../atom/models';
-import { hasTransmitter, listGasSlots, splitRecord } from '../atom/record';
+import { hasTransmitter, listGasSlots, splitRecord, storedTempC } from '../atom/record';
 import { readSampleStream } from '../atom/sampleStream';
 import type { ParseContext } from '../family';
 import { FEET_PER_DEPTH_STEP, type RecordLayout } from './layouts';
@@ -26,8 +26,9 @@ export function parse(bytes: Uint8Array, { modelNumber }: ParseContext): Recorde
   const maxDepthM =
     (foot.u16le(FOOT_MAX_DEPTH_AT) & 0x0fff) * FEET_PER_DEPTH_STEP * METRES_PER_FOOT;
   const summary = {
-    startTime: readStartTime(record, layout),
+    ...readStart(record, layout),
     maxDepthM: maxDepthM || null,
+    minTempC: layout.minTempAt === undefined ? null : storedTempC(foot.u8(layout.minTempAt)),
     salinity: readWater(record, layout),
   };
 
@@ -41,18 +42,19 @@ export function parse(bytes: Uint8Array, { modelNumber }: ParseContext): Recorde
   const profile = readSampleStream(body, {
     format: layout.format,
     intervalSec: INTERVALS_SEC[record.u8(layout.rateAt) & 0x03],
-    gasCount: gases.length,
+    gases,
     hasTransmitter: hasTransmitter(record, layout.pressureMarkAt),
     startTempF: record.u8(layout.headSize - 1),
   });
   return { ...summary, ...profile, mode: 'oc', gases };
 }
 
-function readStartTime(record: ByteReader, layout: RecordLayout): WallClock {
+/** The index entry is enough. */
+export function readStart(record: ByteReader, layout: RecordLayout): DiveStart {
   const date = layout.readDate(record);
   const isAfternoon = record.u8(HOUR_AND_MODE_AT) >= 0x80;
   const hour = (record.bcd(HOUR_AND_MODE_AT, 0x1f) % 12) + (isAfternoon ? 12 : 0);
-  return wallClock(secondsOf({ ...date, year: 2000 + date.year, hour }));
+  return diveStart({ ...date, year: 2000 + date.year, hour });
 }
 
 function readWater(record: ByteReader, { waterAt }: RecordLayout): Salinity | null {

@@ -1,7 +1,7 @@
 import { Fault } from '@/models/fault';
 import { bigEndian, hex } from '@/wire/bytes';
 import { byteSum } from '@/wire/checksums';
-import { nullOn, retry, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
+import { nullOn, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import type { Timer } from '@/wire/timer';
 import { PAIRING_TIMEOUT_MS } from '@/wire/wire';
 
@@ -9,7 +9,6 @@ import type { Channel, Command } from './channel';
 import type { ReadCommand } from './memories';
 import type { Quirks } from './models';
 
-const TRIES = 5;
 const REPLY_TIMEOUT_MS = 5000;
 const GREETING_TIMEOUT_MS = 3000;
 const READS_PER_UNLOCK = 49;
@@ -22,17 +21,12 @@ const VERSION: Command = {
   timeoutMs: GREETING_TIMEOUT_MS,
   data: { size: 16, sumSize: 1, mayBePadded: true },
 };
-const STAY_AWAKE: Command = {
-  label: 'stay awake',
-  payload: [0x91, 0x05, 0xa5],
-  timeoutMs: GREETING_TIMEOUT_MS,
-};
 const LEAVE: Command = { label: 'leave', payload: [0x6a, 0x05, 0xa5, 0x00], timeoutMs: 1000 };
 
 /** Starts transfer mode. Commands are lost while the system shows its pairing dialog. */
 export async function readVersion(channel: Channel): Promise<string> {
   const tries = PAIRING_TIMEOUT_MS / GREETING_TIMEOUT_MS;
-  return String.fromCharCode(...(await retry({ tries }, () => channel.ask(VERSION))));
+  return String.fromCharCode(...(await channel.withRetries(() => channel.ask(VERSION), { tries })));
 }
 
 /** The computer signals success with its refusal byte. */
@@ -62,7 +56,8 @@ export class Session {
   /** Units that need no unlocking refuse it, and the model does not say which those are. */
   async unlock(): Promise<void> {
     this.noteUnlock();
-    await this.offer(this.unlockCommand);
+    const answer = this.channel.withRetries(() => this.channel.ask(this.unlockCommand));
+    await nullOn(['refused'], answer);
   }
 
   read({ code, size, step, sumSize }: ReadCommand, address: number): Promise<Uint8Array> {
@@ -73,7 +68,7 @@ export class Session {
       isRead: true,
       data: { size, sumSize, mayBePadded: this.quirks.padsReplies === true },
     };
-    return retry({ tries: TRIES }, async (failedTries) => {
+    const attempt = async (failedTries: number): Promise<Uint8Array> => {
       const mayHaveLocked = this.isUnlockDue || (this.quirks.locksAgain && failedTries > 0);
       // A greeting also uses up the counter that an abandoned read may yet be answered under.
       if (mayHaveLocked || this.channel.wouldShareCounter(command)) await this.greetAgain();
@@ -82,12 +77,9 @@ export class Session {
       }
       this.readsSinceUnlock++;
       return this.channel.ask(command);
-    });
-  }
-
-  async stayAwake(): Promise<void> {
-    if (this.isUnlockDue) await this.greetAgain();
-    await this.offer(STAY_AWAKE);
+    };
+    // A refusal keeps the counter, so a repeat of Unlock's can pass for the first read's.
+    return this.channel.withRetries(attempt, { on: REPLY_FAULTS_OR_REFUSAL });
   }
 
   private get isUnlockDue(): boolean {
@@ -106,11 +98,5 @@ export class Session {
   private noteUnlock(): void {
     this.unlockedAt = this.timer.now();
     this.readsSinceUnlock = 0;
-  }
-
-  /** For a command that must be answered, but may be refused. */
-  private async offer(command: Command): Promise<void> {
-    const answer = retry({ tries: TRIES }, () => this.channel.ask(command));
-    await nullOn(['refused'], answer);
   }
 }

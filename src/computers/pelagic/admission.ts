@@ -41,7 +41,7 @@ function presentCode(channel: Channel, code: Uint8Array): Promise<boolean> {
 
 /** Gives the new access code. How a wrong PIN is answered is unknown, so all else counts as one. */
 async function presentPin(channel: Channel, typed: string): Promise<Uint8Array | null> {
-  const pin = typed.trim().padStart(PIN_DIGITS, '0');
+  const pin = typed.replace(/[\s.-]/g, '').padStart(PIN_DIGITS, '0');
   if (pin.length > PIN_DIGITS || /\D/.test(pin)) return null;
   await channel.withRetries(() => channel.expect(request('announce PIN', PIN), OUTCOME.goOn));
   const command = { label: 'PIN', kind: KIND.data, code: PIN, payload: [...pin].map(Number) };

@@ -2,8 +2,8 @@ import { Fault } from '@/models/fault';
 import { joinBytes } from '@/wire/bytes';
 import { crc8 } from '@/wire/checksums';
 import type { PacketSource, WriteTarget } from '@/wire/gatt';
+import { Lockstep, type Turn } from '@/wire/lockstep';
 import type { PacketQueue } from '@/wire/packetQueue';
-import { retry } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 export const SERVICE = 'ca7b0001-f785-4c38-b599-c7c5fbadb034';
@@ -58,10 +58,12 @@ export function request(label: string, code: number, leading: number[] = []): Co
 export class Channel {
   private readonly wire: Wire;
   private readonly input: PacketQueue;
+  private readonly lockstep: Lockstep;
 
   private constructor(wire: Wire, input: PacketQueue) {
     this.wire = wire;
     this.input = input;
+    this.lockstep = new Lockstep({ tries: TRIES, settle: () => input.waitForQuiet(QUIET_MS) });
   }
 
   static async open(wire: Wire): Promise<Channel> {
@@ -72,12 +74,8 @@ export class Channel {
     return new Channel(wire, await wire.listen(source));
   }
 
-  withRetries<Result>(attempt: () => Promise<Result>): Promise<Result> {
-    return retry({ tries: TRIES, recover: () => this.waitForQuiet() }, attempt);
-  }
-
-  waitForQuiet(): Promise<void> {
-    return this.input.waitForQuiet(QUIET_MS);
+  withRetries<Result>(attempt: () => Promise<Result>, turn?: Turn): Promise<Result> {
+    return this.lockstep.run(attempt, turn);
   }
 
   /** Packets have no numbers, so only the total length shows one that was lost or repeated. */

@@ -13,12 +13,10 @@ const READ = 0x0d;
 const CALIBRATION = request('calibration', 0x27, [0, 0, 0, 0, 0, 0x01]);
 const FLASH_MAP = request('flash map', 0x2f);
 const SEALED_SIZE = 256;
-const SEAL_AT = 254;
 
 /** What an unlocked computer lets us read. */
 export class Flash {
   private readonly channel: Channel;
-  private mayOweRead = false;
   private lastAnswered: Command | null = null;
 
   constructor(channel: Channel) {
@@ -26,41 +24,33 @@ export class Flash {
   }
 
   calibration(): Promise<ByteReader> {
-    return this.channel.withRetries(() => this.sealedBlock(CALIBRATION));
+    return this.sealedBlock(CALIBRATION);
   }
 
   map(): Promise<ByteReader> {
-    return this.channel.withRetries(() => this.sealedBlock(FLASH_MAP));
+    return this.sealedBlock(FLASH_MAP);
   }
 
   read(address: number): Promise<Uint8Array> {
     const place = [...littleEndian(address, 4), ...littleEndian(READ_SIZE, 4)];
     const command = { ...request(`read at ${hex(address)}`, READ, place), kind: KIND.read };
-    return this.channel.withRetries(async () => {
-      if (this.mayOweRead) await this.getBackInStep();
-      this.mayOweRead = true;
-      const data = await this.channel.expect(command, OUTCOME.finished, READ_SIZE);
-      this.mayOweRead = false;
-      return data;
-    });
-  }
-
-  /**
-   * A reply does not say which address it is for, and silence does not prove that none is on its
-   * way. Replies keep their order, so the answer to a different command does. But not to the one
-   * last answered: if that took two tries, a second answer may be coming, ahead of the read's.
-   */
-  private async getBackInStep(): Promise<void> {
-    await this.sealedBlock(this.lastAnswered === CALIBRATION ? FLASH_MAP : CALIBRATION);
-    await this.channel.waitForQuiet();
+    // A reply does not say which address it is for. The command last answered is no barrier: if it
+    // took two tries, a second answer may be coming, ahead of the late read's.
+    const barrier = (): Promise<ByteReader> =>
+      this.sealedBlock(this.lastAnswered === CALIBRATION ? FLASH_MAP : CALIBRATION);
+    const attempt = (): Promise<Uint8Array> =>
+      this.channel.expect(command, OUTCOME.finished, READ_SIZE);
+    return this.channel.withRetries(attempt, { kind: READ, barrier });
   }
 
   /** A block that ends in a CRC of its own. */
-  private async sealedBlock(command: Command): Promise<ByteReader> {
-    const data = await this.channel.expect(command, OUTCOME.finished, SEALED_SIZE);
-    this.lastAnswered = command;
-    const block = new ByteReader(data, 'reply');
-    if (crc16Ccitt(block.slice(0, SEAL_AT)) === block.u16be(SEAL_AT)) return block;
-    throw new Fault('bad-reply', `The ${command.label} fails its CRC`);
+  private sealedBlock(command: Command): Promise<ByteReader> {
+    const attempt = async (): Promise<ByteReader> => {
+      const data = await this.channel.expect(command, OUTCOME.finished, SEALED_SIZE);
+      this.lastAnswered = command;
+      if (crc16Ccitt(data) === 0) return new ByteReader(data, 'reply');
+      throw new Fault('bad-reply', `The ${command.label} fails its CRC`);
+    };
+    return this.channel.withRetries(attempt, { kind: command.code });
   }
 }

@@ -3,6 +3,7 @@ import type { DiveMode } from '@/models/sample';
 import { bits, type SampleFormat } from '../atom/sampleFormat';
 
 export const FEET_PER_DEPTH_STEP = 0.1;
+export const FAHRENHEIT_PER_STEP = 0.1;
 
 /** Each mode has a gas table of its own, or none. */
 export interface ModeLayout {
@@ -15,7 +16,11 @@ export interface RecordLayout {
   headSize: number;
   footSize: number;
   modeAt: number;
-  waterAt: number;
+  waterAt?: number;
+  /** The low one, then the high one. */
+  gradientFactorsAt?: number;
+  /** In the foot. */
+  summary?: { durationAt: number; minTempAt: number; maxTempAt: number };
   intervalAt: number;
   pressureMarkAt?: number;
   /** An oxygen value that means air, as 0 does. */
@@ -31,7 +36,7 @@ const SAMPLE_FIELDS: Omit<SampleFormat, 'size'> = {
   ndlMin: bits(4, 0, 15),
   stopMin: bits(6, 0, 15),
   stopDepthFt: bits(8, 0, 7),
-  tempF: bits(10, 0, 15, 0.1),
+  tempF: bits(10, 0, 15, FAHRENHEIT_PER_STEP),
 };
 
 const I330R_GASES = { count: 3, oxygenAt: 80 };
@@ -56,7 +61,8 @@ export const DSX_RECORD: RecordLayout = {
   headSize: 768,
   footSize: 64,
   modeAt: 45,
-  waterAt: 526,
+  gradientFactorsAt: 624,
+  summary: { durationAt: 8, minTempAt: 16, maxTempAt: 18 },
   intervalAt: 548,
   pressureMarkAt: 762,
   modes: [
@@ -68,5 +74,13 @@ export const DSX_RECORD: RecordLayout = {
     { mode: 'gauge' },
   ],
   unknownMode: { mode: 'unknown' },
-  format: { ...SAMPLE_FIELDS, size: 32, tankNumber: bits(0, 4, 7), pressurePsi: bits(14, 0, 15) },
+  format: {
+    ...SAMPLE_FIELDS,
+    size: 32,
+    tankNumber: bits(0, 4, 7),
+    ppo2Bar: bits(12, 0, 15, 0.01),
+    pressurePsi: bits(14, 0, 15),
+    cnsPct: bits(16, 0, 7),
+    ttsMin: bits(19, 0, 7),
+  },
 };

@@ -1,19 +1,25 @@
-import type { RecordedDive, RecordedGas } from '@/models/dive';
-import { Fault } from '@/models/fault';
+import type { RecordedDive, RecordedGas, Salinity } from '@/models/dive';
+import { diveStart, type DiveStart } from '@/models/diveStart';
+import type { DiveMode } from '@/models/sample';
 import { METRES_PER_FOOT } from '@/models/units';
-import { secondsOf, wallClock, type WallClock } from '@/models/wallClock';
 import { ByteReader } from '@/wire/byteReader';
 
 import { reachesDepth, readFreedive } from '../atom/freedive';
 import { requireModel } from '../atom/models';
-import { AIR_O2_PCT, hasTransmitter, listGasSlots, splitRecord } from '../atom/record';
+import { AIR_O2_PCT, hasTransmitter, listGasSlots, splitRecord, storedTempC } from '../atom/record';
 import { readSampleStream, type RecordedProfile } from '../atom/sampleStream';
 import type { ParseContext } from '../family';
-import { FEET_PER_DEPTH_STEP, type ModeLayout, type RecordLayout } from './layouts';
+import {
+  FAHRENHEIT_PER_STEP,
+  FEET_PER_DEPTH_STEP,
+  type ModeLayout,
+  type RecordLayout,
+} from './layouts';
 import { MODELS } from './models';
 
 const START_TIME_AT = 3;
 const FOOT = { maxDepth: 10, avgDepth: 12 };
+const ERASED = 0xffff;
 const METRES_PER_DEPTH_STEP = FEET_PER_DEPTH_STEP * METRES_PER_FOOT;
 
 export function parse(bytes: Uint8Array, { modelNumber }: ParseContext): RecordedDive {
@@ -28,21 +34,25 @@ export function parse(bytes: Uint8Array, { modelNumber }: ParseContext): Recorde
     readSampleStream(body, {
       format: layout.format,
       intervalSec: record.u8(layout.intervalAt),
-      gasCount: gases.length,
+      gases,
       hasTransmitter: hasTransmitter(record, layout.pressureMarkAt),
     });
+  const profile =
+    mode === 'freedive' ? readEitherFreedive(body, readStream, maxDepthM) : readStream();
   return {
-    startTime: readStartTime(record),
+    ...readStart(record),
     mode,
-    salinity: record.u8(layout.waterAt) & 0x01 ? 'fresh' : 'salt',
+    salinity: readWater(record, layout),
     maxDepthM: maxDepthM || null,
     avgDepthM: foot.u16le(FOOT.avgDepth) * METRES_PER_DEPTH_STEP || null,
     gases,
-    ...(mode === 'freedive' ? readEitherFreedive(body, readStream, maxDepthM) : readStream()),
+    ...readDecoModel(record, layout, mode),
+    ...profile,
+    ...readSummary(foot, layout, profile),
   };
 }
 
-/** No real freedive has been seen, so the greatest depth picks between the two likely layouts. */
+/** No real freedive has been seen. It is taken for depths alone, unless only the usual samples fit. */
 function readEitherFreedive(
   body: ByteReader,
   readStream: () => RecordedProfile,
@@ -51,13 +61,43 @@ function readEitherFreedive(
   const depthsOnly = readFreedive(body, FEET_PER_DEPTH_STEP);
   if (reachesDepth(depthsOnly, maxDepthM)) return depthsOnly;
   const usual = readStream();
-  if (reachesDepth(usual, maxDepthM)) return usual;
-  throw new Fault('bad-record', 'The freedive is in an unknown layout');
+  return reachesDepth(usual, maxDepthM) ? usual : depthsOnly;
 }
 
-function readStartTime(record: ByteReader): WallClock {
+/** The index entry is enough. */
+export function readStart(record: ByteReader): DiveStart {
   const [hour, minute, day, month, year] = record.slice(START_TIME_AT, 5);
-  return wallClock(secondsOf({ year: 2000 + year, month, day, hour, minute }));
+  return diveStart({ year: 2000 + year, month, day, hour, minute });
+}
+
+function readWater(record: ByteReader, { waterAt }: RecordLayout): Salinity | null {
+  if (waterAt === undefined) return null;
+  return record.u8(waterAt) & 0x01 ? 'fresh' : 'salt';
+}
+
+function readDecoModel(
+  record: ByteReader,
+  { gradientFactorsAt }: RecordLayout,
+  mode: DiveMode,
+): Pick<RecordedDive, 'decoModel' | 'gfLow' | 'gfHigh'> {
+  if (gradientFactorsAt === undefined || mode === 'gauge') return {};
+  const [gfLow, gfHigh] = record.slice(gradientFactorsAt, 2);
+  return { decoModel: 'Bühlmann', gfLow: gfLow || null, gfHigh: gfHigh || null };
+}
+
+function readSummary(
+  foot: ByteReader,
+  { summary }: RecordLayout,
+  sampled: RecordedProfile,
+): Partial<RecordedDive> {
+  if (!summary) return {};
+  const durationSec = foot.u16le(summary.durationAt);
+  return {
+    rawDurationSec:
+      durationSec === 0 || durationSec === ERASED ? sampled.rawDurationSec : durationSec,
+    minTempC: storedTempC(foot.u16le(summary.minTempAt) * FAHRENHEIT_PER_STEP),
+    maxTempC: storedTempC(foot.u16le(summary.maxTempAt) * FAHRENHEIT_PER_STEP),
+  };
 }
 
 function readGases(

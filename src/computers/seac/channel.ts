@@ -1,7 +1,8 @@
-import { Fault, isFault } from '@/models/fault';
+import { Fault, type FaultKind } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
 import { hex } from '@/wire/bytes';
-import { REPLY_FAULTS, retry, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
+import { Lockstep } from '@/wire/lockstep';
+import { nullOn, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import type { Wire } from '@/wire/wire';
 
 import { DATA, readReply, toFrame } from './framing';
@@ -24,23 +25,25 @@ const BAD_DATA = 0x04;
 const BATTERY_LOW = 0x05;
 const TRIES = 5;
 const PAUSE_MS = 100;
+// No refusal is known to be final, whatever reason it gives.
+const WORTH_A_RETRY: FaultKind[] = [...REPLY_FAULTS_OR_REFUSAL, 'dive-gone', 'battery-low'];
 
 /** Commands and their replies, one at a time. Each takes the computer over two seconds. */
 export class Channel {
   private readonly wire: Wire;
-  /** The last command, if a try of it went wrong so that a reply to it may still be queued. */
-  private unsettled: Command | null = null;
+  private readonly lockstep: Lockstep;
 
   private constructor(wire: Wire) {
     this.wire = wire;
+    const recover = (): Promise<void> => wire.pause(PAUSE_MS);
+    this.lockstep = new Lockstep({ tries: TRIES, on: WORTH_A_RETRY, recover });
   }
 
   static async open(wire: Wire): Promise<Channel> {
     wire.pickService(DATA);
-    await retry({ tries: TRIES }, async () => {
-      await wire.pause(PAUSE_MS);
-      await wire.send(DATA, 'wake up', Uint8Array.of(WAKE_UP));
-    });
+    await wire.pause(PAUSE_MS);
+    // A write that fails may have woken it all the same. If not, the first try of a command does.
+    await nullOn(REPLY_FAULTS_OR_REFUSAL, wire.send(DATA, 'wake up', Uint8Array.of(WAKE_UP)));
     return new Channel(wire);
   }
 
@@ -66,25 +69,18 @@ export class Channel {
     return (await this.ask(MEMORY, [address, size], size)).bytes;
   }
 
-  private async ask(command: Command, values: number[], dataSize: number): Promise<ByteReader> {
-    // A reply names its command but not the arguments. Replies keep their order, so once another
-    // command is answered, no stale one is left to pass for this one's.
-    if (command === this.unsettled && values.length > 0) await this.diveNumbers();
-    this.unsettled = null;
-    const recover = (): Promise<void> => this.wire.pause(PAUSE_MS);
-    return retry(
-      { tries: TRIES, on: [...REPLY_FAULTS_OR_REFUSAL, 'dive-gone'], recover },
+  private ask(command: Command, values: number[], dataSize: number): Promise<ByteReader> {
+    const { code, label } = command;
+    // A reply names its command, but not the arguments.
+    const barrier = values.length > 0 ? () => this.diveNumbers() : undefined;
+    return this.lockstep.run(
       async () => {
-        try {
-          await this.wire.send(DATA, command.label, toFrame(command.code, values));
-          const reply = await readReply(this.wire, command.code, dataSize);
-          if (!reply.isAccepted) throw refusal(command, reply.reason);
-          return new ByteReader(reply.data, 'reply');
-        } catch (error) {
-          if (isFault(error, ...REPLY_FAULTS)) this.unsettled = command;
-          throw error;
-        }
+        await this.wire.send(DATA, label, toFrame(code, values));
+        const reply = await readReply(this.wire, code, dataSize);
+        if (!reply.isAccepted) throw refusal(command, reply.reason);
+        return new ByteReader(reply.data, 'reply');
       },
+      { kind: code, barrier },
     );
   }
 }

@@ -1,5 +1,6 @@
 import type { Identity } from '@/models/device';
 import { Fault } from '@/models/fault';
+import { nullOn, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 
 import { identityOf } from '../identity';
 import type { Channel } from './channel';
@@ -14,13 +15,14 @@ const SOFTWARE = { firmware: 0x14 };
 
 export async function identify(channel: Channel): Promise<Identity> {
   const serial = await readSerial(channel);
+  const software = await nullOn(REPLY_FAULTS_OR_REFUSAL, channel.softwareBlock());
   return identityOf({
     family: FAMILY,
     modelNumber: TABLET,
     brand: BRAND,
     model: MODEL,
     serial,
-    firmware: firmwareText((await channel.softwareBlock()).u32le(SOFTWARE.firmware)),
+    firmware: software && firmwareText(software.u32le(SOFTWARE.firmware)),
     supportsClockSet: false,
   });
 }

@@ -2,7 +2,7 @@ import { Ring } from '@/wire/ring';
 
 import { LARGEST_READ, type Channel } from './channel';
 
-export const RING = new Ring(0x0a0000, 0x200000);
+export const RING = new Ring(0x0a0000, 0x400000);
 
 /** The dive memory as one walk sees it, which spares asking for the same bytes twice. */
 export class Memory {

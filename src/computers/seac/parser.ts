@@ -1,15 +1,15 @@
 import type { RecordedDive } from '@/models/dive';
 import { Fault } from '@/models/fault';
+import { GasTracker } from '@/models/gasTracker';
 import { newSample, type DiveMode, type Sample } from '@/models/sample';
-import { secondsOf, wallClock, wallClockAtOffset, type WallClock } from '@/models/wallClock';
 import { ByteReader } from '@/wire/byteReader';
 
-import { offsetOfZone } from '../zoneTable';
 import {
   HEADER,
   HEADER_SIZE,
   isHeaderOf,
   isRowOf,
+  readStart,
   recordSize,
   ROW,
   ROW_SIZE,
@@ -25,7 +25,7 @@ export function parse(record: Uint8Array): RecordedDive {
   if (!isHeaderOf(bytes, number)) throw new Fault('bad-record', 'The header is damaged');
   return {
     number,
-    startTime: readStartTime(bytes),
+    ...readStart(bytes),
     mode: MODES[bytes.u8(HEADER.mode)] ?? 'unknown',
     rawDurationSec: bytes.u32le(HEADER.duration),
     maxDepthM: bytes.u16le(HEADER.maxDepth) / 100,
@@ -37,49 +37,26 @@ export function parse(record: Uint8Array): RecordedDive {
   };
 }
 
-function readStartTime(header: ByteReader): WallClock {
-  const utcSec = secondsOf({
-    year: 2000 + header.u8(HEADER.year),
-    month: header.u8(HEADER.month),
-    day: header.u8(HEADER.day),
-    hour: header.u8(HEADER.hour),
-    minute: header.u8(HEADER.minute),
-    second: header.u8(HEADER.second),
-  });
-  const offsetMin = offsetOfZone(header.u8(HEADER.zone));
-  return offsetMin === null ? wallClock(utcSec) : wallClockAtOffset(utcSec, offsetMin);
-}
-
 /** A damaged row costs only its own sample. The last one may repeat the time before it. */
 function readProfile(
   rows: ByteReader,
   number: number,
 ): Pick<RecordedDive, 'samples' | 'gases' | 'gfLow' | 'gfHigh'> {
   const samples: Sample[] = [];
-  const oxygens: number[] = [];
-  let previousOxygen = -1;
-  let previousSec = 0;
+  const breathed = new GasTracker();
   let gfLow = 0;
   let gfHigh = 0;
   for (let at = HEADER_SIZE; at < rows.length; at += ROW_SIZE) {
     if (!isRowOf(rows, at, ROW_TYPE.sample, number)) continue;
     const sample = readSample(rows, at);
-    if (sample.tSec < previousSec) continue;
-    previousSec = sample.tSec;
-    const oxygen = rows.u8(at + SAMPLE.oxygen);
-    if (oxygen !== previousOxygen) {
-      if (!oxygens.includes(oxygen)) oxygens.push(oxygen);
-      sample.gasIndex = oxygens.indexOf(oxygen);
-      previousOxygen = oxygen;
-    }
+    breathed.switchToMix(sample, { o2Pct: rows.u8(at + SAMPLE.oxygen), hePct: 0 });
     if (gfLow === 0 && gfHigh === 0) {
       gfLow = rows.u8(at + SAMPLE.gfLow);
       gfHigh = rows.u8(at + SAMPLE.gfHigh);
     }
     samples.push(sample);
   }
-  const gases = oxygens.map((o2Pct) => ({ o2Pct, hePct: 0 }));
-  return { samples, gases, gfLow: gfLow || null, gfHigh: gfHigh || null };
+  return { samples, gases: breathed.gases, gfLow: gfLow || null, gfHigh: gfHigh || null };
 }
 
 function readSample(rows: ByteReader, at: number): Sample {

@@ -1,5 +1,8 @@
+import { diveStart, type DiveStart } from '@/models/diveStart';
 import type { ByteReader } from '@/wire/byteReader';
 import { crc16Ccitt } from '@/wire/checksums';
+
+import { offsetOfZone } from '../zoneTable';
 
 // A dive is two header rows, then a row a sample. Each row ends in its own checksum.
 export const ROW_SIZE = 64;
@@ -56,6 +59,15 @@ export function isHeaderOf(rows: ByteReader, number: number): boolean {
   return (
     isRowOf(rows, 0, ROW_TYPE.firstHeader, number) &&
     isRowOf(rows, ROW_SIZE, ROW_TYPE.secondHeader, number)
+  );
+}
+
+export function readStart(header: ByteReader): DiveStart {
+  const [hour, minute, second, day, month, year] = header.slice(HEADER.hour, 6);
+  const offsetMin = offsetOfZone(header.u8(HEADER.zone));
+  return diveStart(
+    { year: 2000 + year, month, day, hour, minute, second },
+    { offsetMin, isUtc: true },
   );
 }
 

@@ -80,7 +80,32 @@ describe('oceanic: fields', () => {
     expect(times(decode([...stamps, ...later], {}, I470TC))).toEqual([10, 25, 40, 3743]);
   });
 
-  it('knows the water on an i750TC alone', () => {
+  it('reads the water and the lowest temperature of an i770R', () => {
+    const record = fixture('oceanic', 'i770r-tank-zero');
+    const read = (water, tempF) => {
+      record.bytes[24] = (record.bytes[24] & 0x7f) | water;
+      record.bytes[record.bytes.length - 10] = tempF;
+      return decodeDive('oceanic', record);
+    };
+    expect(read(0x80, 50)).toMatchObject({ salinity: 'fresh', minTempC: 10 });
+    expect(read(0, 0)).toMatchObject({ salinity: 'salt', minTempC: near(19.444) });
+  });
+
+  it('lets days at the surface pass without a sample for every moment', () => {
+    const dive = decode([...Array(60).fill(item(0xbb, 0x99)), sample(30)]);
+    expect(dive.samples).toHaveLength(20_001);
+    expect(dive.samples.at(-1).tSec).toBe(60 * 99 * 60 + 15);
+  });
+
+  it('keeps the gases behind an erased slot', () => {
+    const dive = decode([sample(30), item(0xaa, 3), sample(20)], { 53: [0xff] });
+    expect(dive.gases.map(({ o2Pct, firstUsedSec }) => [o2Pct, firstUsedSec])).toEqual([
+      [21, 15],
+      [80, 30],
+    ]);
+  });
+
+  it('knows the water on an i750TC, and not on a Geo Air', () => {
     expect(decodeDive('oceanic', fixture('oceanic', 'i750tc-fresh-one-gas')).salinity).toBe(
       'fresh',
     );
@@ -108,8 +133,6 @@ describe('oceanic: fields', () => {
 
   it.each([
     ['an unknown model', () => decode([], {}, 0x4758), /layout of model 4758/],
-    ['a month of 0', () => decode([], { 3: [0x60] }), /no real date/],
-    ['days at the surface', () => decode(Array(60).fill(item(0xbb, 0x99))), /surface/],
     [
       'a lone head',
       () => decodeDive('oceanic', { bytes: new Uint8Array(71), modelNumber: GEO_AIR }),

@@ -81,6 +81,12 @@ describe('pelagic: pairing', () => {
     expect(rig.prompts).toMatchObject([{ shown: '042917' }]);
   });
 
+  it.each([' 482 913 ', '482-913'])('takes a PIN typed as "%s"', async (typed) => {
+    const rig = await rigWithDiver(() => typed);
+    await rig.pair();
+    expect(rig.prompts).toHaveLength(1);
+  });
+
   it('replaces an access code that the computer has forgotten', async () => {
     const rig = await rigWithDiver();
     await rig.pair();
@@ -168,6 +174,19 @@ describe('pelagic: download', () => {
     await expectInList(rig, records);
     return rig.link.connectionLog().match(/> read/g).length;
   }
+
+  it('asks again for a read with a packet that fails its CRC', async () => {
+    const rig = await createRig(make('i330R').logDives(2));
+    await rig.pair();
+    const isProfileData = (packet) => toPhone(packet) && command(0x0d)(packet);
+    rig.atPacket(
+      25,
+      ({ bytes }) => ({ bytes: bytes.map((byte, at) => byte ^ +(at === 40)) }),
+      isProfileData,
+    );
+    expect(await rig.download()).toMatchObject({ state: 'done' });
+    await expectInList(rig);
+  });
 
   it('refuses an MTU that cannot carry the access code', async () => {
     const rig = await createRig(make('i330R'), { mtu: 23 });
