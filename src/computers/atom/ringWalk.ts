@@ -1,10 +1,12 @@
 import { Fault } from '@/models/fault';
+import type { WallClock } from '@/models/wallClock';
 import { ByteReader } from '@/wire/byteReader';
-import { bytesToHex, isFilledWith, joinBytes } from '@/wire/bytes';
+import { bytesToHex, hexToBytes, isFilledWith, joinBytes } from '@/wire/bytes';
 import { MAX_TRANSFER_BYTES } from '@/wire/packetQueue';
 import type { Ring } from '@/wire/ring';
 
-import type { DiveVisitor, ReportProgress } from '../diveVisitor';
+import type { DiveVisitor, ListedDive, ReportProgress } from '../diveVisitor';
+import { countInPlace } from '../walkByPosition';
 import type { BlockMemory } from './blockMemory';
 
 export interface Rings {
@@ -26,12 +28,14 @@ export interface Logbook {
   rings: Rings;
   /** The addresses of the entries in use, newest first. */
   slots: readonly number[];
-  /** If this many of the newest slots are all blank, the computer holds no dives. */
-  blanksMeaningEmpty?: number;
   indexMemory: BlockMemory;
   profileMemory: BlockMemory;
   locate(entry: ByteReader): ProfilePlace;
+  startTime(entry: ByteReader): WallClock;
 }
+
+// The note of a walk that has not reached the end of the index.
+const INDEX_BEGUN = 'index-begun';
 
 /** For an index that is written forwards. A senseless `oldest` is common, and means every slot. */
 export function slotsBackFrom(
@@ -71,40 +75,67 @@ async function readRecord(
   return joinBytes([entry, ...parts]);
 }
 
+/**
+ * Shows the index, which gives the size of the download, before any profile is read. A fingerprint
+ * is its whole entry, so a resumed walk checks the last that it recalls and reads none between.
+ */
 export async function walkLogbook(logbook: Logbook, visitor: DiveVisitor): Promise<void> {
+  const { slots, indexMemory, rings } = logbook;
+  const entryAt = (age: number): Promise<Uint8Array> =>
+    indexMemory.read(slots[age], rings.entrySize);
+  const show = createLister(logbook, visitor);
+  // A Full Download that starts afresh reads every entry again.
+  const mayRecall = visitor.note() === INDEX_BEGUN || visitor.known().length > 0;
+  await visitor.keepNote(INDEX_BEGUN);
+  for (let age = 0; age < slots.length && visitor.wantsOlder(); age++) {
+    const dive = show(await entryAt(age));
+    if (!dive || !mayRecall || !visitor.wantsOlder()) continue;
+    const recalled = visitor.recallOlder(dive).slice(0, slots.length - age - 1);
+    const count = await countInPlace(
+      recalled.length,
+      async (step) => bytesToHex(await entryAt(age + step)) === recalled[step - 1].fingerprint,
+    );
+    for (const { fingerprint } of recalled.slice(0, count)) show(hexToBytes(fingerprint));
+    age += count;
+  }
+  await visitor.keepNote(null);
+}
+
+/** Takes every entry in turn, newest first, and shows the visitor those that are dives. */
+function createLister(
+  logbook: Logbook,
+  visitor: DiveVisitor,
+): (entry: Uint8Array) => ListedDive | null {
   const { entrySize, profiles } = logbook.rings;
   let newerStart: number | null = null;
   let spannedBytes = 0;
-  let blankCount = 0;
-  for (const [age, slot] of logbook.slots.entries()) {
-    if (!visitor.wantsOlder()) break;
-    if (blankCount === age && age === logbook.blanksMeaningEmpty) break;
-    const entry = await logbook.indexMemory.read(slot, entrySize);
-    if (isBlank(entry)) {
-      blankCount++;
-      continue;
-    }
-    const { start, end, mostBytes = Infinity } = logbook.locate(new ByteReader(entry, 'reply'));
+  return (entry) => {
+    if (isBlank(entry)) return null;
+    const fields = new ByteReader(entry, 'record');
+    const { start, end, mostBytes = Infinity } = logbook.locate(fields);
     const size = profiles.distance(start, end) || profiles.size;
     const isInRing = profiles.containsOrEndsAt(start) && profiles.containsOrEndsAt(end);
     if (!isInRing || entrySize + size > MAX_TRANSFER_BYTES) {
       visitor.miss('dive-damaged');
-      continue;
+      return null;
     }
     spannedBytes += size + (newerStart === null ? 0 : profiles.distance(end, newerStart));
     newerStart = start;
     // Entries outlive their profiles, and only this sum shows that one has been overwritten.
     const isOverwritten = spannedBytes > profiles.size;
     const length = Math.min(size, mostBytes);
-    visitor.show({
+    const dive: ListedDive = {
       // The entry holds its profile's address, so two dives of the same minute still differ.
       fingerprint: bytesToHex(entry),
       tiebreaker: '',
       size: isOverwritten ? 0 : length,
+      startTime: () => logbook.startTime(fields),
       async read(report) {
         if (isOverwritten) throw new Fault('dive-gone', 'Newer dives have taken its place');
         return readRecord(logbook, entry, start, length, report);
       },
-    });
-  }
+    };
+    visitor.show(dive);
+    return dive;
+  };
 }

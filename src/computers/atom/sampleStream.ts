@@ -3,7 +3,7 @@ import { GasTracker } from '@/models/gasTracker';
 import { addEvent, newSample, type Sample } from '@/models/sample';
 import { BAR_PER_PSI, celsiusFromFahrenheit, METRES_PER_FOOT } from '@/models/units';
 import type { ByteReader } from '@/wire/byteReader';
-import { isFilledWith } from '@/wire/bytes';
+import { bytesToHex, isFilledWith } from '@/wire/bytes';
 
 import type { SampleFormat } from './sampleFormat';
 
@@ -73,6 +73,8 @@ class SampleStream {
 
   addSurfaceSpell(at: number): void {
     const { intervalSec } = this.settings;
+    // Digits that are not decimal give no time at all.
+    if (/\D/.test(bytesToHex(this.body.slice(at + 1, 2)))) return;
     const seconds = this.body.bcd(at + 1) * 60 + this.body.bcd(at + 2);
     const count = Math.floor(seconds / intervalSec);
     this.surfaceSec += seconds;

@@ -89,7 +89,7 @@ export class Channel {
   ask(command: Command): Promise<Uint8Array> {
     const { label, payload } = command;
     return this.lockstep.once(async () => {
-      if (this.gapMs > 0) await this.wire.pause(this.gapMs);
+      if (this.gapMs > 0) await this.wire.rest(this.gapMs);
       if (command.isRead) this.readInFlight = command;
       const frame = Uint8Array.of(START, FROM_PHONE, this.counter, payload.length, ...payload);
       await this.wire.send(COMMANDS, label, frame);

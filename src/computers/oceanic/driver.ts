@@ -8,8 +8,9 @@ import { slotsBackFrom, walkLogbook } from '../atom/ringWalk';
 import type { DiveVisitor } from '../diveVisitor';
 import type { Driver, DriverContext } from '../family';
 import { Channel } from './channel';
-import { locateProfile, type Memory, type ReadCommand } from './memories';
-import { announcedModel, FAMILY, MODELS } from './models';
+import { locateProfile, type ReadCommand } from './memories';
+import { announcedModel, FAMILY, MODELS, type Model } from './models';
+import { readStart } from './parser';
 import { leave, readVersion, Session } from './session';
 
 // The model number, high byte first, and then the serial in BCD.
@@ -73,7 +74,7 @@ async function identify(
     walk(visitor) {
       const inherited = main;
       main = blocksOf(session, memory.mainRead);
-      return walk(session, memory, inherited, visitor);
+      return walk(session, { memory, layout: model.layout }, inherited, visitor);
     },
 
     goodbye: () => leave(channel),
@@ -89,7 +90,7 @@ function blocksOf(session: Session, command: ReadCommand): BlockMemory {
 
 async function walk(
   session: Session,
-  memory: Memory,
+  { memory, layout }: Pick<Model, 'memory' | 'layout'>,
   main: BlockMemory,
   visitor: DiveVisitor,
 ): Promise<void> {
@@ -100,6 +101,7 @@ async function walk(
       slots: slotsBackFrom(memory, pointers.u16le(0), pointers.u16le(2) + memory.entrySize),
       indexMemory: main,
       profileMemory: memory.flashRead ? blocksOf(session, memory.flashRead) : main,
+      startTime: (entry) => readStart(entry, layout).startTime,
       locate: (entry) => locateProfile(memory, entry),
     },
     visitor,

@@ -41,7 +41,7 @@ export const MODELS: readonly Model[] = [
   { number: 0x4655, brand: 'Sherwood', product: 'Wisdom 4', version: /^WISDOM04/, memory: MEMORIES.m128, layout: LAYOUTS.wisdom4 },
 ];
 
-const WITHOUT_KNOWN_DOWNLOAD: readonly AtomModel[] = [
+export const WITHOUT_KNOWN_DOWNLOAD: readonly AtomModel[] = [
   { number: 0x4557, brand: 'Oceanic', product: 'VTX' },
   { number: 0x454c, brand: 'Aeris', product: 'A300CS' },
 ];

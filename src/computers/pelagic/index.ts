@@ -10,6 +10,7 @@ export const pelagic: Family = {
   products: listProducts(MODELS),
   order: 'newest-first',
   services: [SERVICE],
+  ownServices: [SERVICE],
   worksAtSmallestMtu: () => false,
   recognise: (name) => matchName(MODELS, name),
   open: openDriver,

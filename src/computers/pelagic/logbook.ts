@@ -6,12 +6,13 @@ import { alignDown, BlockMemory } from '../atom/blockMemory';
 import { slotsBackFrom, type Logbook } from '../atom/ringWalk';
 import { READ_ALIGNMENT, READ_SIZE, type Flash } from './flash';
 import type { Hardware } from './models';
+import { readStart } from './parser';
 
 const MAP = { indexBounds: 80, firstInUse: 88, lastInUse: 92, profileBounds: 112 };
 const ENTRY = { profileStart: 8, profileEnd: 12 };
 
 export async function openLogbook(flash: Flash, hardware: Hardware): Promise<Logbook> {
-  const { index, entrySize, profiles, isNewestFirst } = hardware;
+  const { index, profiles, isNewestFirst } = hardware;
   const map = await flash.map();
   if (!isBoundedAs(map, MAP.indexBounds, index) || !isBoundedAs(map, MAP.profileBounds, profiles)) {
     throw new Fault('unsupported-model', 'The flash is not laid out as on known computers');
@@ -25,13 +26,12 @@ export async function openLogbook(flash: Flash, hardware: Hardware): Promise<Log
     blockFor: isNewestFirst ? (address) => alignDown(address, READ_SIZE) : blockEndingAt(index),
     fetch,
   });
-  const isEverySlot = slots.length * entrySize === index.size;
   return {
     rings: hardware,
     slots,
-    blanksMeaningEmpty: isEverySlot ? READ_SIZE / entrySize : undefined,
     indexMemory,
     profileMemory: new BlockMemory({ blockFor: blockEndingAt(profiles), fetch }),
+    startTime: (entry) => readStart(entry).startTime,
     locate: (entry) => ({
       start: entry.u32le(ENTRY.profileStart),
       end: entry.u32le(ENTRY.profileEnd),

@@ -1,88 +1,102 @@
 import { Fault } from '@/models/fault';
-import type { DiveEntry } from '@/models/fingerprint';
 import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex } from '@/wire/bytes';
 import { nullOn } from '@/wire/retry';
 
-import type { DiveVisitor } from '../diveVisitor';
+import type { DiveVisitor, ListedDive } from '../diveVisitor';
+import { walkByPosition, type NumberedLog, type Place } from '../walkByPosition';
 import { LARGEST_READ, type Channel } from './channel';
 import { Memory, RING } from './memory';
-import { HEADER, HEADER_SIZE, isHeaderOf, isIntact, recordSize, ROW } from './rows';
+import {
+  HEADER,
+  HEADER_SIZE,
+  isHeaderOf,
+  isIntact,
+  readStart,
+  recordSize,
+  ROW,
+  START_SIZE,
+} from './rows';
 
 // Several times what the ring can hold, as the list may go on naming overwritten dives.
 const MOST_LISTED_DIVES = 65_535;
-// After this many wanted dives in a row, the walk is likely to go a long way.
+// After this many dives read in a row, the walk is likely to go a long way.
 const LONG_RUN = 3;
-
-type Step = 'go-on' | 'stop' | 'overwritten';
 
 export async function walkDives(channel: Channel, visitor: DiveVisitor): Promise<void> {
   const { oldest, newest } = await channel.diveNumbers();
   if (oldest > newest || newest - oldest >= MOST_LISTED_DIVES) {
     throw new Fault('bad-reply', `The computer lists dives ${oldest} to ${newest}`);
   }
-  if (newest > 0) await new DiveWalk(channel, visitor, oldest, newest).run();
+  // There is no dive 0.
+  await walkByPosition(new RingLog(channel, newest, newest - Math.max(1, oldest) + 1), visitor);
 }
 
 /**
- * One walk back round the ring. The dive counter can restart, so a number alone decides nothing:
- * each dive's header is read before the visitor is asked.
+ * The dives in the ring. The counter can restart, so a number alone decides nothing: a dive is known
+ * by its header. Newer dives overwrite it from its start, so a sound header also proves it whole.
  */
-class DiveWalk {
+class RingLog implements NumberedLog {
+  readonly count: number;
   private readonly channel: Channel;
-  private readonly visitor: DiveVisitor;
-  private readonly oldest: number;
   private readonly newest: number;
   private readonly memory: Memory;
-  /** Where the dive visited last begins, and so where the next older one must end. */
-  private boundary: number | null = null;
-  /** The part of the ring that newer dives leave over. */
-  private spareSize = RING.size;
-  private wantedInARow = 0;
+  /** By position, where each dive that has been met begins. */
+  private readonly starts: (number | undefined)[] = [];
+  private firstOverwritten = Infinity;
+  private lastRead = { position: NaN, runLength: 0 };
 
-  constructor(channel: Channel, visitor: DiveVisitor, oldest: number, newest: number) {
+  constructor(channel: Channel, newest: number, count: number) {
     this.channel = channel;
-    this.visitor = visitor;
-    this.oldest = oldest;
     this.newest = newest;
+    this.count = count;
     this.memory = new Memory(channel);
   }
 
-  async run(): Promise<void> {
-    this.visitor.expect(this.newest - this.oldest + 1);
-    let step: Step = 'go-on';
-    for (let number = this.newest; number >= this.oldest && step !== 'stop'; number--) {
-      if (step === 'go-on') step = await this.visit(number);
-      if (step === 'overwritten') this.visitor.miss('dive-gone');
+  async entryAt(position: number): Promise<Place> {
+    if (position >= this.firstOverwritten) return 'dive-gone';
+    const number = this.newest - position;
+    const address = await nullOn(['dive-gone'], this.channel.diveAddress(number));
+    if (address === null) return 'dive-gone';
+    if (!RING.contains(address)) return 'dive-damaged';
+    const end = this.starts[position - 1];
+    const room = end === undefined ? RING.size : RING.distance(address, end);
+    if (position === this.lastRead.position + 1) await this.readAhead(position, address, room);
+
+    const header = new ByteReader(await this.memory.read(address, HEADER_SIZE), 'reply');
+    const isSound = isHeaderOf(header, number);
+    // No dive fills the ring, so with no room it was never written, and older ones may be there.
+    if (!isSound && room > 0 && this.isOverwritten(position, address, header)) {
+      if (end !== undefined) this.firstOverwritten = position;
+      return 'dive-gone';
     }
+    this.starts[position] = address;
+    if (room === 0) return 'dive-gone';
+    if (!isSound || recordSize(header) > room) return 'dive-damaged';
+    return this.listed(position, address, header);
   }
 
-  private async visit(number: number): Promise<Step> {
-    const address = await nullOn(['dive-gone'], this.channel.diveAddress(number));
-    if (address === null) return this.miss('dive-gone');
-    if (!RING.contains(address)) return this.miss('dive-damaged');
-    // No dive fills the ring, so this one was never written, and older ones may well be there.
-    if (address === this.boundary) return this.miss('dive-gone');
+  private listed(position: number, address: number, header: ByteReader): ListedDive {
+    const start = bytesToHex(header.slice(HEADER.start, START_SIZE));
+    return {
+      fingerprint: bytesToHex(header.slice(ROW.number, 4)),
+      tiebreaker: `${start}:${header.u32le(HEADER.duration)}:${header.u16le(HEADER.maxDepth)}`,
+      startTime: () => readStart(header).startTime,
+      read: (report) => {
+        const before = position === this.lastRead.position + 1 ? this.lastRead.runLength : 0;
+        this.lastRead = { position, runLength: before + 1 };
+        return this.memory.read(address, recordSize(header), report);
+      },
+    };
+  }
 
-    const room = this.boundary === null ? null : RING.distance(address, this.boundary);
-    if (room !== null && room > this.spareSize) return 'overwritten';
-    if (room !== null && this.wantedInARow > 0) await this.readAhead(number, address, room);
-    const header = new ByteReader(await this.memory.read(address, HEADER_SIZE), 'reply');
-    if (this.isOfNewerDive(header, number)) return 'overwritten';
-
-    const size = recordSize(header);
-    const isSound = isHeaderOf(header, number) && size <= (room ?? RING.size);
-    this.boundary = address;
-    this.spareSize -= room ?? (isSound ? size : 0);
-    if (!isSound) return this.miss('dive-damaged');
-
-    const isDue = this.visitor.show({
-      ...toEntry(header),
-      read: (report) => this.memory.read(address, size, report),
-    });
-    this.wantedInARow = isDue ? this.wantedInARow + 1 : 0;
-    await this.visitor.fetchShown();
-    return this.visitor.wantsOlder() ? 'go-on' : 'stop';
+  /** Its first row is a newer dive's, or the way back from the newest has gone round the ring. */
+  private isOverwritten(position: number, address: number, row: ByteReader): boolean {
+    const owner = row.u32le(ROW.number);
+    if (owner > this.newest - position && owner <= this.newest && isIntact(row, 0)) return true;
+    const newer = this.starts.slice(0, position).filter((start) => start !== undefined);
+    if (newer.length === 0) return false;
+    return RING.distance(address, newer[0]) < RING.distance(newer[newer.length - 1], newer[0]);
   }
 
   /**
@@ -90,30 +104,12 @@ class DiveWalk {
    * comes with the part that full reads would leave over, and on a long run that read is filled up
    * with the end of the next older dive.
    */
-  private async readAhead(number: number, address: number, room: number): Promise<void> {
+  private async readAhead(position: number, address: number, room: number): Promise<void> {
     const unreadSize = this.memory.unreadSize(address, room);
     if (unreadSize === 0) return;
     const ownSize = Math.max(HEADER_SIZE, unreadSize % LARGEST_READ || LARGEST_READ);
-    const goesOn = this.wantedInARow >= LONG_RUN && number > this.oldest;
+    const goesOn = this.lastRead.runLength >= LONG_RUN && position + 1 < this.count;
     const olderSize = goesOn ? Math.min(LARGEST_READ - ownSize, address - RING.start) : 0;
     await this.memory.read(address - olderSize, olderSize + ownSize);
   }
-
-  private isOfNewerDive(row: ByteReader, number: number): boolean {
-    const owner = row.u32le(ROW.number);
-    return owner > number && owner <= this.newest && isIntact(row, 0);
-  }
-
-  private miss(reason: 'dive-gone' | 'dive-damaged'): Step {
-    this.visitor.miss(reason);
-    return 'go-on';
-  }
-}
-
-function toEntry(header: ByteReader): DiveEntry {
-  const start = bytesToHex(header.slice(HEADER.hour, HEADER.year + 1 - HEADER.hour));
-  return {
-    fingerprint: bytesToHex(header.slice(ROW.number, 4)),
-    tiebreaker: `${start}:${header.u32le(HEADER.duration)}:${header.u16le(HEADER.maxDepth)}`,
-  };
 }

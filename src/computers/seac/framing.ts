@@ -83,17 +83,14 @@ async function findFrame(
   throw new Fault('bad-reply', 'Nothing that the computer sends fits the command');
 }
 
-/** An empty value means "not yet". */
+/** An empty value means "not yet". Polls are counted, since the clock runs on while the app is frozen. */
 async function nextPiece(wire: Wire): Promise<Uint8Array> {
-  const due = wire.timer.now() + REPLY_TIMEOUT_MS;
-  for (;;) {
+  for (let polls = 0; polls <= REPLY_TIMEOUT_MS / POLL_MS; polls++) {
+    if (polls > 0) await wire.rest(POLL_MS);
     const piece = await readOnce(wire);
     if (piece.length > 0) return piece;
-    if (wire.timer.now() >= due) {
-      throw new Fault('no-answer', `Nothing came for ${REPLY_TIMEOUT_MS} ms`);
-    }
-    await wire.pause(POLL_MS);
   }
+  throw new Fault('no-answer', `Nothing came for ${REPLY_TIMEOUT_MS} ms`);
 }
 
 /** A read cannot be taken back and blocks all others, so it is waited for or the link is given up. */

@@ -15,6 +15,7 @@ export const seac: Family = {
   products: [{ brand: BRAND, model: MODEL, supportsClockSet: false }],
   order: 'newest-first',
   services: [DATA.service],
+  ownServices: [DATA.service],
   worksAtSmallestMtu: () => false,
   recognise,
   open: openDriver,

@@ -14,12 +14,8 @@ export const ROW_TYPE = { firstHeader: 0xcf, secondHeader: 0xc0, sample: 0xaa };
 /** Offsets from the start of the first header row. The start time is in UTC. */
 export const HEADER = {
   zone: 0x0a,
-  hour: 0x0b,
-  minute: 0x0c,
-  second: 0x0d,
-  day: 0x0e,
-  month: 0x0f,
-  year: 0x10,
+  /** Hour, minute, second, day, month and year. */
+  start: 0x0b,
   mode: 0x26,
   sampleCount: 0x44,
   maxDepth: 0x62,
@@ -28,6 +24,8 @@ export const HEADER = {
   minTemp: 0x6a,
   avgDepth: 0x72,
 };
+
+export const START_SIZE = 6;
 
 export const SAMPLE = {
   time: 0x04,
@@ -63,7 +61,7 @@ export function isHeaderOf(rows: ByteReader, number: number): boolean {
 }
 
 export function readStart(header: ByteReader): DiveStart {
-  const [hour, minute, second, day, month, year] = header.slice(HEADER.hour, 6);
+  const [hour, minute, second, day, month, year] = header.slice(HEADER.start, START_SIZE);
   const offsetMin = offsetOfZone(header.u8(HEADER.zone));
   return diveStart(
     { year: 2000 + year, month, day, hour, minute, second },

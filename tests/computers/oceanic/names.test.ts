@@ -22,7 +22,7 @@ describe('names of two letters and a serial', () => {
     expect(recognise(name)).toMatchObject({ family: { id }, label, isSupported });
   });
 
-  it.each(['DS012345', 'FH02591', 'FH0259188', 'FH02591A', 'FH 025918', 'GD', 'Galaxy Buds', ''])(
+  it.each(['DS012345', 'FH02591', 'FH025918A', 'FH02591A', 'FH 025918', 'GD', 'Galaxy Buds', ''])(
     '"%s" is a stranger',
     (name) => expect([oceanic.recognise(name), pelagic.recognise(name)]).toEqual([null, null]),
   );

@@ -7,7 +7,7 @@ import { joinBytes } from '@/wire/bytes';
 
 import { decodeDive, describeParser, fixture } from '../../support/parserSuite';
 
-describeParser('oceanic');
+describeParser('oceanic', { beyondFixtures: ['samples.gasIndex', 'tanks.gasIndex'] });
 
 const GEO_AIR = 0x474b;
 const I470TC = 0x4743;
@@ -95,6 +95,10 @@ describe('oceanic: fields', () => {
     const dive = decode([...Array(60).fill(item(0xbb, 0x99)), sample(30)]);
     expect(dive.samples).toHaveLength(20_001);
     expect(dive.samples.at(-1).tSec).toBe(60 * 99 * 60 + 15);
+  });
+
+  it('leaves out a surface spell whose length is garbled', () => {
+    expect(times(decode([sample(30), item(0xbb, 0xfa), sample(20)]))).toEqual([15, 30]);
   });
 
   it('keeps the gases behind an erased slot', () => {

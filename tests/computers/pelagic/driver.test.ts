@@ -5,15 +5,11 @@ import { SimulatedPelagic } from '@/standin/pelagic/computer';
 import { bytesToHex, hexToBytes, littleEndian } from '@/wire/bytes';
 import { Ring } from '@/wire/ring';
 
-import { describeFamily } from '../../support/familySuite';
 import { asSortedHex, createRig, expectInList, faultOf, toPhone } from '../../support/rig';
 
 const SHORT = { durationSec: 120 };
 const make = (product, options = {}) => new SimulatedPelagic({ product, ...options });
 const command = (code) => (packet) => packet.bytes[2] === code;
-
-describeFamily('Aqualung i330R', () => new SimulatedPelagic(), { mtus: [24, 185, 517] });
-describeFamily('Apeks DSX', () => make('DSX'), { mtus: [517], sweepDives: 1 });
 
 /** The diver gives these answers in turn, and then the digits on the screen. */
 async function rigWithDiver(...answers) {
@@ -218,8 +214,27 @@ describe('pelagic: download', () => {
     expect(await downloadAll(computer, { newCount: 256 }, computer.dives.slice(2))).toBe(4 + 10);
   });
 
-  it.each(['i330R', 'DSX'])('knows an empty %s after one read', async (product) => {
-    expect(await downloadAll(make(product), { newCount: 0 })).toBe(1);
+  it('reads the two ends of a long DSX index when it resumes, and names a dive that fails', async () => {
+    const rig = await createRig(make('DSX').logDives(64, SHORT));
+    await rig.pair();
+    const addresses = [];
+    let mishap = 'lose-link';
+    rig.radio.interfere = (packet) => {
+      if (toPhone(packet) || !command(0x0d)(packet)) return undefined;
+      addresses.push(Buffer.from(packet.bytes).readUInt32LE(5));
+      return addresses.at(-1) === rig.computer.profiles.start ? mishap : undefined;
+    };
+    await rig.download();
+    addresses.length = 0;
+    mishap = 'drop';
+    expect((await rig.download('smart')).failedStartTimes[0]).toMatch(/^2025-03-14T/);
+    expect(addresses.filter((address) => rig.computer.index.contains(address))).toHaveLength(2);
+  });
+
+  it('looks at every slot where the pointers say so, however many are blank', async () => {
+    const computer = make('DSX').logDives(2, SHORT);
+    computer.pointers = [computer.index.start + 0x8000, computer.index.start + 0x8000];
+    await downloadAll(computer, { newCount: 2 });
   });
 
   it.each([

@@ -6,7 +6,7 @@ import { joinBytes } from '@/wire/bytes';
 
 import { decodeDive, describeParser, fixture } from '../../support/parserSuite';
 
-describeParser('pelagic');
+describeParser('pelagic', { beyondFixtures: ['samples.gasIndex', 'tanks.gasIndex'] });
 
 const read = (name) => decodeDive('pelagic', fixture('pelagic', name));
 

@@ -7,7 +7,7 @@ import { crc16Ccitt } from '@/wire/checksums';
 
 import { decodeDive, describeParser, fixture } from '../../support/parserSuite';
 
-describeParser('seac');
+describeParser('seac', { beyondFixtures: ['samples.ttsSec'] });
 
 const sampleAt = (index) => 128 + 64 * index;
 
