@@ -1,18 +1,22 @@
-import { Fault } from '@/models/fault';
-
 import type { Family } from '../family';
-
-function refuse(): never {
-  throw new Fault('unsupported-model', 'This family has no driver yet');
-}
+import { SERVICE } from './channel';
+import { openDriver } from './driver';
+import { BRAND, FAMILY, modelNamed, MODELS, recognise } from './models';
+import { parse } from './parser';
 
 export const scubapro: Family = {
-  id: 'scubapro',
-  products: [],
-  order: 'newest-first',
-  services: [],
-  worksAtSmallestMtu: () => true,
-  recognise: () => null,
-  open: refuse,
-  parse: refuse,
+  id: FAMILY,
+  products: MODELS.map(({ product }) => ({
+    brand: BRAND,
+    model: product,
+    supportsClockSet: false,
+  })),
+  order: 'oldest-first-stream',
+  services: [SERVICE],
+  ownServices: [SERVICE],
+  reports: () => ['clock'],
+  worksAtSmallestMtu: (name) => modelNamed(name)?.hasSmallPackets === true,
+  recognise,
+  open: openDriver,
+  parse,
 };

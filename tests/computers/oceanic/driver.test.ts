@@ -193,7 +193,10 @@ describe('oceanic: hiccups', () => {
     const rig = await createRig(make('i770R').logDives(3, SHORT));
     watchWrites(rig, (frame) => (frame.endsWith('f60001') ? 'drop' : undefined));
     const [first, , last] = rig.computer.dives;
-    await expectDives(rig, { owedCount: 1, failedStartTimes: ['2025-03-14T13:37:00'] }, [first, last]);
+    await expectDives(rig, { owedCount: 1, failedStartTimes: ['2025-03-14T13:37:00'] }, [
+      first,
+      last,
+    ]);
   });
 
   it('refuses data that fails its sum', async () => {
