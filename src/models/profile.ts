@@ -1,3 +1,4 @@
+import type { DiveEvent } from './diveEvent';
 import type { DiveMode, Sample, StopKind } from './sample';
 import type { Series } from './series';
 
@@ -24,7 +25,7 @@ export interface Profile extends Partial<Record<Measure, Series>> {
   cellBar: Series[];
   gasSwitches: Record<number, number>;
   modeChanges: Record<number, DiveMode>;
-  events: Record<number, readonly string[]>;
+  events: Record<number, readonly DiveEvent[]>;
 }
 
 // Finer than any sensor, and it spares the store the long tails of unit conversions.

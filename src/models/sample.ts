@@ -1,3 +1,5 @@
+import type { DiveEvent } from './diveEvent';
+
 export type DiveMode = 'oc' | 'ccr' | 'scr' | 'gauge' | 'freedive' | 'unknown';
 export type StopKind = 'deco' | 'safety' | 'deep';
 
@@ -31,8 +33,7 @@ export interface Sample {
   /** ppO2 by oxygen cell, in the computer's cell order. */
   cellsBar: readonly (number | null)[];
   tankPressures: readonly TankReading[];
-  /** Lower-case words such as `ascent`, `bookmark`, `ceiling`, `po2`, `transmitter`. */
-  events: readonly string[];
+  events: readonly DiveEvent[];
 }
 
 const NONE: readonly never[] = Object.freeze([]);
@@ -63,7 +64,7 @@ export function newSample(tSec: number, depthM: number): Sample {
   };
 }
 
-export function addEvent(sample: Sample, event: string): void {
+export function addEvent(sample: Sample, event: DiveEvent): void {
   if (!sample.events.includes(event)) sample.events = [...sample.events, event];
 }
 

@@ -97,6 +97,18 @@ describe('one impossible field', () => {
     expect(dive.samples[2]).toMatchObject(happened);
   });
 
+  it('lets a switch of its own outrank one that a dropped sample hands on', () => {
+    const profile = samples({ depthM: NaN, gasIndex: 0 }, { gasIndex: 1 });
+    expect(read({ gases: [AIR, EAN50], samples: profile }).samples).toMatchObject([
+      { gasIndex: 1 },
+    ]);
+  });
+
+  it('keeps the sample before a run that goes back in time', () => {
+    const profile = samples(...[10, 20, 0, 0, 30].map((tSec) => ({ tSec })));
+    expect(read({ samples: profile }).samples.map(({ tSec }) => tSec)).toEqual([10, 20, 30]);
+  });
+
   it('drops a last sample that comes years late', () => {
     expect(read({ samples: samples({}, { tSec: 2 ** 32 }) }).samples).toHaveLength(1);
   });
@@ -161,6 +173,13 @@ describe('the gas tracker', () => {
     const marked = samples({}, {}, {}, {}, {}, {});
     [0, 0, 2, -1, 1, 0].forEach((index, at) => gas.switchTo(marked[at], index));
     expect(marked.map(({ gasIndex }) => gasIndex)).toEqual([0, null, null, null, 1, 0]);
+  });
+
+  it('stays on the slot in use when its mix is named again', () => {
+    const gas = new GasTracker([AIR, AIR]);
+    const [first, second] = samples({}, {});
+    gas.switchTo(first, 1);
+    expect([gas.switchToMix(second, AIR), second.gasIndex]).toEqual([1, null]);
   });
 
   it('tells a diluent from the same mix off the loop, and adds mixes as they come', () => {

@@ -47,6 +47,12 @@ describe('the gas in a tank', () => {
   it.each([
     ["the record's link", [on(0, 200), 150], { tanks: [{ index: 0, gasIndex: 1 }] }, EAN50],
     ['oxygen, though unlisted', [on(0, 200), 150], role('oxygen'), { o2Pct: 100, hePct: 0 }],
+    [
+      'oxygen, though it drains off the loop',
+      [on(0, 200, bailout), 150],
+      role('oxygen'),
+      { o2Pct: 100 },
+    ],
     ['the one diluent breathed', [on(1, 200), on(0, 150, bailout), 90], role('diluent'), EAN50],
     ['the only gas listed', [200, 200], { gases: [TRIMIX, TRIMIX] }, TRIMIX],
     ['the back gas that drains it', [on(0, 200), 190, 180, on(1, 180), 179], {}, AIR],

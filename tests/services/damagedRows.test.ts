@@ -28,6 +28,7 @@ const DAMAGE = [
   ['a profile with a short column', profile("json_remove(packed, '$.depthM[0]')")],
   ["a profile without its tank's readings", profile("json_set(packed, '$.tankBar', json('{}'))")],
   ['a switch to a gas that is not there', profile(`json_set(packed, '$.gasSwitches."0"', 7)`)],
+  ['a cell that the dive lacks', profile("json_set(packed, '$.cellBar[0]', packed -> '$.tSec')")],
   ['no profile', 'DELETE FROM dive_samples WHERE dive_id = ?'],
 ];
 

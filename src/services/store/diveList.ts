@@ -1,6 +1,5 @@
 import type { Database } from './database';
-
-const IS_CHOSEN = 'id IN (SELECT value FROM json_each(?))';
+import { IS_CHOSEN } from './diveTable';
 
 export interface ExportCounts {
   neverExported: number;

@@ -25,7 +25,7 @@ interface DiveRow extends Omit<StoredDive['origin'], 'source'> {
 }
 
 // Ids travel as one JSON array, so no selection meets SQLite's limit on variables.
-const IS_CHOSEN = 'dives.id IN (SELECT value FROM json_each(?))';
+export const IS_CHOSEN = 'dives.id IN (SELECT value FROM json_each(?))';
 const OLDEST_FIRST = 'ORDER BY start_time, dives.rowid';
 
 function toStoredDive({ summary, key, identity, name, firmware, ...row }: DiveRow): StoredDive {

@@ -1,3 +1,4 @@
+import type { DiveEvent } from '@/models/diveEvent';
 import type { Profile } from '@/models/profile';
 
 import { emptyElement, type Attributes } from '../formats/xml';
@@ -6,7 +7,7 @@ import { timeText } from './quantities';
 
 type TimedEvent = [sec: number, attributes: Attributes];
 
-const SPECIAL_EVENTS: Partial<Record<string, Attributes>> = {
+const SPECIAL_EVENTS: Partial<Record<DiveEvent, Attributes>> = {
   bookmark: { type: '8', name: 'bookmark' },
   po2: { name: 'pO₂' },
 };

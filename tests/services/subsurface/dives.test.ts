@@ -207,6 +207,32 @@ describe("Subsurface's cylinders", () => {
     ]);
   });
 
+  it('do not start a loop on its oxygen, and mark a diluent that was never breathed', async () => {
+    const tanks = [{ index: 0, gasIndex: 1, role: 'oxygen' }];
+    const draft = { mode: 'ccr', gases: [DILUENT, { o2Pct: 100, hePct: 0 }], tanks };
+    expect(await events(draft)).toEqual([]);
+    expect(await attributes('cylinder', draft)).toEqual([
+      { o2: '21%', he: '35%', use: 'diluent' },
+      { o2: '100%', use: 'oxygen' },
+    ]);
+  });
+
+  it('do not take a tank of unknown gas for the unknown gas that was breathed', async () => {
+    const draft = { samples: samples({ gasIndex: UNKNOWN_GAS, ...reading(0, 200) }) };
+    expect(await events(draft)).toEqual(['0:00 min gaschange 1']);
+  });
+
+  it('put no semi-closed bailout on the second of the return', async () => {
+    const changes = samples(
+      { gasIndex: 0, modeChange: 'oc' },
+      { tSec: 1, gasIndex: 1, modeChange: 'scr' },
+    );
+    expect(await events({ mode: 'scr', gases: [AIR, EAN50], samples: changes })).toEqual([
+      '0:00 min gaschange 0',
+      '0:01 min gaschange 1',
+    ]);
+  });
+
   it('always include a diluent on a closed loop, and never on another dive', async () => {
     expect(await attributes('cylinder', { mode: 'ccr' })).toEqual([
       { description: 'unknown gas', use: 'diluent' },

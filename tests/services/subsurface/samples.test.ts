@@ -90,6 +90,12 @@ describe("Subsurface's samples", () => {
     expect(await said(sample)).toEqual([expected]);
   });
 
+  it('give no stop where the computer puts it at depth 0', async () => {
+    expect(await said({ stopKind: 'deco', stopDepthM: 0, ndlSec: 60 })).toEqual([
+      { ndl: '1:00 min' },
+    ]);
+  });
+
   it('give the setpoint on a closed loop only', async () => {
     const parts = samples({ setpointBar: 0.7 }, { modeChange: 'oc' }, { modeChange: 'ccr' });
     expect(await column('po2', { mode: 'ccr', samples: parts })).toEqual([
