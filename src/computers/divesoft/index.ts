@@ -1,18 +1,18 @@
-import { Fault } from '@/models/fault';
-
 import type { Family } from '../family';
-
-function refuse(): never {
-  throw new Fault('unsupported-model', 'This family has no driver yet');
-}
+import { openDriver } from './driver';
+import { MAKERS_SERVICE } from './gatt';
+import { FAMILY, PRODUCTS, recognise } from './models';
+import { parse } from './parser';
 
 export const divesoft: Family = {
-  id: 'divesoft',
-  products: [],
+  id: FAMILY,
+  products: PRODUCTS,
   order: 'newest-first',
-  services: [],
+  // Not Nordic's serial service, which countless other devices have.
+  services: [MAKERS_SERVICE],
+  ownServices: [MAKERS_SERVICE],
   worksAtSmallestMtu: () => true,
-  recognise: () => null,
-  open: refuse,
-  parse: refuse,
+  recognise,
+  open: openDriver,
+  parse,
 };
