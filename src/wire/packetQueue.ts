@@ -25,6 +25,11 @@ export class PacketQueue {
     return this.byteCount;
   }
 
+  /** Whether that byte is among those waiting. */
+  holds(byte: number): boolean {
+    return this.packets.slice(this.head).some((packet) => packet.includes(byte));
+  }
+
   push(packet: Uint8Array): void {
     if (packet.length === 0) return;
     if (this.byteCount + packet.length > MAX_TRANSFER_BYTES) {

@@ -4,9 +4,10 @@ import { hex, littleEndian, sameBytes } from '@/wire/bytes';
 import { Lockstep, type Turn } from '@/wire/lockstep';
 import type { PacketQueue } from '@/wire/packetQueue';
 import { REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
+import { COMMANDS, REPLIES } from '@/wire/transparentSerial';
 import type { Wire } from '@/wire/wire';
 
-import { COMMANDS, readReply, REPLIES, toFrame, type Reply } from './framing';
+import { readReply, toFrame, type Reply } from './framing';
 import { SUMMARY_SIZE } from './layout';
 
 const IDENTIFY = 0x11;

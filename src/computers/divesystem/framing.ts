@@ -1,20 +1,7 @@
 import { Fault } from '@/models/fault';
 import { joinBytes } from '@/wire/bytes';
 import { crc16Ccitt, withCrc16Ccitt } from '@/wire/checksums';
-import type { PacketSource, WriteTarget } from '@/wire/gatt';
 import type { PacketQueue } from '@/wire/packetQueue';
-
-export const SERVICE = '49535343-fe7d-4ae5-8fa9-9fafd205e455';
-export const COMMANDS: WriteTarget = {
-  service: SERVICE,
-  uuid: '49535343-8841-43f4-a8d4-ecbe34729bb3',
-  withResponse: false,
-};
-export const REPLIES: PacketSource = {
-  service: SERVICE,
-  uuid: '49535343-1e4d-4bd9-ba61-23c647249616',
-  mode: 'notify',
-};
 
 export const REPLY_TIMEOUT_MS = 3000;
 const START = 0x55;

@@ -1,6 +1,7 @@
+import { SERVICE } from '@/wire/transparentSerial';
+
 import type { Family } from '../family';
 import { openDriver } from './driver';
-import { SERVICE } from './framing';
 import { FAMILY } from './identify';
 import { PRODUCTS, recognise } from './models';
 import { parse } from './parser';

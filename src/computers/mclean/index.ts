@@ -1,18 +1,17 @@
-import { Fault } from '@/models/fault';
+import { SERVICE } from '@/wire/transparentSerial';
 
 import type { Family } from '../family';
-
-function refuse(): never {
-  throw new Fault('unsupported-model', 'This family has no driver yet');
-}
+import { openDriver } from './driver';
+import { EXTREME, FAMILY, recognise } from './models';
+import { parse } from './parser';
 
 export const mclean: Family = {
-  id: 'mclean',
-  products: [],
+  id: FAMILY,
+  products: [EXTREME],
   order: 'newest-first',
-  services: [],
+  services: [SERVICE],
   worksAtSmallestMtu: () => true,
-  recognise: () => null,
-  open: refuse,
-  parse: refuse,
+  recognise,
+  open: openDriver,
+  parse,
 };
