@@ -1,18 +1,18 @@
-import { Fault } from '@/models/fault';
-
 import type { Family } from '../family';
-
-function refuse(): never {
-  throw new Fault('unsupported-model', 'This family has no driver yet');
-}
+import { SERVICE } from './channel';
+import { openDriver } from './driver';
+import { BRAND, FAMILY, MODELS, recognise, UNREADABLE } from './models';
+import { parse } from './parser';
 
 export const suunto: Family = {
-  id: 'suunto',
-  products: [],
-  order: 'newest-first',
-  services: [],
+  id: FAMILY,
+  products: MODELS.map(({ product }) => ({ brand: BRAND, model: product, supportsClockSet: true })),
+  unreadable: UNREADABLE.map(({ product }) => ({ brand: BRAND, model: product })),
+  order: 'untrusted',
+  services: [SERVICE],
+  ownServices: [SERVICE],
   worksAtSmallestMtu: () => true,
-  recognise: () => null,
-  open: refuse,
-  parse: refuse,
+  recognise,
+  open: openDriver,
+  parse,
 };
