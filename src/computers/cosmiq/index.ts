@@ -1,18 +1,17 @@
-import { Fault } from '@/models/fault';
-
 import type { Family } from '../family';
-
-function refuse(): never {
-  throw new Fault('unsupported-model', 'This family has no driver yet');
-}
+import { SERVICE } from './channel';
+import { openDriver } from './driver';
+import { BRAND, FAMILY, PRODUCTS, recognise } from './models';
+import { parse } from './parser';
 
 export const cosmiq: Family = {
-  id: 'cosmiq',
-  products: [],
+  id: FAMILY,
+  products: PRODUCTS.map((model) => ({ brand: BRAND, model, supportsClockSet: true })),
   order: 'newest-first',
-  services: [],
+  services: [SERVICE],
+  reports: () => ['clock'],
   worksAtSmallestMtu: () => true,
-  recognise: () => null,
-  open: refuse,
-  parse: refuse,
+  recognise,
+  open: openDriver,
+  parse,
 };
