@@ -3,8 +3,9 @@ import { ByteReader } from '@/wire/byteReader';
 import { bytesToHex, sameBytes } from '@/wire/bytes';
 
 import { alignDown, BlockMemory } from '../atom/blockMemory';
+import { slotsBackFrom } from '../atom/logbook';
 import { atomIdentity, requireModel, splitName, type AtomName } from '../atom/models';
-import { slotsBackFrom, walkLogbook } from '../atom/ringWalk';
+import { walkLogbook } from '../atom/ringWalk';
 import type { DiveVisitor } from '../diveVisitor';
 import type { Driver, DriverContext } from '../family';
 import { Channel } from './channel';
@@ -15,8 +16,8 @@ import { leave, readVersion, Session } from './session';
 
 // The model number, high byte first, and then the serial in BCD.
 const NAMEPLATE = { at: 8, size: 5 };
-// The addresses of the oldest and the newest index entry.
-const POINTERS = { at: 0x44, size: 4 };
+// The addresses of the oldest and the newest index entry, and then two in the profile ring.
+const POINTERS = { at: 0x44, size: 8 };
 
 /** Nothing is sent while the link is idle: no client is known to use the keep-alive command. */
 export async function openDriver(context: DriverContext): Promise<Driver> {
@@ -99,6 +100,7 @@ async function walk(
     {
       rings: memory,
       slots: slotsBackFrom(memory, pointers.u16le(0), pointers.u16le(2) + memory.entrySize),
+      pointers: pointers.bytes,
       indexMemory: main,
       profileMemory: memory.flashRead ? blocksOf(session, memory.flashRead) : main,
       startTime: (entry) => readStart(entry, layout).startTime,

@@ -1,7 +1,7 @@
 import type { ByteReader } from '@/wire/byteReader';
 import { Ring } from '@/wire/ring';
 
-import type { ProfilePlace, Rings } from '../atom/ringWalk';
+import type { ProfilePlace, Rings } from '../atom/logbook';
 
 export interface ReadCommand {
   code: number;

@@ -3,12 +3,12 @@ import type { ByteReader } from '@/wire/byteReader';
 import type { Ring } from '@/wire/ring';
 
 import { alignDown, BlockMemory } from '../atom/blockMemory';
-import { slotsBackFrom, type Logbook } from '../atom/ringWalk';
+import { slotsBackFrom, type Logbook } from '../atom/logbook';
 import { READ_ALIGNMENT, READ_SIZE, type Flash } from './flash';
 import type { Hardware } from './models';
 import { readStart } from './parser';
 
-const MAP = { indexBounds: 80, firstInUse: 88, lastInUse: 92, profileBounds: 112 };
+const MAP = { indexBounds: 80, firstInUse: 88, lastInUse: 92, profileBounds: 112, end: 128 };
 const ENTRY = { profileStart: 8, profileEnd: 12 };
 
 export async function openLogbook(flash: Flash, hardware: Hardware): Promise<Logbook> {
@@ -29,6 +29,7 @@ export async function openLogbook(flash: Flash, hardware: Hardware): Promise<Log
   return {
     rings: hardware,
     slots,
+    pointers: map.slice(MAP.indexBounds, MAP.end - MAP.indexBounds),
     indexMemory,
     profileMemory: new BlockMemory({ blockFor: blockEndingAt(profiles), fetch }),
     startTime: (entry) => readStart(entry).startTime,

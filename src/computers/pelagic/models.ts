@@ -1,7 +1,7 @@
 import { Ring } from '@/wire/ring';
 
 import type { AtomModel } from '../atom/models';
-import type { Rings } from '../atom/ringWalk';
+import type { Rings } from '../atom/logbook';
 import { DSX_RECORD, I330R_RECORD, type RecordLayout } from './layouts';
 
 export const FAMILY = 'pelagic';

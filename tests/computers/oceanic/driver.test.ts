@@ -286,6 +286,17 @@ describe('oceanic: rings', () => {
     expect(frames.filter(isIndexRead)).toHaveLength(31);
   });
 
+  it('resumes across blank entries, and takes no dive for overwritten', async () => {
+    const computer = make('i300C').logDives(5, SHORT);
+    const dives = [...computer.dives];
+    computer.dives.splice(2, 0, new Uint8Array(8), new Uint8Array(8));
+    const rig = await createRig(computer);
+    await rig.pair();
+    rig.atPacket(5, 'lose-link', (packet) => !toPhone(packet));
+    await rig.download();
+    await expectDives(rig, { newCount: 5, goneCount: 0 }, dives);
+  });
+
   it('reads no dive that was overwritten between two attempts', async () => {
     const long = { durationSec: 22_000 };
     const rig = await createRig(make('Pro Plus 4').logDives(5, long));

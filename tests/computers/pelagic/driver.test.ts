@@ -214,7 +214,7 @@ describe('pelagic: download', () => {
     expect(await downloadAll(computer, { newCount: 256 }, computer.dives.slice(2))).toBe(4 + 10);
   });
 
-  it('reads the two ends of a long DSX index when it resumes, and names a dive that fails', async () => {
+  it('resumes without reading an index whose pointers have not moved, and names a dive that fails', async () => {
     const rig = await createRig(make('DSX').logDives(64, SHORT));
     await rig.pair();
     const addresses = [];
@@ -228,8 +228,21 @@ describe('pelagic: download', () => {
     addresses.length = 0;
     mishap = 'drop';
     expect((await rig.download('smart')).failedStartTimes[0]).toMatch(/^2025-03-14T/);
-    expect(addresses.filter((address) => rig.computer.index.contains(address))).toHaveLength(2);
+    expect(addresses.filter((address) => rig.computer.index.contains(address))).toEqual([]);
   });
+
+  it.each([20, 256])(
+    'finds a dive made between two attempts at an i330R with %i',
+    async (count) => {
+      const rig = await createRig(make('i330R').logDives(count, { durationSec: 900 }));
+      await rig.pair();
+      rig.loseLinkAfterDives(2);
+      expect(await rig.download()).toMatchObject({ state: 'failed' });
+      rig.goDiving(1, SHORT);
+      await rig.download('smart');
+      await expectInList(rig, rig.computer.dives.slice(-256));
+    },
+  );
 
   it('looks at every slot where the pointers say so, however many are blank', async () => {
     const computer = make('DSX').logDives(2, SHORT);
