@@ -141,3 +141,22 @@ test('Supported Devices says what a model needs, and which cannot be read', asyn
     await expect(page.getByText(answer)).toHaveCount(1);
   }
 });
+
+test("the Suunto's tank is an 80 under Imperial", async ({ page }) => {
+  await pair(page, /Suunto/);
+  await download(page, 'Full', '5 new dives');
+  await button(page, 'View dives').click();
+  await tab(page, 'Settings');
+  await button(page, /^Unit system/).click();
+  await page.getByRole('radio', { name: 'Imperial' }).click();
+  await tab(page, 'Dives');
+  await rows(page).last().click();
+  await expect(text(page, 'Tank 1 size').locator('..')).toContainText('80 cu ft at 3000 psi');
+});
+
+test('the Scubapro holds dives of its own', async ({ page }) => {
+  await pair(page, /Scubapro/);
+  await download(page, 'Full', '5 new dives');
+  await button(page, 'View dives').click();
+  await expect(rows(page).last()).toContainText(/2024-06-08.*19\.3 m/);
+});

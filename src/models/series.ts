@@ -40,31 +40,3 @@ export function usualStride(series: Series): number {
   }
   return usual;
 }
-
-/** How a series was logged, in samples. */
-export interface Pace {
-  /** How long a reading holds when no other follows. */
-  stride: number;
-  /** Readings further apart than this have a drop-out between them. */
-  reach: number;
-}
-
-const FEWEST_DISTANCES_TO_JUDGE = 4;
-
-/** An evenly logged series drops out with one missed reading, an uneven one only with an outlier. */
-export function paceOf(series: Series): Pace {
-  const distances = new Uint32Array(series.length);
-  let count = 0;
-  for (let at = 0, last = -1; at < series.length; at++) {
-    if (series[at] === null) continue;
-    if (last >= 0) distances[count++] = at - last;
-    last = at;
-  }
-  const sorted = distances.subarray(0, count).sort();
-  const [short, long] =
-    count < FEWEST_DISTANCES_TO_JUDGE
-      ? new Array<number>(2).fill(usualStride(series))
-      : [sorted[count >> 2], sorted[((count - 1) * 3) >> 2]];
-  // Tukey's far fence.
-  return { stride: long, reach: Math.floor(long + Math.max(long / 2, 3 * (long - short))) };
-}

@@ -2,7 +2,7 @@ import { describe, expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
 
 import palette from '@/config/palette.json';
-import { outlineOf, runsOf, scale, ticksUpTo } from '@/features/profile/geometry';
+import { outlineOf, plotOf, runsOf, scale, ticksUpTo } from '@/features/profile/geometry';
 import { gasAt, nearestSample, readingAt, setpointAt, tracesOf } from '@/features/profile/traces';
 import { toProfile } from '@/models/profile';
 import { rangeOf } from '@/models/series';
@@ -12,12 +12,19 @@ import { samples } from '../support/samples';
 
 const _ = null;
 
-const traces = (parts, mode = 'oc') => tracesOf(toProfile(samples(...parts)), mode);
+const linesOf = (profile, mode = 'oc') =>
+  tracesOf(profile, mode).map((trace) => ({ ...trace, tSec: profile.tSec }));
+const traces = (parts, mode = 'oc') => linesOf(toProfile(samples(...parts)), mode);
 const pressures = (...values) =>
   traces(values.map((bar) => ({ tankPressures: bar ? [{ tankIndex: 0, bar }] : [] })))[0];
 const positions = (values) => [...values.keys()];
-const runs = ({ values, reach }) => runsOf(positions(values), values, reach);
-const readings = (trace) => positions(trace.values).map((at) => readingAt(trace, at));
+const runs = ({ tSec, values, reachSec }) =>
+  runsOf(
+    plotOf(tSec, (sec) => sec),
+    values,
+    reachSec,
+  );
+const readings = (trace) => positions(trace.values).map((at) => readingAt(trace.tSec, trace, at));
 
 describe('the overlays on offer', () => {
   it('are none for a dive with only depth', () => {
@@ -67,9 +74,26 @@ describe('a line', () => {
 
   it('is unbroken at uneven intervals, but for one far longer than the rest', () => {
     const logged = [0, 1, 4, 6, 7, 12, 14, 17, 60, 61, 64];
-    const trace = pressures(...Array.from({ length: 65 }, (none, at) => (logged.includes(at) ? 200 - at : _)));
+    const trace = pressures(
+      ...Array.from({ length: 65 }, (none, at) => (logged.includes(at) ? 200 - at : _)),
+    );
     expect(runs(trace)).toEqual([logged.slice(0, 8), logged.slice(8)]);
-    expect([11, 40, 63].map((at) => readingAt(trace, at))).toEqual([7, _, 61]);
+    expect([11, 40, 63].map((at) => readings(trace)[at])).toEqual([7, _, 61]);
+  });
+
+  it('is unbroken by samples that were logged for another reason', () => {
+    const even = [0, 10, 14, 20, 30, 33, 40, 50].map((tSec) => ({
+      tSec,
+      ppo2Bar: tSec % 10 ? _ : 1,
+    }));
+    const onChange = [0, 1, 2, 5, 6, 30, 66, 68, 72, 73].map((tSec) => ({
+      tSec,
+      ppo2Bar: tSec === 30 ? _ : 1,
+    }));
+    for (const [trace] of [traces(even), traces(onChange)]) {
+      expect(runs(trace)).toHaveLength(1);
+      expect(readings(trace)).not.toContain(_);
+    }
   });
 
   it('does not join two lone ceilings', () => {
@@ -79,7 +103,7 @@ describe('a line', () => {
 
   it('is one line, read at every sample, for a temperature that is logged when it changes', () => {
     const { samples: recorded } = decodeDive('cressi', fixture('cressi', 'v4-air'));
-    const [trace] = tracesOf(toProfile(recorded), 'oc');
+    const [trace] = linesOf(toProfile(recorded));
     expect(runs(trace)).toHaveLength(1);
     expect(readings(trace)).not.toContain(_);
     expect(readings(trace).slice(0, 5)).toEqual([0, 0, 0, 3, 3]);
@@ -87,7 +111,9 @@ describe('a line', () => {
 
   it('is drawn as a path for each run', () => {
     const xs = [0, 10, 20, 30];
-    expect(outlineOf({ xs, columns: xs }, [1, 2, _, 4], 1, scale([0, 4], [0, 100]))).toEqual({
+    expect(
+      outlineOf({ tSec: xs, xs, columns: xs }, [1, 2, _, 4], 1, scale([0, 4], [0, 100])),
+    ).toEqual({
       line: 'M0.0 25.0L10.0 50.0h0M30.0 100.0h0',
       area: 'M0.0 0L0.0 25.0L10.0 50.0V0ZM30.0 0L30.0 100.0V0Z',
     });
@@ -98,7 +124,7 @@ describe('a line', () => {
     values[7_001] = 6150;
     values[13_333] = 20;
     const columns = values.map((value, at) => Math.floor(at / 50));
-    const [run, ...others] = runsOf(columns, values, 1);
+    const [run, ...others] = runsOf({ tSec: columns, xs: columns, columns }, values, 1);
     expect(others).toEqual([]);
     expect(run.length).toBeLessThanOrEqual(800);
     expect(run).toEqual([...run].sort((a, b) => a - b));
@@ -113,7 +139,14 @@ describe('a line', () => {
 
 describe('the readings', () => {
   const profile = toProfile(
-    samples({}, { gasIndex: 0, setpointBar: 0.7 }, { setpointBar: 1.3 }, {}, { gasIndex: 2, modeChange: 'oc' }, { gasIndex: 0, modeChange: 'ccr' }),
+    samples(
+      {},
+      { gasIndex: 0, setpointBar: 0.7 },
+      { setpointBar: 1.3 },
+      {},
+      { gasIndex: 2, modeChange: 'oc' },
+      { gasIndex: 0, modeChange: 'ccr' },
+    ),
   );
 
   it('give the gas last switched to', () => {
@@ -129,7 +162,8 @@ describe('the readings', () => {
 
 describe.each(['light', 'dark'])("the lines' colours in %s mode", (scheme) => {
   const lines = ['link', 'temperature', 'ndl', 'ppo2', 'cns', 'deco', 'tts'];
-  const rgb = (token) => palette[scheme][token].match(/\w\w/g).map((hex) => parseInt(hex, 16) / 255);
+  const rgb = (token) =>
+    palette[scheme][token].match(/\w\w/g).map((hex) => parseInt(hex, 16) / 255);
 
   function hue(token) {
     const [red, green, blue] = rgb(token);

@@ -41,7 +41,7 @@ export const ProfilePlot = memo(function ProfilePlot({
 
   const deepest = Math.max(1, rangeOf(profile.depthM)[1]) * 1.06;
   const depthY = scale([0, deepest], [PLOT.top, bottom]);
-  const depth = outlineOf(plot, profile.depthM, 1, depthY);
+  const depth = outlineOf(plot, profile.depthM, Infinity, depthY);
   const unitsPerMetre = format.convert('depth', 1);
   const secondsPerTick = endSec > LONGEST_IN_SECONDS ? 60 : 1;
 
@@ -88,7 +88,7 @@ export const ProfilePlot = memo(function ProfilePlot({
       <Path d={depth.area} fill={palette.link} fillOpacity={0.14} />
       <Path testID="trace-depth" {...STROKE} d={depth.line} stroke={palette.link} strokeWidth={2} />
       {traces.map((trace) => {
-        const { line, area } = outlineOf(plot, trace.values, trace.reach, yFor(trace));
+        const { line, area } = outlineOf(plot, trace.values, trace.reachSec, yFor(trace));
         const colour = palette[trace.overlay];
         return (
           <G key={`${trace.kind}${trace.tankIndex}`} testID={`trace-${trace.kind}`}>

@@ -19,7 +19,7 @@ export function ticksUpTo(limit: number, mostSteps: number): number[] {
  * The unbroken runs of a series, as sample positions. Of the samples in one pixel column only the
  * lowest and the highest stay, so a long dive draws quickly and keeps its peaks.
  */
-export function runsOf(columns: readonly number[], values: Series, reach: number): number[][] {
+export function runsOf({ tSec, columns }: Plot, values: Series, reachSec: number): number[][] {
   const runs: number[][] = [];
   let [last, lowest, highest] = [-1, -1, -1];
 
@@ -33,7 +33,7 @@ export function runsOf(columns: readonly number[], values: Series, reach: number
   for (let at = 0; at < values.length; at++) {
     const value = values[at];
     if (value === null) continue;
-    const isAfterGap = last < 0 || at - last > reach;
+    const isAfterGap = last < 0 || (at - last > 1 && tSec[at] - tSec[last] > reachSec);
     if (isAfterGap || columns[at] !== columns[last]) {
       closeColumn();
       if (isAfterGap) runs.push([]);
@@ -48,13 +48,14 @@ export function runsOf(columns: readonly number[], values: Series, reach: number
 
 export interface Plot {
   /** Of each sample. */
+  tSec: readonly number[];
   xs: readonly number[];
   columns: readonly number[];
 }
 
 export function plotOf(tSec: readonly number[], x: Scale): Plot {
   const xs = tSec.map(x);
-  return { xs, columns: xs.map(Math.floor) };
+  return { tSec, xs, columns: xs.map(Math.floor) };
 }
 
 export interface Outline {
@@ -63,9 +64,10 @@ export interface Outline {
   area: string;
 }
 
-export function outlineOf({ xs, columns }: Plot, values: Series, reach: number, y: Scale): Outline {
+export function outlineOf(plot: Plot, values: Series, reachSec: number, y: Scale): Outline {
+  const { xs } = plot;
   const outline = { line: '', area: '' };
-  for (const run of runsOf(columns, values, reach)) {
+  for (const run of runsOf(plot, values, reachSec)) {
     const points = run.map((at) => `${xs[at].toFixed(1)} ${y(values[at] as number).toFixed(1)}`);
     // The closing stub gives a lone reading a dot.
     outline.line += `M${points.join('L')}h0`;

@@ -1,7 +1,9 @@
 import { realNdl } from '@/models/ndl';
 import type { Profile } from '@/models/profile';
 import type { DiveMode } from '@/models/sample';
-import { paceOf, rangeOf, type Pace, type Range, type Series } from '@/models/series';
+import { rangeOf, type Range, type Series } from '@/models/series';
+
+import { paceOf, UNBROKEN, type Pace } from './pace';
 
 export type Overlay = 'temperature' | 'ndl' | 'ppo2' | 'cns' | 'deco' | 'tts' | 'tank';
 
@@ -15,7 +17,6 @@ export interface Trace extends Pace {
 
 // A computer always has these, and some log them only when they change.
 const NEVER_DROP_OUT: Overlay[] = ['temperature', 'cns'];
-const UNBROKEN: Pace = { stride: Infinity, reach: Infinity };
 
 /** Only what the samples hold. */
 export function tracesOf(profile: Profile, mode: DiveMode): Trace[] {
@@ -34,7 +35,7 @@ export function tracesOf(profile: Profile, mode: DiveMode): Trace[] {
   ];
   return candidates.flatMap(({ values, ...trace }) => {
     if (!values) return [];
-    const pace = NEVER_DROP_OUT.includes(trace.overlay) ? UNBROKEN : paceOf(values);
+    const pace = NEVER_DROP_OUT.includes(trace.overlay) ? UNBROKEN : paceOf(profile.tSec, values);
     return [{ ...trace, ...pace, values }];
   });
 }
@@ -47,12 +48,13 @@ export function rangeOfOverlay(traces: Trace[], overlay: Overlay): Range {
 }
 
 /** The sample whose reading still holds at this one; null in a drop-out. */
-export function readingAt({ values, stride, reach }: Trace, sample: number): number | null {
-  let last = sample;
-  while (last >= 0 && values[last] === null) last--;
+export function readingAt(tSec: readonly number[], trace: Trace, sample: number): number | null {
+  const { values, holdSec, reachSec } = trace;
+  const last = values.findLastIndex((value, at) => at <= sample && value !== null);
   if (last < 0) return null;
-  if (sample - last < stride) return last;
-  return values.slice(sample, last + reach + 1).some((value) => value !== null) ? last : null;
+  if (last === sample || tSec[sample] - tSec[last] < holdSec) return last;
+  const next = values.findIndex((value, at) => at > sample && value !== null);
+  return next >= 0 && tSec[next] - tSec[last] <= reachSec ? last : null;
 }
 
 function lastChange<Value>(changes: Record<number, Value>, sample: number): Value | undefined {

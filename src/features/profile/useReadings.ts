@@ -34,7 +34,7 @@ export function useReadings(
   if (sample === null) return [];
 
   const textOf = (trace: Trace): string | null => {
-    const at = readingAt(trace, sample);
+    const at = readingAt(profile.tSec, trace, sample);
     if (at === null) return null;
     const text = traceText(trace.kind, trace.values[at] as number);
     const stopSec = trace.kind === 'stop' && profile.stopTimeSec?.[at];
