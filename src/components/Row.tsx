@@ -11,7 +11,10 @@ import { Text } from './Text';
 
 const ROOM_FOR_ICON = 250;
 
-interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'disabled'> {
+interface RowProps extends Pick<
+  PressableProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'disabled'
+> {
   icon?: LucideIcon;
   tone?: TileTone;
   title: string;
