@@ -10,14 +10,12 @@ export type Place = ListedDive | MissReason | 'unused';
 export interface NumberedLog {
   count: number;
   /** It must bear any order of positions. */
-  entryAt(position: number): Promise<Place>;
+  entryAt: (position: number) => Promise<Place>;
 }
 
-// Passing over fewer saves no request.
-const SHORTEST_LEAP = 2;
-
 /** Fetches each dive as it is met, and leaps over those that earlier attempts have dealt with. */
-export async function walkByPosition(log: NumberedLog, visitor: DiveVisitor): Promise<void> {
+export async function walkByPosition(source: NumberedLog, visitor: DiveVisitor): Promise<void> {
+  const log = keepingLastEntry(source);
   visitor.expect(log.count);
   for (let position = 0; position < log.count && visitor.wantsOlder(); position++) {
     const place = await log.entryAt(position);
@@ -26,6 +24,18 @@ export async function walkByPosition(log: NumberedLog, visitor: DiveVisitor): Pr
     else if (visitor.show(place)) await visitor.fetchShown();
     else if (visitor.wantsOlder()) position += await leap(log, visitor, place, position);
   }
+}
+
+/** The entry on which a leap lands is the next that the walk needs. */
+function keepingLastEntry({ count, entryAt }: NumberedLog): NumberedLog {
+  let last: { position: number; place: Place } | undefined;
+  return {
+    count,
+    async entryAt(position) {
+      if (last?.position !== position) last = { position, place: await entryAt(position) };
+      return last.place;
+    },
+  };
 }
 
 /** The dives directly behind this one that need no transfer now. */
@@ -59,15 +69,17 @@ async function leap(
   from: DiveEntry,
   position: number,
 ): Promise<number> {
-  const passable = passableAfter(visitor, from).slice(0, log.count - position - 1);
-  if (passable.length < SHORTEST_LEAP) return 0;
+  const recalled = visitor.recallOlder(from).slice(0, log.count - position - 1);
+  // It aims at the first dive that is due, or else at the last one known, and lands just before.
+  const reach = recalled.findIndex(({ isDue }) => isDue) + 1 || recalled.length;
   const find = async (step: number): Promise<ListedDive | null> => {
     const place = await log.entryAt(position + step);
-    const isSame = typeof place !== 'string' && entryKey(place) === entryKey(passable[step - 1]);
+    const isSame = typeof place !== 'string' && entryKey(place) === entryKey(recalled[step - 1]);
     return isSame ? place : null;
   };
-  const count = await countInPlace(passable.length, async (step) => (await find(step)) !== null);
-  passable.slice(0, count).forEach(({ fingerprint, tiebreaker }, at) =>
+  const inPlace = await countInPlace(reach, async (step) => (await find(step)) !== null);
+  const count = inPlace === reach ? Math.max(0, reach - 1) : inPlace;
+  recalled.slice(0, count).forEach(({ fingerprint, tiebreaker }, at) =>
     visitor.show({
       fingerprint,
       tiebreaker,

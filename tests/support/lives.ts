@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { bytesToHex } from '@/wire/bytes';
 
 import { hookedSql } from './perdix';
-import { createRig } from './rig';
+import { createRig, downloadMarks } from './rig';
 
 const SET_BACK_SEC = Date.UTC(2021, 0, 1, 0, 5) / 1000;
 const FAR_AHEAD_SEC = Date.UTC(2031, 0, 1, 0, 5) / 1000;
@@ -91,7 +91,7 @@ async function account(model: Model, rig, session) {
 
 async function download(model: Model, rig, { mode, trouble = 'none', percent = 0, then = '' }) {
   const cancel = new AbortController();
-  const [{ lastFingerprint, lastDownloadAt }] = await rig.store.devices.list();
+  const marks = await downloadMarks(rig);
   arrange(rig, trouble, percent, cancel);
   const session = await rig.download(mode, { signal: cancel.signal });
   rig.radio.interfere = rig.hook.before = null;
@@ -105,7 +105,7 @@ async function download(model: Model, rig, { mode, trouble = 'none', percent = 0
       const saved = await rig.downloader.saveWhatWasRead({ deviceId: rig.device.id, mode });
       await account(model, rig, saved);
     }
-    expect(await rig.store.devices.list()).toMatchObject([{ lastFingerprint, lastDownloadAt }]);
+    expect(await downloadMarks(rig)).toEqual(marks);
   }
   if (then === 'wake') wakeAfresh(rig);
   if (then === 'restart') await rig.restart();

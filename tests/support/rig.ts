@@ -97,6 +97,10 @@ export async function createRig(computer, options: any = {}) {
   return rig;
 }
 
+/** What only a finished download may change. */
+export const downloadMarks = ({ sql }) =>
+  sql.all('SELECT last_fingerprint, last_download_at FROM devices');
+
 export function asSortedHex(records) {
   return records.map(bytesToHex).sort();
 }

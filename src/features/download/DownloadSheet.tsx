@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,19 +12,15 @@ import {
   startDownload,
   useDownload,
 } from '@/stores/download';
-import { filterDives, useLibrary } from '@/stores/library';
+import { useLibrary } from '@/stores/library';
 
+import { viewDives } from '../diveList/viewDives';
+import { ExportNewDives } from '../export/ExportNewDives';
 import { FaultNotice } from '../faults/FaultNotice';
 import { toastFault } from '../faults/faultText';
 import { ShareLogButton } from '../faults/ShareLogButton';
 import { DownloadOutcome } from './DownloadOutcome';
 import { DownloadProgress } from './DownloadProgress';
-
-function viewDives(deviceId: string): void {
-  dismissDownload();
-  filterDives({ deviceId });
-  router.dismissTo('/');
-}
 
 export function DownloadSheet(): ReactElement | null {
   const { t } = useTranslation();
@@ -60,11 +55,20 @@ export function DownloadSheet(): ReactElement | null {
         {isIncomplete && (
           <Button
             label={t('download.fetchRest')}
+            kind={newCount > 0 ? 'bordered' : 'filled'}
             onPress={() => startDownload(deviceId, 'smart').catch(toastFault)}
           />
         )}
+        <ExportNewDives diveIds={session.newDiveIds} />
         {device.diveCount > 0 && (
-          <Button label={t('download.viewDives')} onPress={() => viewDives(deviceId)} />
+          <Button
+            label={t('download.viewDives')}
+            kind={newCount > 0 || isIncomplete ? 'bordered' : 'filled'}
+            onPress={() => {
+              dismissDownload();
+              viewDives(deviceId);
+            }}
+          />
         )}
       </Sheet>
     );
