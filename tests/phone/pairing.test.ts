@@ -51,7 +51,7 @@ describe('pairing', () => {
     await phone.tap('Add device');
     await phone.tap(/Teric/);
     for (const [name, error] of [
-      ['\u200b', 'Enter a name that can be seen.'],
+      ['\u200b', 'Enter a name.'],
       [' main', 'Another device has this name.'],
     ]) {
       await phone.type('Name', name);

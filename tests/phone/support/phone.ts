@@ -61,8 +61,10 @@ export async function launchPhone(computers = [], options: any = {}) {
   if (IS_ANDROID) jest.spyOn(native.Platform, 'Version', 'get').mockReturnValue(apiLevel);
 
   const library = load('expo-router/testing-library');
-  // The stock stand-in for it is React Native's own, which would hide what it does not pass on.
-  jest.dontMock('react-native-gesture-handler/src/components/Pressable/Pressable');
+  // Their stock mocks are React Native's own buttons, which pass on more than these do.
+  for (const name of ['Pressable/Pressable', 'GestureButtons']) {
+    jest.dontMock(`react-native-gesture-handler/src/components/${name}`);
+  }
   const app = library.renderRouter('app');
   system.start();
   cleanUp = () => {
