@@ -19,6 +19,8 @@ export const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const load = (name) => jest.requireActual<any>(name);
 // It is loaded anew inside each test, where it could not add its own hooks.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+// With a cold cache, a file's first test compiles all of React Native.
+jest.setTimeout(600_000);
 let cleanUp = null;
 
 afterEach(() => {
@@ -32,7 +34,7 @@ afterEach(() => {
  * but the native modules is the real thing.
  */
 export async function launchPhone(computers = [], options: any = {}) {
-  const { apiLevel = 34, hasStandIn = false } = options;
+  const { apiLevel = 34, hasStandIn = false, prepare = () => {} } = options;
   jest.resetModules();
   const emit = (name, body) => load('react-native').DeviceEventEmitter.emit(name, body);
   const system = new System(PLATFORM, emit);
@@ -48,6 +50,7 @@ export async function launchPhone(computers = [], options: any = {}) {
     wakeLocks: new Set(),
     onSql: (_source) => {},
   };
+  prepare(phone);
 
   mockLibraries(phone, hasStandIn);
   Object.assign(
