@@ -53,11 +53,11 @@ export function readProfile(record: ByteReader, modelNumber: number): Profile {
 
 /** One wrong count garbles the samples long before it shows, so none of a broken profile is kept. */
 function readProfileIfSound(record: ByteReader, modelNumber: number): Profile {
-  const isWhole = hasProfile(record);
+  if (!hasProfile(record)) return readProfile(record, modelNumber);
   try {
     return readProfile(record, modelNumber);
   } catch (error) {
-    if (!isWhole || !isFault(error, 'bad-record')) throw error;
+    if (!isFault(error, 'bad-record')) throw error;
     return readProfile(record.part(0, HEADER_SIZE), modelNumber);
   }
 }

@@ -150,6 +150,8 @@ describe('divesoft: gases and tanks', () => {
   it("finds the loop's cylinders under the numbers of early firmware", () => {
     const roles = read('liberty-early-gas-ids').tanks.map(({ role }) => role);
     expect(roles).toEqual([null, null, 'oxygen', 'diluent']);
+    const withOneBailout = [0, 0, 1].map((gasId) => cylinder(21, 255, gasId));
+    expect(build(withOneBailout).tanks.map(({ role }) => role)).toEqual(roles.slice(1));
   });
 
   it('gives a size only in the units of later firmware', () => {

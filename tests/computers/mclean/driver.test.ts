@@ -138,6 +138,24 @@ describe('mclean: protocol', () => {
     });
   });
 
+  it("never stores one dive's samples under another's header", async () => {
+    const rig = await createRig(extreme(2));
+    const shuffle = () => (rig.computer.dives.reverse(), 'drop');
+    rig.atPacket(0, shuffle, isSamples);
+    await rig.download();
+    await rig.download();
+    await expectInList(rig);
+  });
+
+  it('keeps two dives that start in the same second', async () => {
+    const startSec = Date.UTC(2000, 0, 1, 0, 5) / 1000;
+    const rig = await createRig(extreme().logDives(1, { ...SHORT, startSec }));
+    await rig.download();
+    rig.goDiving(1, { ...SHORT, startSec });
+    expect(await rig.download('smart')).toMatchObject({ newCount: 1 });
+    expect(await rig.download('full')).toMatchObject({ newCount: 0, skippedCount: 2 });
+  });
+
   it('finds its place again with two dives, however many have come', async () => {
     const rig = await createRig(extreme(40));
     rig.atPacket(30, 'lose-link', isCommand(DIVE));

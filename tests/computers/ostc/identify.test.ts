@@ -135,6 +135,15 @@ describe('ostc: Bluetooth mode', () => {
     expect(rig.timer.now()).toBeLessThan(1000);
   });
 
+  it('does not take a stray prompt for the refusal of the next command', async () => {
+    const rig = await createRig(ostc());
+    await rig.pair();
+    rig.radio.latencyMs = 50;
+    rig.computer.loop.say([0x4d]);
+    await rig.timer.advance(100);
+    expect(await rig.link.writeClock(rig.device)).toBe('set');
+  });
+
   it('sets no year that the computer lacks', async () => {
     const rig = await createRig(ostc());
     await rig.pair();

@@ -157,6 +157,16 @@ describe('ostc: series', () => {
     ]);
   });
 
+  it.each([
+    [39, 200],
+    [40, 20],
+    [50, 20],
+    [51, 200],
+  ])('takes a tank reading of 200 on firmware 10.%i for %i bar', (minor, startBar) => {
+    const dive = build([[2, 200, 0]], { series: [TANK], header: { 48: [10, minor] } });
+    expect(dive.tanks).toMatchObject([{ startBar }]);
+  });
+
   it('steps over a series whose values have an unknown size', () => {
     const dive = build([[5, 1, 2, 3, 200, 0]], { series: [[0, 3, 1], TANK] });
     expect(dive.samples).toMatchObject([{ tempC: null, tankPressures: [{ bar: 200 }] }]);
