@@ -33,14 +33,14 @@ function Dialog(props: Question & { answer(isConfirmed: boolean): void }): React
           aria-modal
           aria-label={title}
           onAccessibilityEscape={decline}
-          className="w-full max-w-96 gap-2 self-center rounded-card border border-line bg-card p-5"
+          className="w-full max-w-96 gap-3 self-center rounded-card border border-line bg-card p-5"
         >
           <Text look="heading" role="heading">
             {title}
           </Text>
           {warning ? <Notice tone="warn" title={warning} /> : null}
           <Text tone="muted">{message}</Text>
-          <View className="mt-3 flex-row flex-wrap gap-2.5">
+          <View className="mt-2 flex-row flex-wrap gap-2.5">
             <Button label={t('common.cancel')} kind="bordered" onPress={decline} className="grow" />
             <Button
               label={action}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSelection } from '@/stores/selection';
 import { guardTaps } from '@/stores/tapGuard';
 import { hideToast, useToasts, type ToastMessage } from '@/stores/toast';
 
@@ -12,16 +13,16 @@ import { Notice } from './Notice';
 import { useHasOverlay } from './Overlay';
 import { TapGuard } from './TapGuard';
 
-// Clears the tab bar, and select mode's bar, which is taller.
-const ABOVE_BARS = 108;
+const ABOVE = { tabBar: 76, selectionBar: 106 };
 
 /** At the foot of the page, away from its title. It waits while a sheet or dialog is open. */
 export function Toast(): ReactElement | null {
   const { toasts } = useToasts();
   const { bottom } = useSafeAreaInsets();
+  const bar = useSelection(({ isActive }) => (isActive ? 'selectionBar' : 'tabBar'));
   if (useHasOverlay() || toasts.length === 0) return null;
   return (
-    <View className="absolute left-5 right-5 max-h-[40%]" style={{ bottom: bottom + ABOVE_BARS }}>
+    <View className="absolute left-3 right-3 max-h-[40%]" style={{ bottom: bottom + ABOVE[bar] }}>
       <ScrollView bounces={false}>
         <Toasts toasts={toasts} />
       </ScrollView>
