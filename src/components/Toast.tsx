@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSelection } from '@/stores/selection';
@@ -14,6 +14,7 @@ import { useHasOverlay } from './Overlay';
 import { TapGuard } from './TapGuard';
 
 const ABOVE = { tabBar: 76, selectionBar: 106 };
+const MOST_OF_SCREEN = 0.4;
 
 /** At the foot of the page, away from its title. It waits while a sheet or dialog is open. */
 export function Toast(): ReactElement | null {
@@ -22,10 +23,8 @@ export function Toast(): ReactElement | null {
   const bar = useSelection(({ isActive }) => (isActive ? 'selectionBar' : 'tabBar'));
   if (useHasOverlay() || toasts.length === 0) return null;
   return (
-    <View className="absolute left-3 right-3 max-h-[40%]" style={{ bottom: bottom + ABOVE[bar] }}>
-      <ScrollView bounces={false}>
-        <Toasts toasts={toasts} />
-      </ScrollView>
+    <View className="absolute left-3 right-3" style={{ bottom: bottom + ABOVE[bar] }}>
+      <Toasts toasts={toasts} />
     </View>
   );
 }
@@ -37,29 +36,32 @@ export function SheetToast(): ReactElement | null {
   const since = toasts.filter((toast) => !earlier.includes(toast));
   if (since.length === 0) return null;
   return (
-    <ScrollView bounces={false} style={{ flexGrow: 0, marginHorizontal: 20, marginTop: 8 }}>
+    <View className="mx-5 mt-2">
       <Toasts toasts={since} />
-    </ScrollView>
+    </View>
   );
 }
 
 function Toasts({ toasts }: { toasts: readonly ToastMessage[] }): ReactElement {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   return (
-    <TapGuard scene={toasts[0]} className="gap-2">
-      {toasts.map((toast) => (
-        <Pressable
-          key={`${toast.title} ${toast.message}`}
-          accessibilityHint={t('common.dismissHint')}
-          className="active:opacity-70"
-          onPress={() => {
-            hideToast(toast);
-            guardTaps();
-          }}
-        >
-          <Notice {...toast} trailing={toast.tone !== 'good' && <Icon of={X} tone="muted" />} />
-        </Pressable>
-      ))}
-    </TapGuard>
+    <ScrollView bounces={false} persistentScrollbar style={{ maxHeight: height * MOST_OF_SCREEN }}>
+      <TapGuard scene={toasts[0]} className="gap-2">
+        {toasts.map((toast) => (
+          <Pressable
+            key={`${toast.title} ${toast.message}`}
+            accessibilityHint={t('common.dismissHint')}
+            className="active:opacity-70"
+            onPress={() => {
+              hideToast(toast);
+              guardTaps();
+            }}
+          >
+            <Notice {...toast} trailing={toast.tone !== 'good' && <Icon of={X} tone="muted" />} />
+          </Pressable>
+        ))}
+      </TapGuard>
+    </ScrollView>
   );
 }
