@@ -1,10 +1,10 @@
 import { Fault } from '@/models/fault';
 import { ByteReader } from '@/wire/byteReader';
-import { bytesToHex } from '@/wire/bytes';
+import { bytesToHex, isFilledWith } from '@/wire/bytes';
 import { nullOn } from '@/wire/retry';
 
 import type { DiveVisitor, ListedDive } from '../diveVisitor';
-import { walkByPosition, type NumberedLog, type Place } from '../walkByPosition';
+import { walkByPosition, type Place } from '../walkByPosition';
 import { LARGEST_READ, type Channel } from './channel';
 import { Memory, RING } from './memory';
 import {
@@ -22,6 +22,7 @@ import {
 const MOST_LISTED_DIVES = 65_535;
 // After this many dives read in a row, the walk is likely to go a long way.
 const LONG_RUN = 3;
+const ERASED = 0xff;
 
 export async function walkDives(channel: Channel, visitor: DiveVisitor): Promise<void> {
   const { oldest, newest } = await channel.diveNumbers();
@@ -29,15 +30,17 @@ export async function walkDives(channel: Channel, visitor: DiveVisitor): Promise
     throw new Fault('bad-reply', `The computer lists dives ${oldest} to ${newest}`);
   }
   // There is no dive 0.
-  await walkByPosition(new RingLog(channel, newest, newest - Math.max(1, oldest) + 1), visitor);
+  const count = newest - Math.max(1, oldest) + 1;
+  const log = new RingLog(channel, newest, count);
+  await walkByPosition({ count, entryAt: (position) => log.entryAt(position) }, visitor);
 }
 
 /**
  * The dives in the ring. The counter can restart, so a number alone decides nothing: a dive is known
  * by its header. Newer dives overwrite it from its start, so a sound header also proves it whole.
  */
-class RingLog implements NumberedLog {
-  readonly count: number;
+class RingLog {
+  private readonly count: number;
   private readonly channel: Channel;
   private readonly newest: number;
   private readonly memory: Memory;
@@ -61,18 +64,22 @@ class RingLog implements NumberedLog {
     if (!RING.contains(address)) return 'dive-damaged';
     const end = this.starts[position - 1];
     const room = end === undefined ? RING.size : RING.distance(address, end);
+    if (room === 0) {
+      // No dive fills the ring, so this one was never written, and older ones may well be there.
+      this.starts[position] = address;
+      return 'dive-gone';
+    }
     if (position === this.lastRead.position + 1) await this.readAhead(position, address, room);
 
     const header = new ByteReader(await this.memory.read(address, HEADER_SIZE), 'reply');
-    const isSound = isHeaderOf(header, number);
-    // No dive fills the ring, so with no room it was never written, and older ones may be there.
-    if (!isSound && room > 0 && this.isOverwritten(position, address, header)) {
+    if (this.isOfNewerDive(header, number)) {
+      // Unless the next newer dive is known, this too may be one that was never written.
       if (end !== undefined) this.firstOverwritten = position;
       return 'dive-gone';
     }
     this.starts[position] = address;
-    if (room === 0) return 'dive-gone';
-    if (!isSound || recordSize(header) > room) return 'dive-damaged';
+    if (isFilledWith(header.bytes, ERASED)) return 'dive-gone';
+    if (!isHeaderOf(header, number) || recordSize(header) > room) return 'dive-damaged';
     return this.listed(position, address, header);
   }
 
@@ -90,13 +97,9 @@ class RingLog implements NumberedLog {
     };
   }
 
-  /** Its first row is a newer dive's, or the way back from the newest has gone round the ring. */
-  private isOverwritten(position: number, address: number, row: ByteReader): boolean {
+  private isOfNewerDive(row: ByteReader, number: number): boolean {
     const owner = row.u32le(ROW.number);
-    if (owner > this.newest - position && owner <= this.newest && isIntact(row, 0)) return true;
-    const newer = this.starts.slice(0, position).filter((start) => start !== undefined);
-    if (newer.length === 0) return false;
-    return RING.distance(address, newer[0]) < RING.distance(newer[newer.length - 1], newer[0]);
+    return owner > number && owner <= this.newest && isIntact(row, 0);
   }
 
   /**

@@ -199,6 +199,15 @@ describe('oceanic: hiccups', () => {
     ]);
   });
 
+  it('leaves a gap before each command once one has failed', async () => {
+    const rig = await createRig(make('i300C').logDives(1, SHORT));
+    await rig.pair();
+    const sentAt = [];
+    watchWrites(rig, () => (sentAt.push(rig.timer.now()) === 3 ? 'drop' : undefined));
+    await expectDives(rig);
+    expect([sentAt[1] - sentAt[0], sentAt[6] - sentAt[5]]).toEqual([0, 1]);
+  });
+
   it('refuses data that fails its sum', async () => {
     const rig = await createRig(make('Sage').logDives(1, SHORT));
     await rig.pair();
@@ -286,16 +295,19 @@ describe('oceanic: rings', () => {
     expect(frames.filter(isIndexRead)).toHaveLength(31);
   });
 
-  it('resumes across blank entries, and takes no dive for overwritten', async () => {
-    const computer = make('i300C').logDives(5, SHORT);
-    const dives = [...computer.dives];
-    computer.dives.splice(2, 0, new Uint8Array(8), new Uint8Array(8));
-    const rig = await createRig(computer);
-    await rig.pair();
-    rig.atPacket(5, 'lose-link', (packet) => !toPhone(packet));
-    await rig.download();
-    await expectDives(rig, { newCount: 5, goneCount: 0 }, dives);
-  });
+  it.each([3, 4, 5, 20])(
+    'resumes across blank entries after %i commands, and takes no dive for overwritten',
+    async (count) => {
+      const computer = make('i300C').logDives(12, SHORT);
+      const dives = [...computer.dives];
+      computer.dives.splice(11, 0, new Uint8Array(8), new Uint8Array(8));
+      const rig = await createRig(computer);
+      await rig.pair();
+      rig.atPacket(count, 'lose-link', (packet) => !toPhone(packet));
+      await rig.download();
+      await expectDives(rig, { newCount: 12, goneCount: 0 }, dives);
+    },
+  );
 
   it('reads no dive that was overwritten between two attempts', async () => {
     const long = { durationSec: 22_000 };

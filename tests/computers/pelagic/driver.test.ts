@@ -3,6 +3,7 @@ import { describe, expect, it } from '@jest/globals';
 import { cancelled } from '@/models/fault';
 import { SimulatedPelagic } from '@/standin/pelagic/computer';
 import { bytesToHex, hexToBytes, littleEndian } from '@/wire/bytes';
+import { crc8 } from '@/wire/checksums';
 import { Ring } from '@/wire/ring';
 
 import { asSortedHex, createRig, expectInList, faultOf, toPhone } from '../../support/rig';
@@ -184,6 +185,16 @@ describe('pelagic: download', () => {
     await expectInList(rig);
   });
 
+  it('takes no serial from a block that fails its own CRC, though each packet passes', async () => {
+    const rig = await createRig(make('i330R'));
+    const garble = ({ bytes }) => {
+      const changed = bytes.with(5 + 12, 0x99).with(3, 0);
+      return { bytes: changed.with(3, crc8(0x12)(changed)) };
+    };
+    rig.atPacket(0, garble, (packet) => toPhone(packet) && command(0x27)(packet));
+    expect(await rig.pair()).toMatchObject({ serial: '014736' });
+  });
+
   it('refuses an MTU that cannot carry the access code', async () => {
     const rig = await createRig(make('i330R'), { mtu: 23 });
     expect(await faultOf(rig.pair())).toMatchObject({ kind: 'mtu-too-small' });
@@ -275,13 +286,18 @@ describe('pelagic: download', () => {
     },
   );
 
-  it.each([0, 1, 2])(
-    'mixes up no reads when the link stalls again while getting back in step, after %i reads',
-    async (punctualCount) => {
+  it.each([
+    [[12_000, 0, 7000, 1000, 0, 1000]],
+    [[0, 12_000, 0, 7000, 1000, 0, 1000]],
+    [[0, 0, 12_000, 0, 7000, 1000, 0, 1000]],
+    [[7000, 0, 7000, 24_000, 1000, 1000]],
+  ])(
+    'mixes up no reads when the link stalls again while getting back in step: %j',
+    async (stallsMs) => {
       const rig = await createRig(make('DSX').logDives(3));
       await rig.pair();
       // The flash map and the index come first. Each stall outlasts one or two tries.
-      const delaysMs = [0, 0, ...Array(punctualCount).fill(0), 12_000, 0, 7000, 1000, 0, 1000];
+      const delaysMs = [0, 0, ...stallsMs];
       let isFirstOfReply = true;
       rig.radio.interfere = (packet) => {
         if (!toPhone(packet)) return undefined;

@@ -56,6 +56,11 @@ describe('scubapro: samples', () => {
     expect(column(dive, 'tankPressures')).toEqual([[{ tankIndex: 0, bar: 200 }], []]);
   });
 
+  it.each([7, 9])('lists no tank whose pressure at offset %i is erased', (at) => {
+    const block = gasBlock(0, 21, 200, 50).fill(0xff, at, at + 2);
+    expect(decode('f40320 f10206', [block]).tanks).toEqual([]);
+  });
+
   it('stops making samples after a week', () => {
     expect(decode(`f10206${'cf'.repeat(11_000)}`).samples.at(-1).tSec).toBe(7 * 24 * 3600);
   });

@@ -69,6 +69,8 @@ describe.each([
     await rig.download('smart');
     rig.goDiving(1, SHORT);
     expect((await expectSmartToFind(rig, 1)).length).toBeLessThanOrEqual(2);
+    rig.goDiving(1, SHORT);
+    expect((await expectSmartToFind(rig, 1)).length).toBeLessThanOrEqual(3);
   });
 
   it('is quick again once the dives from before a reset have left', async () => {
@@ -144,6 +146,28 @@ describe('scubapro: the stream', () => {
       isStream(packet) ? { 3: 'drop', 25: 'repeat' }[seen++] : undefined;
     await rig.download();
     await expectInList(rig);
+  });
+
+  it('goes on for as long as each stream adds a dive', async () => {
+    const rig = await createRig(aladin(7));
+    let seen = 0;
+    rig.radio.interfere = (packet) => {
+      seen = isStream(packet) ? seen + 1 : 0;
+      return seen === 24 ? 'drop' : undefined;
+    };
+    expect(await rig.download()).toMatchObject({ state: 'done', newCount: 7 });
+    expect(rig.computer.commands.filter((code) => code === SEND).length).toBeGreaterThan(3);
+  });
+
+  it('keeps the dives that came before the link fell, though the write was never confirmed', async () => {
+    const rig = await createRig(aladin(3));
+    await rig.pair();
+    const [link] = rig.radio.openLinks;
+    const write = link.write.bind(link);
+    link.write = (target, packets) =>
+      write(target, packets).then(() => packets[0][1] === SEND && new Promise(() => undefined));
+    rig.atPacket(25, 'lose-link', isStream);
+    expect(await rig.download()).toMatchObject({ error: { kind: 'link-lost' }, newCount: 1 });
   });
 
   it('fails after three streams in a row that add no dive', async () => {

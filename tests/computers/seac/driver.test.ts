@@ -246,6 +246,27 @@ describe('seac: the ring', () => {
     expect(await rig.download()).toMatchObject({ newCount: 3, goneCount: 2, unreadableCount: 1 });
   });
 
+  it('counts a dive whose place has been erased as gone, not as damaged', async () => {
+    const rig = await createRig(tablet(5, { paddingSize: 0xf0000 }));
+    expect(await rig.download()).toMatchObject({ newCount: 3, goneCount: 2, unreadableCount: 0 });
+  });
+
+  it('goes on past a dive that was never written, behind one whose address is refused', async () => {
+    const rig = await createRig(tablet(4));
+    const { dives, unwritten } = rig.computer;
+    dives.splice(2, 1);
+    unwritten.add(dives[1]);
+    expect(await rig.download()).toMatchObject({ newCount: 2, goneCount: 2 });
+  });
+
+  it('asks an empty computer for no dive', async () => {
+    expect(await commandsOf(await createRig(tablet()), 'full')).toEqual([
+      0x1833,
+      SOFTWARE,
+      NUMBERS,
+    ]);
+  });
+
   it('steps over a number whose address is refused', async () => {
     const rig = await createRig(tablet(3));
     rig.computer.dives.splice(1, 1);
