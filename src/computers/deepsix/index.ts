@@ -1,18 +1,18 @@
-import { Fault } from '@/models/fault';
-
 import type { Family } from '../family';
-
-function refuse(): never {
-  throw new Fault('unsupported-model', 'This family has no driver yet');
-}
+import { SERVICE } from './channel';
+import { openDriver } from './driver';
+import { FAMILY, MODELS, recognise, UNREADABLE } from './models';
+import { parse } from './parser';
 
 export const deepsix: Family = {
-  id: 'deepsix',
-  products: [],
+  id: FAMILY,
+  products: MODELS.map(({ brand, model }) => ({ brand, model, supportsClockSet: true })),
+  unreadable: UNREADABLE.map(({ brand, model }) => ({ brand, model })),
   order: 'newest-first',
-  services: [],
-  worksAtSmallestMtu: () => true,
-  recognise: () => null,
-  open: refuse,
-  parse: refuse,
+  services: [SERVICE],
+  ownServices: [SERVICE],
+  worksAtSmallestMtu: () => false,
+  recognise,
+  open: openDriver,
+  parse,
 };
