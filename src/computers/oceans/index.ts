@@ -1,18 +1,23 @@
-import { Fault } from '@/models/fault';
-
 import type { Family } from '../family';
+import { SERVICE } from './gatt';
+import { BRAND, FAMILY, MODEL, openDriver } from './driver';
+import { parse } from './parser';
 
-function refuse(): never {
-  throw new Fault('unsupported-model', 'This family has no driver yet');
-}
+// No whole name has been published, and it may hold the owner's. "S10" and the like are strangers.
+const NAME = /^S1($|[ _-])/;
 
 export const oceans: Family = {
-  id: 'oceans',
-  products: [],
+  id: FAMILY,
+  products: [{ brand: BRAND, model: MODEL, supportsClockSet: true }],
   order: 'newest-first',
-  services: [],
-  worksAtSmallestMtu: () => true,
-  recognise: () => null,
-  open: refuse,
-  parse: refuse,
+  services: [SERVICE],
+  reports: () => ['battery', 'clock'],
+  // It has only been seen at a larger one.
+  worksAtSmallestMtu: () => false,
+  recognise: (name) =>
+    NAME.test(name)
+      ? { label: `${BRAND} ${MODEL}`, isSupported: true, matchedLength: MODEL.length }
+      : null,
+  open: openDriver,
+  parse,
 };

@@ -1,0 +1,3 @@
+import { describeFamily } from '../../support/familySuite';
+
+describeFamily('oceans');
