@@ -8,9 +8,9 @@ import { Logbook } from './logbook';
 
 const LAST_CLOSE_TIMEOUT_MS = 1000;
 
-export async function openDriver({ wire, advertisedName }: DriverContext): Promise<Driver> {
-  const channel = await Channel.open(wire);
-  const identity = await identify(channel, advertisedName);
+export async function openDriver(context: DriverContext): Promise<Driver> {
+  const channel = await Channel.open(context.wire);
+  const identity = await identify(channel, context);
   let logbook: Logbook | undefined;
 
   return {

@@ -4,6 +4,7 @@ import { hex } from '@/wire/bytes';
 import { nullOn } from '@/wire/retry';
 import { PAIRING_TIMEOUT_MS } from '@/wire/wire';
 
+import type { DriverContext } from '../family';
 import { identityOf } from '../identity';
 import { REPLY_TIMEOUT_MS, type Channel } from './channel';
 import { BRAND, FAMILY, modelByName, MODELS } from './models';
@@ -19,12 +20,16 @@ const LEGACY_BASE = 0xc0000000;
 const OFFERS_OF_LEGACY = [LEGACY_BASE, 0x90000000, 0xdd000000];
 
 /** In the order in which libdivecomputer asks. */
-export async function identify(channel: Channel, advertisedName: string): Promise<Identity> {
+export async function identify(channel: Channel, context: DriverContext): Promise<Identity> {
+  const { advertisedName, remembered } = context;
   // The Perdix 3 bonds, and its first request waits on the system's dialog.
   const tries = channel.framing.isWide ? PAIRING_TIMEOUT_MS / REPLY_TIMEOUT_MS : undefined;
   const serial = await readSerial(channel, tries);
   const firmware = await readFirmware(channel);
   const modelNumber = await readModelNumber(channel, advertisedName);
+  // The key holds the model, which newer firmware may state where older left it to a guess.
+  const known = remembered.find((identity) => identity.serial === serial);
+  if (known) return { ...known, firmware };
   return identityOf({
     family: FAMILY,
     modelNumber,

@@ -28,7 +28,7 @@ export const MODELS: readonly Model[] = [
   { number: 14, product: 'Perdix 3', advertisedAs: 'Perdix 3', hardware: [0x39c2, 0x4ab1] },
 ];
 
-const CLASSIC_BLUETOOTH_ONLY = ['Predator', 'NERD'];
+export const CLASSIC_BLUETOOTH_ONLY = ['Predator', 'NERD'];
 
 function beginsWithWord(name: string, word: string): boolean {
   return `${name} `.toLowerCase().startsWith(`${word} `.toLowerCase());

@@ -60,6 +60,15 @@ describe('shearwater: protocol', () => {
     expect(await (await createRig(computer)).pair()).toMatchObject({ model });
   });
 
+  it('stays the same computer when newer firmware states another model than was guessed', async () => {
+    const rig = await createRig(perdix(1, { modelNumber: 6, advertisedName: 'Perdix' }));
+    [0x8060, 0x8050].forEach((identifier) => rig.computer.refusedIds.add(identifier));
+    await rig.download();
+    rig.computer.refusedIds.clear();
+    await rig.restart();
+    expect(await rig.download()).toMatchObject({ state: 'done', skippedCount: 1 });
+  });
+
   it('downloads a model that it does not know, under its advertised name', async () => {
     const options = { modelNumber: 40, advertisedName: 'Petrel 4' };
     const rig = await createRig(new SimulatedShearwater(options).logDives(1));
