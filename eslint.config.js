@@ -1,12 +1,15 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
+const noCycle = require('./tools/lint/noCycle');
+
 // A layer may import only those after it. See docs/architecture.md.
 const LAYERS = [
   ['screens'],
   ['features'],
   ['components'],
   ['hooks', 'stores'],
+  ['setup.ts'],
   ['services'],
   ['computers'],
   ['standin'],
@@ -37,10 +40,15 @@ const notOnHermes = 'Hermes lacks this.';
 module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo', 'test-results', 'playwright-report'] },
   expo,
-  { files: ['*.js', 'plugins/**'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['*.js', 'plugins/**', 'tools/lint/**'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
   {
     files: ['{app,src,tools}/**/*.{ts,tsx}'],
+    plugins: { local: { rules: { 'no-cycle': noCycle } } },
     rules: {
+      'local/no-cycle': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
@@ -53,7 +61,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...upwardImports,
-            { target: PORTABLE.map(folder), from: ['./src/lib', './src/setup.ts'] },
+            { target: PORTABLE.map(folder), from: './src/lib' },
             { target: ['./src/services', './src/computers'], from: './src/standin' },
           ],
         },
