@@ -38,6 +38,23 @@ describe('Device Info', () => {
     expect(phone.shows(/^The computer was not found\. Wake it/)).toBe(true);
   });
 
+  it('says so when a model never confirms the time', async () => {
+    const phone = await launchPhone([STAND_INS.mclean[0].create()]);
+    await phone.pair(/McLean/);
+    await phone.tap('Device Info');
+    await setTime(phone);
+    await phone.sees(/never confirms it/);
+    expect(phone.shows('The clock is set')).toBe(false);
+  });
+
+  it('shows a battery that is given in percent', async () => {
+    const phone = await launchPhone([STAND_INS.oceans[0].create()]);
+    await phone.pair(/Oceans/);
+    await phone.tap('Device Info');
+    await phone.sees('Battery');
+    expect(phone.shows(/^\d+%$/)).toBe(true);
+  });
+
   it('promises no battery or clock on a model with neither', async () => {
     const phone = await launchPhone([STAND_INS.seac[0].create()]);
     await phone.pair(/Seac/);

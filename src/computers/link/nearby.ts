@@ -1,13 +1,15 @@
 import { toFault, type Fault } from '@/models/fault';
-import type { PermissionOptions, Radio, RadioState } from '@/wire/gatt';
+import type { Advertisement, PermissionOptions, Radio, RadioState } from '@/wire/gatt';
 import type { Cancel, Timer } from '@/wire/timer';
 
+import { FAMILIES } from '../catalog';
 import type { ReachedComputer, Scan } from '../diveComputerLink';
 import { NearbyList } from './nearbyList';
 import type { Scanner } from './scanner';
 
 const SCAN_TIMEOUT_MS = 20_000;
 const REFRESH_MS = 1000;
+const SERVICES = [...new Set(FAMILIES.flatMap(({ services }) => services))];
 
 export interface NearbyParts extends PermissionOptions {
   radio: Radio;
@@ -25,6 +27,7 @@ export function watchNearby(parts: NearbyParts, listener: (scan: Scan) => void):
   let stopScan: Cancel | undefined;
   let stopRefresh: Cancel | undefined;
   let startsAt = 0;
+  let heldBySystem: Advertisement[] = [];
 
   const isUnderWay = (): boolean => state === 'scanning' || state === 'waiting';
 
@@ -49,6 +52,9 @@ export function watchNearby(parts: NearbyParts, listener: (scan: Scan) => void):
   function refresh(): void {
     const held = parts.connected();
     if (held) list.hold(held);
+    for (const { bleId, cachedName: name } of heldBySystem) {
+      if (bleId !== held?.bleId) list.hear({ bleId, name, rssi: null, services: [] });
+    }
     list.dropSilent();
     enter(timer.now() - list.lastFindAt >= SCAN_TIMEOUT_MS ? 'timed-out' : 'scanning');
   }
@@ -59,6 +65,8 @@ export function watchNearby(parts: NearbyParts, listener: (scan: Scan) => void):
     stopScan = scanner.start({
       onStart() {
         list.renew();
+        // An iPhone keeps a watch that shows its notifications connected, and so silent.
+        void radio.connectedDevices(SERVICES).then((devices) => (heldBySystem = devices));
         everySecond(refresh);
       },
       onWait(ms) {

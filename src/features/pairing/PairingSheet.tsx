@@ -8,6 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import type { NearbyComputer, ReachedComputer } from '@/computers/diveComputerLink';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { Device } from '@/models/device';
+import { stopIfCancelled } from '@/models/fault';
 import { addDevice, decline, meet } from '@/services/pairing';
 import { app } from '@/setup';
 import { refreshLibrary, useLibrary } from '@/stores/library';
@@ -36,6 +37,7 @@ export function PairingSheet({
   const { t } = useTranslation();
   const pairing = useAttempt(async (signal) => {
     const met = await app().keepAwake(() => meet(app(), computer, signal));
+    stopIfCancelled(signal);
     const isSaved = useLibrary.getState().devices.some(({ key }) => key === met.key);
     if (!isSaved) return { met, name: await app().store.devices.nameFor(met) };
     const { customName: name } = await addAndOpen(met);

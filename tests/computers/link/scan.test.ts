@@ -111,6 +111,14 @@ describe('link: the scan', () => {
     expect(watcher.scan.state).toBe('scanning');
   });
 
+  it('lists a computer that the system holds, which does not advertise', async () => {
+    const rig = await rigWith();
+    rig.radio.connectedDevices = async () => [{ bleId: 'held', cachedName: 'Teric' }];
+    const watcher = watch(rig);
+    await rig.timer.advance(15_000);
+    expect(watcher.names()).toEqual(['Perdix 2', 'Teric']);
+  });
+
   it('does not keep a download waiting for a scan that is not allowed yet', async () => {
     const rig = await pairedRig(1);
     rig.radio.scanLimit = { starts: 1, withinMs: 31_000 };

@@ -11,8 +11,8 @@ import { FakeManager } from './fakeManager';
 export const PLATFORMS = ['android', 'ios'];
 
 /** The usual rig, with the phone's adapter and a fake library between the link and the stand-in. */
-export async function createPhoneRig(platform, dives = 0) {
-  const rig = await createRig(new SimulatedShearwater().logDives(dives, { durationSec: 120 }));
+export async function createPhoneRig(platform, dives = 0, computer = new SimulatedShearwater()) {
+  const rig = await createRig(computer.logDives(dives, { durationSec: 120 }));
   const { timer, sql, askPin } = rig;
   const manager: any = new FakeManager(platform, rig.radio);
   const permission = { isGranted: jest.fn(async () => true), request: jest.fn(async () => true) };
