@@ -146,6 +146,8 @@ test("the Suunto's tank is an 80 under Imperial", async ({ page }) => {
   await pair(page, /Suunto/);
   await download(page, 'Full', '5 new dives');
   await button(page, 'View dives').click();
+  await expect(text(page, '5 dives on this phone')).toBeVisible();
+  await guardPassed(page);
   await tab(page, 'Settings');
   await button(page, /^Unit system/).click();
   await page.getByRole('radio', { name: 'Imperial' }).click();
