@@ -1,9 +1,14 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { afterEach, describe, expect, it, jest } from '@jest/globals';
 
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { readDive } from '@/services/storedDives';
 import { keepStoreUp } from '@/services/upkeep';
 
+import { connectSqlite } from '../../tools/node/sqlite';
 import { exportFrom, listedIds, recordingOutbox } from '../support/exports';
 import { changeParser, hookedSql, rigWith, storedDives } from '../support/perdix';
 import { faultOf } from '../support/rig';
@@ -82,6 +87,28 @@ describe.each(DAMAGE)('a dive with %s', (_name, damage) => {
 });
 
 describe('one bad row', () => {
+  it('whose pages SQLite finds broken is rebuilt for an export too', async () => {
+    const folder = mkdtempSync(join(tmpdir(), 'damaged-'));
+    const file = join(folder, 'dives.db');
+    const rig = await rigWith(3, { sql: await connectSqlite(file) });
+    await rig.download();
+    const sound = await exportFrom(rig);
+    await rig.sql.run(profile("packed || printf('%20000s', '')"), [sound.writtenIds[1]]);
+    await rig.close();
+    // A page that a row overflows into begins with the number of the next.
+    const bytes = readFileSync(file);
+    const pointerAt = bytes.indexOf(' '.repeat(4092)) - 4;
+    writeFileSync(file, bytes.fill(0x7f, pointerAt, pointerAt + 4));
+
+    const reopened = await rigWith(0, { sql: await connectSqlite(file) });
+    const reading = reopened.sql.all('SELECT packed FROM dive_samples');
+    expect((await faultOf(reading)).message).toMatch(/malformed/);
+    const { text } = await exportFrom(reopened);
+    expect(readUddf(text).all('dive')).toEqual(readUddf(sound.text).all('dive'));
+    await reopened.close();
+    rmSync(folder, { recursive: true });
+  });
+
   it.each(FORMATS)('leaves no %s file if it was the only dive chosen', async (format) => {
     const { rig, middle } = await threeDives();
     for (const statement of [profile("''"), LOSE_RECORD]) await rig.sql.run(statement, [middle.id]);

@@ -37,6 +37,16 @@ export class Database {
     return this.alone((sql) => sql.all<Row>(query, values));
   }
 
+  /** One large row, which has pages of its own. Undefined if it is gone or those are damaged. */
+  async intactRow<Row>(query: string, values: SqlValue[]): Promise<Row | undefined> {
+    try {
+      return (await this.all<Row>(query, values))[0];
+    } catch (error) {
+      if (/malformed/i.test(String(error))) return undefined;
+      throw error;
+    }
+  }
+
   exec(statements: string): Promise<void> {
     return this.alone((sql) => sql.exec(statements));
   }

@@ -82,7 +82,7 @@ export class DiveTable {
 
   /** Null if it is damaged or gone. */
   async profile(id: string): Promise<Profile | null> {
-    const [row] = await this.database.all<{ packed: string }>(
+    const row = await this.database.intactRow<{ packed: string }>(
       'SELECT packed FROM dive_samples WHERE dive_id = ?',
       [id],
     );

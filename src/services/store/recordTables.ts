@@ -67,7 +67,7 @@ export class RecordTables {
 
   /** Null if it is damaged or gone. */
   async get({ kind, id }: RecordRef): Promise<KeptRecord | null> {
-    const [row] = await this.database.all<RecordRow>(RECORD_QUERIES[kind], [id]);
+    const row = await this.database.intactRow<RecordRow>(RECORD_QUERIES[kind], [id]);
     if (!row) return null;
     const { raw, identity, assumedOffsetMin, fault, ...origin } = row;
     const bytes = readBytes(raw);
