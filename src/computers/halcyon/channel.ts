@@ -53,15 +53,7 @@ export class Channel {
     attempt: () => Promise<Result>,
     turn: Turn = {},
   ): Promise<Result> {
-    return this.lockstep.run(
-      async (failedTries) => {
-        const result = await attempt();
-        // The reply that was taken may be an earlier try's, with this one's still to come.
-        if (failedTries > 0) this.lockstep.doubt();
-        return result;
-      },
-      { ...turn, kind: code },
-    );
+    return this.lockstep.run(attempt, { ...turn, kind: code });
   }
 
   /** A frame cannot be split, so on a link with too small an MTU that explains any failure. */

@@ -95,15 +95,18 @@ describe('cosmiq: lines', () => {
 
   it("does not take a late header for the next dive's", async () => {
     const rig = await rigWith(3);
+    rig.atPacket(1, 'lose-link', startingWith('#43'));
     await rig.download();
-    rig.computer.dives.splice(
-      0,
-      0,
-      ...new SimulatedCosmiq().logDives(1, { ...SHORT, startSec: 1.7e9 }).dives,
-    );
+    // The retry passes over the newest dive, and so asks for two headers in a row.
     const delays = [9000, 1500];
     rig.radio.interfere = (packet) =>
       startingWith('$41')(packet) && delays.length > 0 ? { delayMs: delays.shift() } : undefined;
+    await expectAllDives(rig);
+  });
+
+  it('takes no line of a header for one of the profile', async () => {
+    const rig = await rigWith(1);
+    rig.atPacket(1, line('$42B10C010000000000\n'), startingWith('$44'));
     await expectAllDives(rig);
   });
 

@@ -136,6 +136,10 @@ describe('halcyon: files', () => {
     await expectAllDives(await createRig(handset(25)));
   });
 
+  it("counts the index's entries from its end", async () => {
+    await expectAllDives(await createRig(Object.assign(handset(2), { indexRemainder: 5 })));
+  });
+
   it('takes a last block with no data', async () => {
     const rig = await createRig(handset(1));
     let hasHeldBack = false;

@@ -208,6 +208,20 @@ describe('halcyon: gases and tanks', () => {
     expect(dive.tanks).toMatchObject([{ gasIndex: 2 }]);
   });
 
+  it('does not switch back to the gas of a pod that merely goes on reporting', () => {
+    const byMix = item(0x02, 4, 50);
+    const dive = read(
+      gasRow(0, 21),
+      depth(),
+      gasPod(0, 200),
+      depth(),
+      byMix,
+      depth(),
+      gasPod(0, 199),
+    );
+    expect(column(dive, 'gasIndex')).toEqual([0, 1, null]);
+  });
+
   it('lists every gas of a record that flags none', () => {
     expect(read(gasRow(0, 28), gasRow(1, 21), depth()).gases).toHaveLength(2);
   });

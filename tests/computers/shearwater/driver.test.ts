@@ -86,13 +86,23 @@ describe('shearwater: protocol', () => {
     expect(dives.map((dive) => dive.source.firmware)).toEqual(['v102', 'v103']);
   });
 
-  it('downloads legacy records', async () => {
-    const computer = new SimulatedShearwater({ modelNumber: 3, advertisedName: 'Petrel' });
-    computer.dives = [fixture('shearwater', 'legacy-v8-vpm-ice').bytes];
-    const rig = await createRig(computer);
-    await rig.download();
-    expect(await rig.storedRecords()).toEqual(asSortedHex(computer.dives));
+  it('refuses a log format that it does not know, and still sets the clock', async () => {
+    const rig = await createRig(Object.assign(perdix(1), { offeredBase: 0xa0000000 }));
+    expect(await rig.download()).toMatchObject({ error: { kind: 'unsupported-model' } });
+    expect(await rig.link.writeClock(rig.device)).toBe('set');
   });
+
+  it.each([0xc0000000, 0x90000000, 0xdd000000])(
+    'downloads legacy records offered at %i',
+    async (base) => {
+      const computer = new SimulatedShearwater({ modelNumber: 3, advertisedName: 'Petrel' });
+      computer.offeredBase = base;
+      computer.dives = [fixture('shearwater', 'legacy-v8-vpm-ice').bytes];
+      const rig = await createRig(computer);
+      await rig.download();
+      expect(await rig.storedRecords()).toEqual(asSortedHex(computer.dives));
+    },
+  );
 
   it('wraps and escapes the block number of a long dive', async () => {
     const rig = await createRig(perdix().logDives(1, { durationSec: 60 * 3600 }));

@@ -116,6 +116,13 @@ describe('shearwater: an index that may not have been rewound', () => {
     expect(await rig.download('smart')).toMatchObject({ ...CLEAN, newCount: 48 });
   });
 
+  it('saves no unlisted dive under the slot of one that it has replaced', async () => {
+    const rig = await rigWith(2, 'on-restart');
+    await fallAt(rig, 0, isDiveOpen);
+    rig.computer.dives[0] = perdix(5).dives[4];
+    expect(await rig.download('smart')).toMatchObject({ newCount: 1, goneCount: 1 });
+  });
+
   it('warns of new dives that an unseen page may have held', async () => {
     const rig = await rigWith(3, 'on-restart');
     await rig.download();

@@ -42,6 +42,14 @@ describe('shearwater: fields', () => {
     expect(deep.some((sample) => sample.ceilingM < sample.stopDepthM)).toBe(true);
   });
 
+  it('holds a ceiling that is deeper than the first stop to that stop', () => {
+    const dive = scripted((bytes) => {
+      bytes[FIRST_SAMPLE + 4] = 6;
+      bytes[FIRST_SAMPLE + 24] = 9;
+    });
+    expect(dive.samples[0]).toMatchObject({ stopDepthM: 6, ceilingM: 6 });
+  });
+
   it('takes the first stop for the ceiling under DCIEM', () => {
     const stops = read('petrel3-dciem').samples.filter((sample) => sample.stopKind);
     expect(stops.length).toBeGreaterThan(0);

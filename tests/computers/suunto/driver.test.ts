@@ -119,6 +119,11 @@ describe('suunto: the listing', () => {
     expect(await rig.download()).toMatchObject({ ...CLEAN, newCount: 1, goneCount: 0 });
   });
 
+  it('brings the whole entries of a reply that is cut, and warns of the rest', async () => {
+    const rig = await rigWith(3, { cutsListingBy: 3 });
+    expect(await rig.download()).toMatchObject({ newCount: 2, isUnfinished: true });
+  });
+
   it('starts again after a lost reply, and so misses no page', async () => {
     const rig = await rigWith(6, { entriesAPage: 2 });
     rig.atPacket(1, 'drop', startOf(LIST, toPhone));

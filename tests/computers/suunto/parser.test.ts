@@ -109,6 +109,19 @@ describe('suunto: items', () => {
     expect(column(dive, 'tempC')).toEqual([null, null]);
   });
 
+  it('keeps the last reading of each tank in a moment', () => {
+    const [{ tankPressures }] = read(
+      sample(),
+      pressure(1, 9000),
+      pressure(2, 8000),
+      pressure(1, 7000),
+    ).samples;
+    expect(tankPressures).toEqual([
+      { tankIndex: 1, bar: 80 },
+      { tankIndex: 0, bar: 70 },
+    ]);
+  });
+
   it('ends at padding', () => {
     const padding = (file) => file.item(0, []);
     expect(read(summary, sample(), padding, sample())).toMatchObject({ rawDurationSec: 10 });
