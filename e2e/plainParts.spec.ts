@@ -1,6 +1,17 @@
 import { expect, test } from '@playwright/test';
 
-import { addDives, button, download, fillList, guardPassed, pair, rows, tab, text } from './diver';
+import {
+  addDives,
+  button,
+  choose,
+  download,
+  fillList,
+  guardPassed,
+  pair,
+  rows,
+  tab,
+  text,
+} from './diver';
 
 const [DECO, REBREATHER, NITROX] = [1, 2, 3];
 const overlay = (page, name) => page.getByRole('checkbox', { name });
@@ -116,6 +127,21 @@ test('no word breaks where there is little room', async ({ page }) => {
   await tab(page, 'Settings');
   await expect(text(page, 'Metric default')).toBeVisible();
   expect(await brokenWords(page)).toEqual([]);
+});
+
+test('a long name wraps on a narrow screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await choose(page, /Scubapro/);
+  await page.getByRole('textbox', { name: 'Name' }).fill('W'.repeat(40));
+  await button(page, 'Save').click();
+  await download(page, 'Full', '5 new dives');
+  await button(page, 'View dives').click();
+  await rows(page).first().click();
+  const { x, width } = await text(page, /^Device$/)
+    .locator('..')
+    .getByText(/^W+$/)
+    .boundingBox();
+  expect(x + width).toBeLessThan(300);
 });
 
 test('dives added to a simulated computer are still there after a reload', async ({ page }) => {

@@ -8,7 +8,7 @@ export function Fact({ label, value }: { label: string; value: string }): ReactE
   return (
     <View accessible className="flex-row flex-wrap items-center justify-between gap-x-4 py-3">
       <Text tone="muted">{label}</Text>
-      <Text look="control" className="shrink" selectable>
+      <Text look="control" className="max-w-full shrink" selectable>
         {value}
       </Text>
     </View>

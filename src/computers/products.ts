@@ -21,7 +21,7 @@ const OTHER_NAMES: Partial<Record<string, string>> = {
   Shearwater: 'Shearwater Research',
   Sherwood: 'Sherwood Scuba',
 };
-const ACCESSORY_NAMES = { clip: 'BlueLink clip', interface: 'Bluetooth interface' };
+const ACCESSORY_NAMES = { clip: 'BlueLink Pro clip', interface: 'Bluetooth interface' };
 
 function namesOf({ brand, model, needs }: Listing): string[] {
   const names = [brand, OTHER_NAMES[brand] ?? brand].map((maker) => `${maker} ${model}`);

@@ -35,7 +35,7 @@ describe('the search of Supported Devices', () => {
 
   it('finds by "bluelink" the models that need that clip', () => {
     expect(found('bluelink')).toContain('Mares Puck Pro');
-    expect(listings('bluelink')).toEqual(listings('').filter(({ needs }) => needs === 'clip'));
+    expect(listings('BlueLink Pro')).toEqual(listings('').filter(({ needs }) => needs === 'clip'));
   });
 
   it('lists a known computer that cannot be read as that, after the others of its brand', () => {
