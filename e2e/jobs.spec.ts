@@ -5,6 +5,7 @@ import {
   diveCount,
   fillList,
   fillSeason,
+  holdDatabase,
   longPress,
   press,
   rows,
@@ -18,22 +19,6 @@ test.use({ hasTouch: true });
 /** A keyboard still reaches what a sheet covers. */
 const covered = (page, role, name) => page.getByRole(role, { name, includeHidden: true });
 const enter = (within, name) => covered(within, 'button', name).first().press('Enter');
-
-/** Holds back what the page asks of SQLite's worker, so that a job lasts. Gives the way to go on. */
-async function holdDatabase(page) {
-  const release = await page.evaluateHandle(() => {
-    const { postMessage } = Worker.prototype;
-    const held = [];
-    Worker.prototype.postMessage = function (...message) {
-      held.push(() => postMessage.apply(this, message));
-    };
-    return () => {
-      Worker.prototype.postMessage = postMessage;
-      for (const send of held) send();
-    };
-  });
-  return () => release.evaluate((goOn) => goOn());
-}
 
 async function beginExportByKeyboard(page) {
   await enter(page, /^Export$/);
@@ -54,7 +39,10 @@ test('taps on Delete and its confirmation during an export delete nothing', asyn
   for (const gap of GAPS) {
     await press(page, 'Export');
     const uddf = await spotOf(button(page, 'Export UDDF'));
-    const file = await sharedBy(page, () => tapInTurn(page, [uddf, remove, confirm], gap));
+    const release = await holdDatabase(page);
+    await tapInTurn(page, [uddf, remove, confirm], gap);
+    await expect(page.getByRole('progressbar', { name: 'Writing the file' })).toBeVisible();
+    const file = await sharedBy(page, release);
     expect(diveCount(file)).toBe(255);
     await expect(text(page, '255 dives on this phone')).toBeVisible();
     await expect(page.getByRole('alertdialog')).toHaveCount(0);

@@ -31,9 +31,7 @@ test('a database that cannot be opened is reported and left whole', async ({ pag
   await expect(rows(second)).toHaveCount(5);
 });
 
-test('a removed device leaves its dives, and a filter leaves no hidden dive ticked', async ({
-  page,
-}) => {
+test('a removed device leaves its dives, and a filter counts no hidden dive', async ({ page }) => {
   await fillList(page);
   await tab(page, 'Devices');
   await button(page, /Main.*5 dives/).click();
