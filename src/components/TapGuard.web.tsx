@@ -5,9 +5,6 @@ import { GUARD_MS, useTapGuard } from '@/hooks/useTapGuard';
 
 import type { TapGuardProps } from './TapGuard';
 
-// An animation is timed from the start of a frame, and the cover must outlast the guard.
-const COVER_MS = GUARD_MS + 40;
-
 let touchedAt = 0;
 addEventListener('pointerdown', (event) => (touchedAt = event.timeStamp), { capture: true });
 
@@ -19,7 +16,10 @@ export function TapGuard({ scene, className, children }: TapGuardProps): ReactEl
   const isTooSoon = useTapGuard(scene);
   const cover = useRef<HTMLDivElement>(null);
   useLayoutEffect(() => {
-    cover.current?.animate({ visibility: ['visible', 'visible'] }, COVER_MS);
+    const timing = { duration: GUARD_MS, fill: 'backwards' } as const;
+    const covering = cover.current?.animate({ visibility: ['visible', 'visible'] }, timing);
+    // Or it would count from the start of the frame, and after a slow one end before the guard.
+    if (covering) covering.startTime = performance.now();
   }, [scene]);
 
   function dropIfTooSoon(click: MouseEvent): void {
