@@ -24,7 +24,7 @@ export function parse(bytes: Uint8Array): RecordedDive {
   if (diluentAt && isLoop(summary.mode) && record.u16le(diluentAt) !== 0) {
     log.addSwitch(rows[0]?.tSec ?? 0, diluentAt, 'diluent');
   }
-  for (const row of rows) log.add(row);
+  for (let at = 0; at < rows.length; at++) log.add(rows[at]);
 
   return {
     ...layout.start(record),
@@ -32,6 +32,6 @@ export function parse(bytes: Uint8Array): RecordedDive {
     ...deco,
     gases: gases.tracker.gases,
     tanks: cylinders.map(({ tank }) => tank),
-    samples: log.timeline.finish(),
+    samples: log.finish(),
   };
 }

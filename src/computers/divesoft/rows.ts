@@ -24,26 +24,25 @@ export interface Row {
 /** Every whole row behind the header, but for the blank ones. */
 export function readRows(record: ByteReader, headerSize: number): Row[] {
   const rows: Row[] = [];
-  for (let at = headerSize; at + ROW_SIZE <= record.length; at += ROW_SIZE) {
+  let latestSec = 0;
+  let last: Row | null = null;
+  let latestBeforeLast = 0;
+  for (let at = headerSize, end = record.length - ROW_SIZE; at <= end; at += ROW_SIZE) {
     const word = record.u32le(at);
     if (word === BLANK_START && isFilledWith(record.slice(at, ROW_SIZE), 0xff)) continue;
     const tSec = (word >>> 4) & 0x1ffff;
-    rows.push({ at, kind: word & 0x0f, subkind: (word >>> 21) & 0x3ff, tSec, isOutOfTurn: false });
-  }
-  putInOrder(rows);
-  return rows;
-}
-
-function putInOrder(rows: Row[]): void {
-  let latestSec = 0;
-  for (let at = 0; at < rows.length; at++) {
-    const row = rows[at];
-    const nextSec = at + 1 < rows.length ? rows[at + 1].tSec : Infinity;
+    const lastLeaptAhead =
+      latestSec > tSec + LONGEST_LEAD_SEC && tSec + LONGEST_LEAD_SEC > latestBeforeLast;
     // Believed, it would make every later row look late.
-    const leapsAhead =
-      row.tSec > nextSec + LONGEST_LEAD_SEC && nextSec + LONGEST_LEAD_SEC > latestSec;
-    row.isOutOfTurn = leapsAhead || row.tSec < latestSec;
-    if (row.isOutOfTurn) row.tSec = latestSec;
-    else latestSec = row.tSec;
+    if (last && lastLeaptAhead) {
+      last.isOutOfTurn = true;
+      last.tSec = latestSec = latestBeforeLast;
+    }
+    latestBeforeLast = latestSec;
+    const isOutOfTurn = tSec < latestSec;
+    if (!isOutOfTurn) latestSec = tSec;
+    last = { at, kind: word & 0x0f, subkind: (word >>> 21) & 0x3ff, tSec: latestSec, isOutOfTurn };
+    rows.push(last);
   }
+  return rows;
 }

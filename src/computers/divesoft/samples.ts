@@ -1,7 +1,6 @@
 import type { DiveEvent } from '@/models/diveEvent';
-import { addEvent, isLoop, type Sample } from '@/models/sample';
+import { addEvent, isLoop, votedPpo2, type Sample } from '@/models/sample';
 import type { ByteReader } from '@/wire/byteReader';
-import { bits, signedBits } from '@/wire/bytes';
 
 import { isMeasured, readMix, type GasList, type GasRole } from './gases';
 import { modeOf } from './header';
@@ -11,7 +10,8 @@ import { Timeline } from './timeline';
 
 const DEPTH = { depth: 4, ppo2: 6, limits: 8, ceiling: 12, setpoint: 15 } as const;
 // The others hold something else behind the ppO2, such as a Liberty's compass angles.
-const FULL_DEPTH_SUBKINDS = [0, 1023];
+const FULL_DEPTH = { subkind: 0, otherSubkind: 1023 } as const;
+const TEN_BITS = 0x3ff;
 
 const READING = { cells: 0, cellVoltages: 3, tankPressures: 7 } as const;
 const VALUES = 4;
@@ -35,20 +35,22 @@ const ALARMS: Partial<Record<number, DiveEvent>> = {
 
 /** Gathers rows into samples. Within a second, a later value replaces an earlier one. */
 export class SampleLog {
-  readonly timeline = new Timeline();
+  private readonly timeline = new Timeline();
+  private readonly withCells: Sample[] = [];
   private readonly record: ByteReader;
   private readonly gases: GasList;
   private readonly calibration: readonly number[];
-  /** By transmitter: the first tank that has it, or -1. */
-  private readonly tankIndexes: readonly number[];
+  /** Those that a tank has, each with the first such tank. */
+  private readonly transmitters: readonly { transmitter: number; tankIndex: number }[];
 
   constructor(record: ByteReader, { calibration, cylinders }: Settings, gases: GasList) {
     this.record = record;
     this.gases = gases;
     this.calibration = calibration;
-    this.tankIndexes = Array.from({ length: TRANSMITTER_COUNT }, (_, number) =>
-      cylinders.findIndex(({ transmitter }) => transmitter === number),
-    );
+    this.transmitters = Array.from({ length: TRANSMITTER_COUNT }, (_, transmitter) => ({
+      transmitter,
+      tankIndex: cylinders.findIndex((cylinder) => cylinder.transmitter === transmitter),
+    })).filter(({ tankIndex }) => tankIndex >= 0);
   }
 
   add(row: Row): void {
@@ -68,27 +70,43 @@ export class SampleLog {
     if (isMeasured(gas)) this.gases.switchTo(this.timeline.at(tSec), gas);
   }
 
+  /** The cells vote only where no depth row has given the computer's own ppO2. */
+  finish(): Sample[] {
+    for (const sample of this.withCells) sample.ppo2Bar ??= votedPpo2(sample.cellsBar);
+    return this.timeline.finish();
+  }
+
+  /** Nearly every row is one, and without a JIT each call counts: so it reads the bytes itself. */
   private addDepth({ at, subkind, tSec }: Row): void {
-    const { record } = this;
+    const { bytes } = this.record;
     const sample = this.timeline.at(tSec);
-    sample.depthM = record.u16le(at + DEPTH.depth) / 100;
-    sample.ppo2Bar = record.u16le(at + DEPTH.ppo2) / 10_000 || sample.ppo2Bar;
-    if (!FULL_DEPTH_SUBKINDS.includes(subkind)) return;
-    const limits = record.u32le(at + DEPTH.limits);
-    sample.tempC = signedBits(limits, 20, 10) / 10;
-    sample.ttsSec = bits(limits, 10, 10) * 60 || sample.ttsSec;
-    sample.setpointBar = record.u8(at + DEPTH.setpoint) / 100 || sample.setpointBar;
-    setLimit(sample, record.u16le(at + DEPTH.ceiling) / 100, bits(limits, 0, 10) * 60);
+    sample.depthM = (bytes[at + DEPTH.depth] | (bytes[at + DEPTH.depth + 1] << 8)) / 100;
+    const ppo2 = bytes[at + DEPTH.ppo2] | (bytes[at + DEPTH.ppo2 + 1] << 8);
+    if (ppo2 > 0) sample.ppo2Bar = ppo2 / 10_000;
+    if (subkind !== FULL_DEPTH.subkind && subkind !== FULL_DEPTH.otherSubkind) return;
+
+    // Ten bits each: the no-deco limit, the time to surface and the signed temperature.
+    const limits = this.record.u32le(at + DEPTH.limits);
+    const ttsMinutes = (limits >> 10) & TEN_BITS;
+    if (ttsMinutes > 0) sample.ttsSec = ttsMinutes * 60;
+    sample.tempC = ((limits << 2) >> 22) / 10;
+    const setpoint = bytes[at + DEPTH.setpoint];
+    if (setpoint > 0) sample.setpointBar = setpoint / 100;
+    // There is a ceiling, but no stop of its own and no time at one.
+    const ceiling = bytes[at + DEPTH.ceiling] | (bytes[at + DEPTH.ceiling + 1] << 8);
+    sample.ndlSec = ceiling > 0 ? null : (limits & TEN_BITS) * 60;
+    sample.stopKind = ceiling > 0 ? 'deco' : null;
+    sample.stopDepthM = sample.ceilingM = ceiling > 0 ? ceiling / 100 : null;
   }
 
   private addPressures({ at, tSec }: Row): void {
-    this.tankIndexes.forEach((tankIndex, transmitter) => {
+    for (const { tankIndex, transmitter } of this.transmitters) {
       const steps = this.record.u8(at + VALUES + transmitter);
-      if (tankIndex < 0 || steps === 0 || steps === 0xff) return;
+      if (steps === 0 || steps === 0xff) continue;
       const sample = this.timeline.at(tSec);
       const others = sample.tankPressures.filter((reading) => reading.tankIndex !== tankIndex);
       sample.tankPressures = [...others, { tankIndex, bar: BAR_A_STEP * steps }];
-    });
+    }
   }
 
   private addCells({ at, tSec }: Row, barOf: (at: number, cell: number) => number | null): void {
@@ -98,6 +116,7 @@ export class SampleLog {
     const merged = cellsBar.map((bar, cell) => bar ?? sample.cellsBar[cell] ?? null);
     while (merged[merged.length - 1] === null) merged.pop();
     sample.cellsBar = merged;
+    this.withCells.push(sample);
   }
 
   private cellPressure(at: number, cell: number): number | null {
@@ -131,12 +150,4 @@ export class SampleLog {
       if (mode !== 'unknown') this.gases.tracker.switchMode(timeline.at(tSec), mode);
     }
   }
-}
-
-/** The record has a ceiling, but no stop of its own and no time at one. */
-function setLimit(sample: Sample, ceilingM: number, ndlSec: number): void {
-  const isInDeco = ceilingM > 0;
-  sample.ndlSec = isInDeco ? null : ndlSec;
-  sample.stopKind = isInDeco ? 'deco' : null;
-  sample.stopDepthM = sample.ceilingM = isInDeco ? ceilingM : null;
 }
