@@ -3,6 +3,8 @@ import { describe, expect, it } from '@jest/globals';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { cubicFeetHeld, inUnit, unitFor } from '@/models/units';
 
+import { decodeDive, fixture } from '../support/parserSuite';
+
 function unitsWith(changes) {
   return ['depth', 'temperature', 'pressure', 'volume'].map((quantity) =>
     unitFor(quantity, { ...DEFAULT_SETTINGS, ...changes }),
@@ -25,6 +27,8 @@ describe('units', () => {
 
   it("give a tank's cubic feet as the gas that it holds", () => {
     expect(cubicFeetHeld(11.1, 206.8)).toBeCloseTo(80, 1);
+    const [tank] = decodeDive('mares', fixture('mares', 'smart-air-imperial')).tanks;
+    expect(cubicFeetHeld(tank.volumeL, tank.workingBar)).toBeCloseTo(80, 1);
   });
 
   it('follow the unit system, which starts as metric', () => {
