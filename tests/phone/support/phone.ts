@@ -65,8 +65,8 @@ export async function launchPhone(computers = [], options: any = {}) {
 
   const library = load('expo-router/testing-library');
   // Their stock mocks are React Native's own buttons, which pass on more than these do.
-  for (const name of ['Pressable/Pressable', 'GestureButtons']) {
-    jest.dontMock(`react-native-gesture-handler/src/components/${name}`);
+  for (const name of ['Pressable', 'GestureButtons']) {
+    jest.dontMock(`react-native-gesture-handler/lib/commonjs/components/${name}`);
   }
   const app = library.renderRouter('app');
   system.start();
