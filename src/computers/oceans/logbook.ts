@@ -14,11 +14,20 @@ interface Listing extends Opening {
   closing: string[];
 }
 
+/** A garbled one has no listing, and borrows the number before it so as to keep its place. */
+interface Row {
+  number: number;
+  listing: Listing | null;
+}
+
 /** The list always comes whole, and its numbers give the order whatever the clock has done. */
 export async function walkList(channel: Channel, visitor: DiveVisitor): Promise<void> {
-  const { listings, garbledCount } = readList(await channel.fetch('dllist', []));
-  for (let missed = 0; missed < garbledCount; missed++) visitor.miss('dive-damaged');
-  for (const listing of listings.reverse().sort((a, b) => b.number - a.number)) {
+  const rows = readList(await channel.fetch('dllist', []));
+  for (const { listing } of rows.reverse().sort((a, b) => b.number - a.number)) {
+    if (!listing) {
+      visitor.miss('dive-damaged');
+      continue;
+    }
     const size = 1 + (parseInt(listing.closing[1], 10) || 0) * BYTES_PER_SECOND;
     visitor.show({
       fingerprint: listing.startSec.toString(16).padStart(FINGERPRINT_DIGITS, '0'),
@@ -32,20 +41,19 @@ export async function walkList(channel: Channel, visitor: DiveVisitor): Promise<
 }
 
 /** A dive with no closing line is left out: the computer has not finished it. */
-function readList(bytes: Uint8Array): { listings: Listing[]; garbledCount: number } {
-  const listings: Listing[] = [];
-  let garbledCount = 0;
+function readList(bytes: Uint8Array): Row[] {
+  const rows: Row[] = [];
   let openingLine: string | null = null;
   for (const line of linesOf(bytes)) {
     if (isOpening(line)) openingLine = line;
     const closing = readClosing(line);
     if (!closing || openingLine === null) continue;
     const opening = readOpening(openingLine);
-    if (opening) listings.push({ ...opening, closing });
-    else garbledCount++;
+    const number = opening?.number ?? rows.at(-1)?.number ?? 0;
+    rows.push({ number, listing: opening && { ...opening, closing } });
     openingLine = null;
   }
-  return { listings, garbledCount };
+  return rows;
 }
 
 /** The text with one line end after its last line, whether or not its last block was filled up. */

@@ -90,6 +90,7 @@ describe('oceans: the list', () => {
     const rig = await createRig(computer);
     expect(await rig.download()).toMatchObject({ unreadableCount: 1, owedCount: 0 });
     await expectInList(rig, [computer.dives[0], computer.dives[3]]);
+    expect(await rig.download('smart')).toMatchObject({ unreadableCount: 0 });
   });
 
   it('names a dive that is refused, and asks for it again', async () => {
