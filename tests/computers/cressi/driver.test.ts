@@ -205,7 +205,7 @@ describe('cressi: transfers', () => {
   });
 
   it('does not take two short transfers that lack different packets for a short block', async () => {
-    const rig = await createRig(donatello(1, { indexSlots: 0 }));
+    const rig = await createRig(donatello(0, { indexSlots: 0 }).logDives(1, { durationSec: 300 }));
     await rig.pair();
     let seen = 0;
     rig.radio.interfere = (packet) =>
@@ -230,17 +230,23 @@ describe('cressi: transfers', () => {
     expect(commands).toHaveLength(2);
   });
 
-  it("tries three times for a body that is not the entry's, and carries on", async () => {
-    const rig = await createRig(donatello(3));
-    rig.computer.dives[1][BODY_AT + 9] ^= 1;
-    const commands = recordCommands(rig);
-    expect(await rig.download()).toMatchObject({
-      newCount: 2,
-      failedStartTimes: ['2025-03-14T13:37:00'],
-    });
-    const numbers = commands.slice(1).map(({ hex }) => hex.at(-1));
-    expect(numbers.join('')).toBe('32221222');
-  });
+  it.each([
+    ['number', 0],
+    ['start', 9],
+  ])(
+    "tries three times for a body whose %s is not the entry's, and carries on",
+    async (_field, at) => {
+      const rig = await createRig(donatello(3));
+      rig.computer.dives[1][BODY_AT + at] ^= 1;
+      const commands = recordCommands(rig);
+      expect(await rig.download()).toMatchObject({
+        newCount: 2,
+        failedStartTimes: ['2025-03-14T13:37:00'],
+      });
+      const numbers = commands.slice(1).map(({ hex }) => hex.at(-1));
+      expect(numbers.join('')).toBe('32221222');
+    },
+  );
 
   it('reads a dive again if its summary was damaged on the way', async () => {
     const rig = await createRig(donatello(1, { indexSlots: 0 }));

@@ -112,6 +112,15 @@ describe('cressi: words', () => {
     expect(column(dive, 'gasIndex')).toEqual([0, 1, null, 0]);
   });
 
+  it('has only one gas bit in the formats with two gases', () => {
+    const { bytes } = fixture('cressi', 'v0-nitrox-two-gases');
+    const withSpareBit = bytes.slice();
+    for (let at = 2 + 9 + 23 + 90; at < bytes.length; at += 2) {
+      if ((bytes[at] & 3) === 0) withSpareBit[at + 1] |= 0x40;
+    }
+    expect(read(withSpareBit)).toEqual(read(bytes));
+  });
+
   it('drops to the surface at once for a long rest, and keeps time rising', () => {
     const dive = read(record([temperature(200), surface(60), surface(0), depth(30), surface(5)]));
     expect(dive.samples).toMatchObject([

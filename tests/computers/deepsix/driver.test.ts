@@ -178,6 +178,15 @@ describe.each(INDEXES)('deepsix: the %s index', (_name, options) => {
     expect(await rig.download('smart')).toMatchObject({ newCount: 9, isUnfinished: false });
   });
 
+  it('does not blame the slots when the whole watch falls silent', async () => {
+    const rig = await createRig(watch(3, options));
+    await rig.pair();
+    let isSilent = false;
+    rig.radio.interfere = ({ bytes }) =>
+      (isSilent ||= bytesToHex(bytes).startsWith('c002')) ? 'drop' : undefined;
+    expect(await rig.download()).toMatchObject({ state: 'failed', error: { kind: 'no-answer' } });
+  });
+
   it('names a dive whose blocks are empty, and does not ask for ever', async () => {
     const rig = await createRig(watch(1, options));
     rig.radio.interfere = (packet) =>

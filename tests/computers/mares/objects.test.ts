@@ -30,6 +30,18 @@ describe('mares: objects', () => {
     await expectRecords(rig);
   });
 
+  it('does not take the answer for another object as a refusal of this one', async () => {
+    const rig = await createRig(maresWith(2, 'Genius'));
+    await rig.pair();
+    const refusalOfAnother = Uint8Array.of(0x80, 0x07, 0x30, 2, ...new Uint8Array(12), 0xea);
+    rig.atPacket(
+      0,
+      { bytes: refusalOfAnother },
+      ({ bytes }) => bytes[0] === 0x41 && bytes[2] === 0x30,
+    );
+    expect(await rig.download()).toMatchObject({ newCount: 2, goneCount: 0 });
+  });
+
   it('finds the dives of a computer whose count is erased', async () => {
     const rig = await createRig(maresWith(5, 'Sirius', { announcedCount: 0xffff }));
     expect(await rig.download()).toMatchObject({ newCount: 5, goneCount: 0 });

@@ -51,6 +51,18 @@ describe('oceans: identity and status', () => {
     expect(status).toMatchObject({ batteryPct: null, clockDriftSec: 0 });
   });
 
+  it('does not take a late reading of the clock for the answer to setting it', async () => {
+    const rig = await createRig(s1());
+    const device = await rig.pair();
+    // The first try's reply serves the second, whose own comes only after the next command.
+    const delays = [7000, 1000];
+    rig.radio.interfere = (packet) =>
+      says('utc>')(packet) ? { delayMs: delays.shift() ?? 100 } : undefined;
+    await readDeviceStatus(rig.context, device);
+    rig.computer.refusesClock = true;
+    expect(await faultOf(rig.link.writeClock(device))).toMatchObject({ kind: 'clock-refused' });
+  });
+
   it('takes a fresh time for the second try', async () => {
     const rig = await createRig(s1(), { utcOffsetMin: 345 });
     const device = await rig.pair();
@@ -137,6 +149,17 @@ describe('oceans: transfers', () => {
     await rig.pair();
     rig.atPacket(10 - 6 * Number(matches !== toPhone), mishap, matches);
     expect(await rig.download()).toMatchObject({ state: 'done', newCount: 1 });
+    expect(rig.link.connectionLog()).toContain('> again');
+    await expectInList(rig);
+  });
+
+  it.each([
+    ['text', (block) => block.map((byte, at) => (at === 100 ? byte ^ 1 : byte))],
+    ['number', (block) => Uint8Array.of(1, 9, 0xf6, ...block.subarray(3))],
+  ])('asks again for a block with the wrong %s', async (_part, garble) => {
+    const rig = await createRig(s1().logDives(1), { mtu: 517 });
+    rig.atPacket(3, ({ bytes }) => ({ bytes: garble(bytes) }), says('\x01'));
+    await rig.download();
     expect(rig.link.connectionLog()).toContain('> again');
     await expectInList(rig);
   });
