@@ -42,6 +42,18 @@ describe('mares: objects', () => {
     expect(await rig.download()).toMatchObject({ newCount: 2, goneCount: 0 });
   });
 
+  it('does not take the late refusal of a repeated segment for a dive that is gone', async () => {
+    const rig = await createRig(maresWith(1, 'Genius'));
+    await rig.pair();
+    let replies = 0;
+    rig.radio.interfere = (packet) => {
+      if (!toPhone(packet) || timesOpened(rig, '3000/3') === 0) return undefined;
+      if (packet.bytes[1] === 0x80 && packet.bytes.length === 18) return { delayMs: 9000 };
+      return ++replies === 5 ? 'drop' : { delayMs: 10 };
+    };
+    expect(await rig.download()).toMatchObject({ newCount: 1, goneCount: 0 });
+  });
+
   it('finds the dives of a computer whose count is erased', async () => {
     const rig = await createRig(maresWith(5, 'Sirius', { announcedCount: 0xffff }));
     expect(await rig.download()).toMatchObject({ newCount: 5, goneCount: 0 });

@@ -34,8 +34,11 @@ export class ObjectReader {
   }
 
   /** Null if refused. The computer moves on with each segment, so each try starts the object afresh. */
-  read(name: ObjectName, onProgress?: OnProgress): Promise<ByteReader | null> {
-    return this.channel.lockstep.run(() => this.readOnce(name, onProgress));
+  async read(name: ObjectName, onProgress?: OnProgress): Promise<ByteReader | null> {
+    const ask = (): Promise<ByteReader | null> =>
+      this.channel.lockstep.run(() => this.readOnce(name, onProgress));
+    // The late refusal of a segment looks the same as one of the whole object.
+    return (await ask()) ?? ask();
   }
 
   private async readOnce(
