@@ -141,10 +141,11 @@ describe('link: connecting', () => {
   it('stops asking for a large MTU after two links have died of it', async () => {
     const rig = await rigWith(2);
     rig.radio.interfere = ({ bytes }) => (bytes.length > 62 - 3 ? 'lose-link' : undefined);
+    const attempts = onConnect(rig);
     const states = [];
     for (let tries = 0; tries < 3; tries++) states.push((await rig.download()).state);
     expect(states).toEqual(['failed', 'failed', 'done']);
-    expect(rig.radio.openLinks[0].mtu).toBe(23);
+    expect(attempts.map(({ requestLargeMtu }) => requestLargeMtu)).toEqual([true, true, false]);
     await expectInList(rig);
   });
 
