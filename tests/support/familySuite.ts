@@ -81,7 +81,7 @@ function describeSpecimen(specimen) {
       expect(await rig.download()).toMatchObject({ state: 'failed', error: { kind: 'link-lost' } });
       expect(await rig.store.dives.list()).toEqual([]);
       await rig.restart();
-      expect(await countPackets(rig)).toBeLessThan(whole * (specimen.cannotResume ? 1.1 : 0.7));
+      expect(await countPackets(rig)).toBeLessThan(whole * (specimen.hasNoIndex ? 1.1 : 0.7));
       expect(await rig.storedRecords()).toEqual(asSortedHex(rig.computer.dives));
     });
 
