@@ -80,7 +80,10 @@ it('gives no service to two families as their own', () => {
 
 it('lists the same models in the docs', () => {
   const page = readFileSync(join(__dirname, '../../docs/computers.md'), 'utf8');
-  const rows = page.split('## Models')[1].split('\n## ')[0].match(/^\| `.*/gm);
+  const rows = page
+    .split('## Models')[1]
+    .split('\n## ')[0]
+    .match(/^\| `.*/gm);
   const documented = rows.flatMap((row) => {
     const [, family, brand, models, setsClock, needs] = row.split('|').map((cell) => cell.trim());
     return models.split(', ').map((model) => [family, brand, model, setsClock, needs].join());

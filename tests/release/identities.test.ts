@@ -14,7 +14,10 @@ const RELEASED = {
   'Mares Puck Pro on the clip': ['mares:24:1605', '09001e000e0002007d00/576:182'],
   'Aqualung i770R': ['oceanic:18001:031207', '3009010000000000030e19000c000000/'],
   'OSTC Plus behind u-blox': ['ostc:classic:15342', '19030e091e/1c07020000:1'],
-  'Aqualung i330R': ['pelagic:18244:014736', `${'010000091e0e031900a0100000a110'.padEnd(128, '0')}/`],
+  'Aqualung i330R': [
+    'pelagic:18244:014736',
+    `${'010000091e0e031900a0100000a110'.padEnd(128, '0')}/`,
+  ],
   'Seac Tablet': ['seac:16:004127', '01000000/071e000e0319:120:1820'],
   'Shearwater Perdix 2': ['shearwater:11:A51F07C3', '67d3f718/67d3f7900000007800b6'],
   'Deepblu Cosmiq+': ['cosmiq:0:2615230588', 'e9070e031e09/0300180be0b7'],
