@@ -3,13 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
-import { useRoom } from '@/hooks/useRoom';
+import { ROOM_FOR_ICON, useRoom } from '@/hooks/useRoom';
 
 import { Captioned } from './Captioned';
 import { Icon, IconTile, type TileTone } from './Icon';
 import { Text } from './Text';
-
-const ROOM_FOR_ICON = 250;
 
 interface RowProps extends Pick<
   PressableProps,

@@ -1,7 +1,7 @@
 import { Fault } from '@/models/fault';
-import { entryKey, type DiveEntry } from '@/models/fingerprint';
+import { entryKey } from '@/models/fingerprint';
 
-import type { DiveVisitor, ListedDive, MissReason } from './diveVisitor';
+import type { DiveVisitor, ListedDive, MissReason, RecalledDive } from './diveVisitor';
 
 /** `unused` is a place that holds no dive and stands for none. */
 export type Place = ListedDive | MissReason | 'unused';
@@ -22,7 +22,11 @@ export async function walkByPosition(source: NumberedLog, visitor: DiveVisitor):
     if (place === 'unused') continue;
     if (typeof place === 'string') visitor.miss(place);
     else if (visitor.show(place)) await visitor.fetchShown();
-    else if (visitor.wantsOlder()) position += await leap(log, visitor, place, position);
+    else if (visitor.wantsOlder()) {
+      const next = position + 1;
+      const recalled = visitor.recallOlder(place).slice(0, log.count - next);
+      position += await leapOver(visitor, recalled, (at) => log.entryAt(next + at));
+    }
   }
 }
 
@@ -36,13 +40,6 @@ function keepingLastEntry({ count, entryAt }: NumberedLog): NumberedLog {
       return last.place;
     },
   };
-}
-
-/** The dives directly behind this one that need no transfer now. */
-export function passableAfter(visitor: DiveVisitor, entry: DiveEntry): DiveEntry[] {
-  const recalled = visitor.recallOlder(entry);
-  const firstDue = recalled.findIndex(({ isDue }) => isDue);
-  return firstDue < 0 ? recalled : recalled.slice(0, firstDue);
 }
 
 /**
@@ -62,33 +59,35 @@ export async function countInPlace(
   return confirmed;
 }
 
-/** Gives how many positions it passed over. */
-async function leap(
-  log: NumberedLog,
+/**
+ * Shows those of the recalled dives that are still in their places, up to the first that is due,
+ * and gives their number. `look` reads the entry where the recalled dive of that index should be.
+ */
+export async function leapOver(
   visitor: DiveVisitor,
-  from: DiveEntry,
-  position: number,
+  recalled: RecalledDive[],
+  look: (at: number) => Promise<Place | null>,
 ): Promise<number> {
-  const recalled = visitor.recallOlder(from).slice(0, log.count - position - 1);
-  // It aims at the first dive that is due, or else at the last one known, and lands just before.
-  const reach = recalled.findIndex(({ isDue }) => isDue) + 1 || recalled.length;
-  const find = async (step: number): Promise<ListedDive | null> => {
-    const place = await log.entryAt(position + step);
-    const isSame = typeof place !== 'string' && entryKey(place) === entryKey(recalled[step - 1]);
-    return isSame ? place : null;
+  const find = async (at: number): Promise<ListedDive | null> => {
+    const place = await look(at);
+    return place && typeof place !== 'string' && entryKey(place) === entryKey(recalled[at])
+      ? place
+      : null;
   };
-  const inPlace = await countInPlace(reach, async (step) => (await find(step)) !== null);
-  const count = inPlace === reach ? Math.max(0, reach - 1) : inPlace;
-  recalled.slice(0, count).forEach(({ fingerprint, tiebreaker }, at) =>
+  // It aims at the first dive that is due, whose entry is needed anyway, and lands just before.
+  const reach = recalled.findIndex(({ isDue }) => isDue) + 1 || recalled.length;
+  const inPlace = await countInPlace(reach, async (count) => (await find(count - 1)) !== null);
+  const passed = recalled.slice(0, inPlace).filter(({ isDue }) => !isDue);
+  passed.forEach(({ fingerprint, tiebreaker }, at) =>
     visitor.show({
       fingerprint,
       tiebreaker,
       async read(report) {
-        const dive = await find(at + 1);
+        const dive = await find(at);
         if (!dive) throw new Fault('bad-reply', 'A dive is not where it was listed');
         return dive.read(report);
       },
     }),
   );
-  return count;
+  return passed.length;
 }

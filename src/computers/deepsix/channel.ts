@@ -50,8 +50,10 @@ export type Command = keyof typeof COMMANDS;
 export class Channel {
   private readonly wire: Wire;
   private readonly replies: PacketQueue;
-  private readonly lockstep = new Lockstep({ tries: TRIES, settle: () => this.settle() });
-  private owesHardwareRequest = false;
+  private readonly lockstep = new Lockstep({
+    tries: TRIES,
+    settle: () => this.replies.waitForQuiet(QUIET_MS),
+  });
   private last: { request: Uint8Array; reply: Uint8Array } | null = null;
   private endsAtMtu = false;
 
@@ -66,14 +68,10 @@ export class Channel {
     return channel;
   }
 
-  /**
-   * Other clients always ask for the hardware's version, which is of no use. A model met before is
-   * spared that until it first fails to answer, in case it does need the request.
-   */
-  async greet(isFamiliar: boolean): Promise<void> {
+  /** The hardware's version is of no use, but no watch is known to do without the request. */
+  async greet(): Promise<void> {
     await this.ask('prepare');
-    if (isFamiliar) this.owesHardwareRequest = true;
-    else await this.ask('hardware');
+    await this.ask('hardware');
   }
 
   /** Gives the reply's body. `argument` is called just before each try. */
@@ -98,13 +96,6 @@ export class Channel {
   async askNumber(command: Command, argument: number[] = []): Promise<number> {
     const { bytes } = await this.ask(command, () => argument);
     return bytes.subarray(0, 4).reduceRight((number, byte) => number * 256 + byte, 0);
-  }
-
-  private async settle(): Promise<void> {
-    await this.replies.waitForQuiet(QUIET_MS);
-    if (!this.owesHardwareRequest) return;
-    this.owesHardwareRequest = false;
-    await this.ask('hardware');
   }
 
   private async exchange(

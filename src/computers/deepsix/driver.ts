@@ -8,13 +8,9 @@ import { walkSlots } from './logbook';
 import { FAMILY, modelOf } from './models';
 
 /** Firmware and serial are always read: units share a name, and an update changes the index. */
-export async function openDriver({
-  wire,
-  advertisedName,
-  remembered,
-}: DriverContext): Promise<Driver> {
+export async function openDriver({ wire, advertisedName }: DriverContext): Promise<Driver> {
   const channel = await Channel.open(wire);
-  await channel.greet(remembered.length > 0);
+  await channel.greet();
   const firmware = await channel.askText('firmware');
   const serial = await channel.askText('serial');
   const known = modelOf(advertisedName, firmware);

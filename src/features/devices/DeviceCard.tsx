@@ -11,11 +11,9 @@ import { Pressable, View } from 'react-native';
 import { Captioned } from '@/components/Captioned';
 import { Figure } from '@/components/Figure';
 import { Icon, IconTile } from '@/components/Icon';
-import { useRoom } from '@/hooks/useRoom';
+import { ROOM_FOR_ICON, useRoom } from '@/hooks/useRoom';
 import { i18n } from '@/lib/i18n';
 import { fullModelName, type Device } from '@/models/device';
-
-const ROOM_FOR_ICON = 250;
 
 export function lastDownloadText({ lastDownloadAt }: Device): string {
   if (!lastDownloadAt) return i18n.t('devices.neverDownloaded');

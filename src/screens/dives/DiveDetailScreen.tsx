@@ -8,6 +8,7 @@ import { BackHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { PageTitle, ScrollPage } from '@/components/Page';
 import { Text } from '@/components/Text';
+import { breaksOff } from '@/features/diveDetail/breaksOff';
 import { DiveFacts } from '@/features/diveDetail/DiveFacts';
 import { DiveFigures } from '@/features/diveDetail/DiveFigures';
 import { GasFacts } from '@/features/diveDetail/GasFacts';
@@ -52,6 +53,9 @@ export function DiveDetailScreen(): ReactElement {
       />
       {dive.isStartTimeGuessed && (
         <Notice tone="warn" title={t('detail.guessedDate')} message={t('detail.guessedDateWhy')} />
+      )}
+      {breaksOff(dive, profile) && (
+        <Notice tone="warn" title={t('detail.brokenOff')} message={t('detail.brokenOffWhy')} />
       )}
       <DiveFigures dive={dive} />
       {profile.tSec.length > 0 ? (

@@ -3,13 +3,12 @@ import { entryKey, type DiveEntry } from '@/models/fingerprint';
 import type { Ring } from '@/wire/ring';
 
 import type { DiveVisitor } from '../../diveVisitor';
-import { passableAfter } from '../../walkByPosition';
+import { leapOver } from '../../walkByPosition';
 import type { Channel } from '../channel';
 import { QUAD } from '../models';
 import { Cursor } from './cursor';
 import { FlashDive, recordLengthOf } from './dive';
 import { FLASH_MODELS, LARGE_QUAD_RING } from './layout';
-import { leapOver } from './leap';
 import { FlashReader } from './reader';
 
 const POINTER_SLOTS = [0x2001, 0x3001];
@@ -59,9 +58,9 @@ export class FlashLogbook {
     start: Cursor,
     known: Set<string>,
   ): Promise<Cursor> {
-    const recalled = passableAfter(visitor, from);
+    const recalled = visitor.recallOlder(from);
     // Only a dive that has arrived has proved its length.
-    const firstUnproved = recalled.findIndex((entry) => !known.has(entryKey(entry)));
+    const firstUnproved = recalled.findIndex((entry) => entry.isDue || !known.has(entryKey(entry)));
     const passable = firstUnproved < 0 ? recalled : recalled.slice(0, firstUnproved);
     const ends = [start];
     passable.forEach((entry, at) => ends.push(ends[at].back(recordLengthOf(entry))));
