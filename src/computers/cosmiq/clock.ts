@@ -1,10 +1,10 @@
-import { Fault, isFault } from '@/models/fault';
 import { calendarTimeOf, secondsOf } from '@/models/wallClock';
 import type { ByteReader } from '@/wire/byteReader';
 import { fromBcd, toBcd } from '@/wire/bytes';
 import { nullOn, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import { phoneTime } from '@/wire/timer';
 
+import { asClockWrite } from '../clockWrite';
 import type { ClockOutcome } from '../family';
 import type { Channel, Command } from './channel';
 
@@ -12,18 +12,14 @@ const SET_CLOCK: Command = { code: 0x20, label: 'set clock' };
 const READ_CLOCK: Command = { code: 0x50, label: 'read clock' };
 
 /** The clock holds the wall time, and no zone. */
-export async function setClock(channel: Channel): Promise<ClockOutcome> {
-  try {
-    await channel.persist(SET_CLOCK, () => {
+export function setClock(channel: Channel): Promise<ClockOutcome> {
+  return asClockWrite(
+    channel.persist(SET_CLOCK, () => {
       const { localSec } = phoneTime(channel.wire.timer);
       const { year, month, day, hour, minute, second } = calendarTimeOf(localSec);
       return channel.ask(SET_CLOCK, [year % 100, month, day, hour, minute, second].map(toBcd));
-    });
-    return 'set';
-  } catch (error) {
-    if (isFault(error, 'refused')) throw new Fault('clock-refused', (error as Fault).message);
-    throw error;
-  }
+    }),
+  );
 }
 
 /** Only one other client knows this command, so a model may lack it. */

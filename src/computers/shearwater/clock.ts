@@ -1,8 +1,10 @@
-import { Fault, isFault } from '@/models/fault';
+import { Fault } from '@/models/fault';
 import { nullOn, REPLY_FAULTS_OR_REFUSAL } from '@/wire/retry';
 import { phoneTime } from '@/wire/timer';
 
-import { type Channel } from './channel';
+import { asClockWrite } from '../clockWrite';
+import type { ClockOutcome } from '../family';
+import type { Channel } from './channel';
 import { TERIC } from './models';
 
 const LOCAL_TIME = 0x9030;
@@ -13,20 +15,17 @@ const READ_TIMEOUT_MS = 1500;
 const START_OF_2011_SEC = 1_293_840_000;
 const TICK_MS = 1000;
 
-export async function setClock(channel: Channel, modelNumber: number): Promise<void> {
-  try {
-    await channel.lockstep.run(async () => {
+export function setClock(channel: Channel, modelNumber: number): Promise<ClockOutcome> {
+  return asClockWrite(
+    channel.lockstep.run(async () => {
       const now = phoneTime(channel.wire.timer);
       if (modelNumber !== TERIC) return channel.write(LOCAL_TIME, now.localSec);
       await channel.write(UTC_TIME, now.utcSec);
       await channel.write(ZONE_MINUTES, now.offsetMin);
       // The zone already includes summer time.
       await channel.write(SUMMER_HOURS, 0);
-    });
-  } catch (error) {
-    if (isFault(error, 'refused')) throw new Fault('clock-refused', (error as Fault).message);
-    throw error;
-  }
+    }),
+  );
 }
 
 /** No computer is known to allow this read, so only a value that ticks is believed. */

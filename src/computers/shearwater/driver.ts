@@ -28,10 +28,7 @@ export async function openDriver(context: DriverContext): Promise<Driver> {
       return { batteryVolts: null, clockDriftSec };
     },
 
-    async setClock() {
-      await setClock(channel, identity.modelNumber);
-      return 'set';
-    },
+    setClock: () => setClock(channel, identity.modelNumber),
 
     async goodbye() {
       if (channel.mayHoldTransfer) {

@@ -1,9 +1,9 @@
-import { Fault, isFault } from '@/models/fault';
 import { calendarTimeOf, type CalendarTime } from '@/models/wallClock';
 import { littleEndian } from '@/wire/bytes';
 import type { Lockstep } from '@/wire/lockstep';
 import { phoneTime } from '@/wire/timer';
 
+import { asClockWrite } from '../clockWrite';
 import type { ClockOutcome } from '../family';
 import type { Channel, Command } from './channel';
 
@@ -11,7 +11,7 @@ const SET_TIME: Command = { code: 0x0003, label: 'set time' };
 const SET_DATE: Command = { code: 0x0203, label: 'set date' };
 
 /** Both commands take the whole wall time, and each uses its own half. There is no zone. */
-export async function setClock(channel: Channel, lockstep: Lockstep): Promise<ClockOutcome> {
+export function setClock(channel: Channel, lockstep: Lockstep): Promise<ClockOutcome> {
   const now = (): Required<CalendarTime> => calendarTimeOf(phoneTime(channel.wire.timer).localSec);
 
   /** Gives the day that it wrote. */
@@ -29,16 +29,12 @@ export async function setClock(channel: Channel, lockstep: Lockstep): Promise<Cl
     return day;
   }
 
-  try {
-    await lockstep.run(async () => {
+  return asClockWrite(
+    lockstep.run(async () => {
       await write(SET_TIME);
       const day = await write(SET_DATE);
       // A date that arrived just after midnight has put the computer a day back.
       if (day !== now().day) await write(SET_DATE);
-    });
-    return 'set';
-  } catch (error) {
-    if (isFault(error, 'refused')) throw new Fault('clock-refused', (error as Fault).message);
-    throw error;
-  }
+    }),
+  );
 }
