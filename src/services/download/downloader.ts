@@ -45,17 +45,12 @@ export class Downloader {
     const { context } = this;
     const update = reporter(context, request);
     try {
-      return await context.keepAwake(async () => {
-        const ending = await find(update)
+      return await context.keepAwake(() =>
+        find(update)
           .then((findings) => save(context, request, findings, update))
-          .catch(toEnding);
-        // The ending is what matters: it stands even if the store can no longer be read.
-        const backlog = await context.store.devices
-          .get(request.deviceId)
-          .then(({ key }) => readBacklog(context.store, key, request.mode))
-          .catch(() => null);
-        return update({ ...ending, ...backlog });
-      });
+          .catch((error: unknown) => endEarly(context, request, toFault(error)))
+          .then(update),
+      );
     } finally {
       this.isBusy = false;
     }
@@ -142,7 +137,16 @@ async function save(
   };
 }
 
-function toEnding(error: unknown): Partial<DownloadSession> {
-  const fault = toFault(error);
-  return fault.kind === 'cancelled' ? { state: 'cancelled' } : { state: 'failed', error: fault };
+async function endEarly(
+  { store }: Context,
+  { deviceId, mode }: DownloadRequest,
+  fault: Fault,
+): Promise<Partial<DownloadSession>> {
+  // The fault is what matters: it is reported even if the store can no longer be read.
+  const backlog = await store.devices
+    .get(deviceId)
+    .then(({ key }) => readBacklog(store, key, mode))
+    .catch(() => null);
+  if (fault.kind === 'cancelled') return { ...backlog, state: 'cancelled' };
+  return { ...backlog, state: 'failed', error: fault };
 }

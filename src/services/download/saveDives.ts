@@ -1,12 +1,13 @@
 import { familyById } from '@/computers/catalog';
 import type { Device } from '@/models/device';
-import type { DownloadMode, DownloadSession } from '@/models/download';
+import type { Backlog, DownloadMode, DownloadSession } from '@/models/download';
 import { Fault, stopIfCancelled } from '@/models/fault';
 import { distinctFingerprint, entryKey } from '@/models/fingerprint';
 
 import { timestamp, type Context } from '../context';
 import { parseForStore } from '../decode';
 import { createPacer } from '../pacer';
+import { backlogOf } from './backlog';
 import { Ledger } from './ledger';
 import type { Findings } from './readDives';
 
@@ -23,7 +24,7 @@ export interface SavingJob {
 export type Saved = Pick<DownloadSession, 'newDiveIds' | 'skippedCount' | 'unreadableCount'>;
 
 /** Moves the staged records into the list, oldest first and one at a time, in one transaction. */
-export function saveDives(context: Context, job: SavingJob): Promise<Saved> {
+export function saveDives(context: Context, job: SavingJob): Promise<Saved & Backlog> {
   const { device, mode, findings } = job;
   return context.store.downloads.save(device, timestamp(context.timer), async (save) => {
     const history = await save.history();
@@ -73,6 +74,7 @@ export function saveDives(context: Context, job: SavingJob): Promise<Saved> {
       const lastFingerprint = (!isIndexUnseen && newest && fingerprints.get(newest)) || null;
       await save.end({ lastFingerprint, departed, isSettled: !isIndexUnseen });
     }
-    return saved;
+    // Within the transaction, so that no download ends well without saying what it lacks.
+    return { ...saved, ...backlogOf(mode, await save.history()) };
   });
 }

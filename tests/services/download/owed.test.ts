@@ -271,6 +271,22 @@ describe('download: finding the place again', () => {
     expect(await log.download('smart')).toMatchObject({ unreadableCount: 0 });
   });
 
+  it('never ends well without its warning, whichever statement fails', async () => {
+    const log = await numberedLog(3);
+    log.failing.set(1, 'no-answer');
+    await log.pair();
+    const { exec } = log.sql;
+    for (let failsAt = 0; failsAt < 14; failsAt++) {
+      let count = 0;
+      log.sql.exec = (statement) =>
+        statement !== 'ROLLBACK' && count++ === failsAt
+          ? Promise.reject(new Error('disk I/O error'))
+          : exec(statement);
+      const { error, owedCount } = await log.download('smart');
+      expect([1, 'storage-failed']).toContain(error?.kind ?? owedCount);
+    }
+  });
+
   it('passes on a fault that is none of the dive', async () => {
     const log = await numberedLog(2);
     log.onTransfer = () => {
