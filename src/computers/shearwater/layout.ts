@@ -92,9 +92,10 @@ export class Layout {
 
   private findNativeRows(): void {
     const profileTypes = Object.values(ROW);
-    for (let row = 0; row + ROW_SIZE <= this.bytes.length; row += ROW_SIZE) {
-      const type = this.bytes.u8(row);
-      if (profileTypes.includes(type)) this.profileRows.push(row);
+    const { bytes } = this.bytes;
+    for (let row = 0, last = bytes.length - ROW_SIZE; row <= last; row += ROW_SIZE) {
+      const type = bytes[row];
+      if (type === ROW.scuba || profileTypes.includes(type)) this.profileRows.push(row);
       else this.rows.set(type, row);
     }
     const missing = OPENING_ROWS.find((type) => !this.rows.has(type));

@@ -1,5 +1,6 @@
 import { addEvent, newSample, type DiveMode, type Sample } from '@/models/sample';
 import { celsiusFromFahrenheit, METRES_PER_FOOT } from '@/models/units';
+import type { ByteReader } from '@/wire/byteReader';
 import { isFilledWith } from '@/wire/bytes';
 
 import type { Supply } from './gases';
@@ -37,6 +38,9 @@ export class SampleLog {
   /** For logs too old to state their mode. */
   impliedMode: DiveMode = 'oc';
   private readonly layout: Layout;
+  private readonly reader: ByteReader;
+  /** The layout lists whole rows only, and without a JIT a call for each byte is too slow. */
+  private readonly bytes: Uint8Array;
   private readonly isImperial: boolean;
   private readonly hasCeiling: boolean;
   private readonly cellFactors: (number | null)[];
@@ -44,6 +48,8 @@ export class SampleLog {
 
   constructor(layout: Layout, version: number) {
     this.layout = layout;
+    this.reader = layout.bytes;
+    this.bytes = layout.bytes.bytes;
     this.tanks = new TankLog(layout, version);
     this.isImperial = layout.u8('units') === 1;
     this.metresPerUnit = this.isImperial ? METRES_PER_FOOT : 1;
@@ -78,26 +84,26 @@ export class SampleLog {
   }
 
   private readScuba(row: number, isAvelo: boolean): void {
-    const { bytes } = this.layout;
-    const sample = this.nextSample((bytes.u16be(row + SCUBA.depth) / 10) * this.metresPerUnit);
-    const stored = bytes.s8(row + SCUBA.temperature);
+    const { bytes, reader } = this;
+    const sample = this.nextSample((reader.u16be(row + SCUBA.depth) / 10) * this.metresPerUnit);
+    const stored = reader.s8(row + SCUBA.temperature);
     // The firmware stores temperatures below zero 102 too low.
     const degrees = stored < 0 ? Math.min(0, stored + 102) : stored;
     sample.tempC = this.isImperial ? celsiusFromFahrenheit(degrees) : degrees;
-    sample.ppo2Bar = bytes.u8(row + SCUBA.ppo2) / 100 || null;
-    sample.cnsPct = bytes.u8(row + SCUBA.cns);
+    sample.ppo2Bar = bytes[row + SCUBA.ppo2] / 100 || null;
+    sample.cnsPct = bytes[row + SCUBA.cns];
     this.readDeco(sample, row);
     // In Avelo mode the status, cell, setpoint and second tank's bytes hold other things.
-    const status = isAvelo ? STATUS.openCircuit : bytes.u8(row + SCUBA.status);
+    const status = isAvelo ? STATUS.openCircuit : bytes[row + SCUBA.status];
     this.readCircuit(sample, row, status);
     this.tanks.readSampleRow(sample, row, !isAvelo);
   }
 
   private readDeco(sample: Sample, row: number): void {
-    const { bytes } = this.layout;
-    const firstStop = bytes.u16be(row + SCUBA.firstStop);
-    const seconds = bytes.u8(row + SCUBA.minutes) * 60;
-    sample.ttsSec = bytes.u16be(row + SCUBA.timeToSurface) * 60 || null;
+    const { bytes, reader } = this;
+    const firstStop = reader.u16be(row + SCUBA.firstStop);
+    const seconds = bytes[row + SCUBA.minutes] * 60;
+    sample.ttsSec = reader.u16be(row + SCUBA.timeToSurface) * 60 || null;
     if (firstStop === 0) {
       sample.ndlSec = seconds;
       return;
@@ -105,16 +111,16 @@ export class SampleLog {
     sample.stopKind = 'deco';
     sample.stopDepthM = firstStop * this.metresPerUnit;
     sample.stopTimeSec = seconds;
-    const ceiling = this.hasCeiling ? bytes.u8(row + SCUBA.ceiling) : firstStop;
+    const ceiling = this.hasCeiling ? bytes[row + SCUBA.ceiling] : firstStop;
     sample.ceilingM = Math.min(ceiling, firstStop) * this.metresPerUnit || null;
   }
 
   private readCircuit(sample: Sample, row: number, status: number): void {
-    const { bytes } = this.layout;
+    const { bytes } = this;
     const isLoop = !(status & STATUS.openCircuit);
     const circuit = !isLoop ? 'oc' : status & STATUS.semiClosed ? 'scr' : 'ccr';
-    const o2Pct = bytes.u8(row + SCUBA.oxygen);
-    const hePct = bytes.u8(row + SCUBA.helium);
+    const o2Pct = bytes[row + SCUBA.oxygen];
+    const hePct = bytes[row + SCUBA.helium];
     const supply = (o2Pct << 16) | (hePct << 8) | status;
     if (supply !== this.lastSupply) {
       const gas = o2Pct + hePct > 0 ? { o2Pct, hePct, isDiluent: isLoop } : null;
@@ -124,10 +130,10 @@ export class SampleLog {
 
     if (!isLoop) return;
     this.impliedMode = circuit;
-    sample.setpointBar = bytes.u8(row + SCUBA.setpoint) / 100;
+    sample.setpointBar = bytes[row + SCUBA.setpoint] / 100;
     if (status & STATUS.cellsUnread || this.cellFactors.length === 0) return;
     sample.cellsBar = this.cellFactors.map((factor, cell) =>
-      factor === null ? null : (bytes.u8(row + CELL_MILLIVOLTS[cell]) * factor) / 100_000,
+      factor === null ? null : (bytes[row + CELL_MILLIVOLTS[cell]] * factor) / 100_000,
     );
   }
 
