@@ -56,7 +56,6 @@ export class Survey {
 
   /** A later walk must come here again to count it, so no run of entries leads across it. */
   miss(reason: MissReason): void {
-    if (this.previous) this.ledger.update(this.previous, { olderKey: null });
     this.previous = null;
     // An earlier download has reported those behind the place where this one could stop.
     if (!this.canStop) this.missed[reason]++;

@@ -151,6 +151,14 @@ describe.each([
     expect(log.transfers).toEqual(range(65, 1));
   });
 
+  it('has what is owed on disk before a transfer, in case the app is killed', async () => {
+    const log = await logOf(3);
+    let onDisk;
+    log.onTransfer = () => (onDisk ??= backlog(log));
+    await log.download();
+    expect(await onDisk).toMatchObject({ owedCount: hasWholeIndex ? 3 : 1, isUnfinished: true });
+  });
+
   it('counts no dive as skipped that Smart did not read', async () => {
     const log = await logOf(5);
     await log.download();
@@ -165,6 +173,7 @@ describe.each([
     const log = await logOf(5);
     await log.download();
     await log.store.dives.delete([(await log.store.dives.list()).at(-1).id]);
+    await log.download('smart');
     expect(await log.download('smart')).toMatchObject({ deletedCount: 1 });
     log.erase(1);
     log.dive(1);
