@@ -1,3 +1,4 @@
+import { deepestM } from '@/models/deepest';
 import { newSample, type Sample } from '@/models/sample';
 import { METRES_PER_FOOT } from '@/models/units';
 import type { ByteReader } from '@/wire/byteReader';
@@ -20,6 +21,5 @@ export function readFreedive(body: ByteReader, feetPerStep: number): RecordedPro
 
 /** The test of a sample layout that no real record has confirmed. */
 export function reachesDepth({ samples }: RecordedProfile, maxDepthM: number): boolean {
-  const deepestM = samples.reduce((deepest, { depthM }) => Math.max(deepest, depthM), 0);
-  return Math.abs(deepestM - maxDepthM) <= DEPTH_TOLERANCE_M;
+  return Math.abs(deepestM(samples) - maxDepthM) <= DEPTH_TOLERANCE_M;
 }

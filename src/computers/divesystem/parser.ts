@@ -1,3 +1,4 @@
+import { deepestM } from '@/models/deepest';
 import type { RecordedDive } from '@/models/dive';
 import { diveStart, type DiveStart } from '@/models/diveStart';
 import { ByteReader } from '@/wire/byteReader';
@@ -33,8 +34,8 @@ export function parse(dive: Uint8Array, context: ParseContext): RecordedDive {
     isFromApos3 && bytes.length !== longSize ? SHORT_RECORD_SIZE : LONG_RECORD_SIZE;
   const { samples, gases, mode, firstRecord } = new SampleLog(bytes, recordSize, isFromApos3);
   // Samples are 10 s apart and can miss the deepest point.
-  const maxDepthM = samples.reduce(
-    (deepest, { depthM }) => Math.max(deepest, depthM),
+  const maxDepthM = Math.max(
+    deepestM(samples),
     isFromApos3 ? 0 : summary.u16le(SUMMARY.maxDepth) / 100,
   );
   return {
