@@ -27,7 +27,7 @@ export function DiveList(): ReactElement {
   const isSelecting = useSelection((selection) => selection.isActive);
   // React draws deferred rows in slices. In select mode, one that lingered could be ticked unseen.
   const deferred = useDeferredValue(lines);
-  const { visit } = useListVisit();
+  const visit = useDeferredValue(useListVisit().visit);
   const [menuDive, setMenuDive] = useState<DiveListItem | null>(null);
 
   return (
