@@ -29,7 +29,9 @@ test('a cancelled download can be saved as far as it got, and the rest stays owe
   await expect(text(page, `${count} dives on this phone`)).toBeVisible();
 });
 
-test('the Device screen tells of an interrupted download until it is finished', async ({ page }) => {
+test('the Device screen tells of an interrupted download until it is finished', async ({
+  page,
+}) => {
   await pair(page);
   await dropAt(page, '50%');
   await button(page, 'Smart Download').click();

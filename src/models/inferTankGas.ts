@@ -91,7 +91,11 @@ function drainedGas(tankIndex: number, dive: RecordedDive, stretches: Stretch[])
 }
 
 /** From the stretch's first reading under water to its last. */
-function fallIn({ from, to }: Stretch, tankIndex: number, { samples }: RecordedDive): Pick<Fall, 'bar' | 'sec'> {
+function fallIn(
+  { from, to }: Stretch,
+  tankIndex: number,
+  { samples }: RecordedDive,
+): Pick<Fall, 'bar' | 'sec'> {
   const barAt = (at: number): number | undefined =>
     samples[at].depthM >= SURFACE_DEPTH_M
       ? samples[at].tankPressures.find((reading) => reading.tankIndex === tankIndex)?.bar

@@ -11,4 +11,3 @@ export function tankGas({ gasIndex, role }: Tank, gases: readonly GasMix[]): Rec
 export function isSameMix(a: RecordedGas, b: RecordedGas): boolean {
   return a.o2Pct === b.o2Pct && a.hePct === b.hePct;
 }
-
