@@ -1,6 +1,5 @@
 import { addEvent, newSample, type DiveMode, type Sample } from '@/models/sample';
 import { celsiusFromFahrenheit, METRES_PER_FOOT } from '@/models/units';
-import type { ByteReader } from '@/wire/byteReader';
 import { isFilledWith } from '@/wire/bytes';
 
 import type { Supply } from './gases';
@@ -38,7 +37,6 @@ export class SampleLog {
   /** For logs too old to state their mode. */
   impliedMode: DiveMode = 'oc';
   private readonly layout: Layout;
-  private readonly reader: ByteReader;
   /** The layout lists whole rows only, and without a JIT a call for each byte is too slow. */
   private readonly bytes: Uint8Array;
   private readonly isImperial: boolean;
@@ -48,7 +46,6 @@ export class SampleLog {
 
   constructor(layout: Layout, version: number) {
     this.layout = layout;
-    this.reader = layout.bytes;
     this.bytes = layout.bytes.bytes;
     this.tanks = new TankLog(layout, version);
     this.isImperial = layout.u8('units') === 1;
@@ -84,9 +81,10 @@ export class SampleLog {
   }
 
   private readScuba(row: number, isAvelo: boolean): void {
-    const { bytes, reader } = this;
-    const sample = this.nextSample((reader.u16be(row + SCUBA.depth) / 10) * this.metresPerUnit);
-    const stored = reader.s8(row + SCUBA.temperature);
+    const { bytes } = this;
+    const tenths = (bytes[row + SCUBA.depth] << 8) | bytes[row + SCUBA.depth + 1];
+    const sample = this.nextSample((tenths / 10) * this.metresPerUnit);
+    const stored = (bytes[row + SCUBA.temperature] << 24) >> 24;
     // The firmware stores temperatures below zero 102 too low.
     const degrees = stored < 0 ? Math.min(0, stored + 102) : stored;
     sample.tempC = this.isImperial ? celsiusFromFahrenheit(degrees) : degrees;
@@ -100,10 +98,12 @@ export class SampleLog {
   }
 
   private readDeco(sample: Sample, row: number): void {
-    const { bytes, reader } = this;
-    const firstStop = reader.u16be(row + SCUBA.firstStop);
+    const { bytes } = this;
+    const firstStop = (bytes[row + SCUBA.firstStop] << 8) | bytes[row + SCUBA.firstStop + 1];
     const seconds = bytes[row + SCUBA.minutes] * 60;
-    sample.ttsSec = reader.u16be(row + SCUBA.timeToSurface) * 60 || null;
+    const minutesUp =
+      (bytes[row + SCUBA.timeToSurface] << 8) | bytes[row + SCUBA.timeToSurface + 1];
+    sample.ttsSec = minutesUp * 60 || null;
     if (firstStop === 0) {
       sample.ndlSec = seconds;
       return;

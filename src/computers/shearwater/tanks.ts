@@ -67,7 +67,8 @@ export class TankLog {
 
   /** The top four bits are the transmitter's battery. */
   private readWord(sample: Sample, slot: number, at: number): void {
-    const word = this.layout.bytes.u16be(at);
+    const { bytes } = this.layout.bytes;
+    const word = (bytes[at] << 8) | bytes[at + 1];
     if (word < FIRST_NO_READING) this.add(sample, slot, word & 0x0fff);
   }
 
