@@ -1,4 +1,4 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 
 import { SimulatedPelagic } from '@/standin/pelagic/computer';
 
@@ -74,5 +74,27 @@ describe('the back button', () => {
     await phone.tap('Settings');
     await phone.tap('Depth');
     await expectBackCloses(phone, 'ft');
+  });
+
+  it('cancels a running export, which then shares nothing', async () => {
+    const phone = await launchPhone([perdix(2)]);
+    await phone.fillList(2);
+    const { dives } = jest.requireActual<any>('@/setup').app().store;
+    const profile = dives.profile.bind(dives);
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    jest.spyOn(dives, 'profile').mockImplementation((id) => held.then(() => profile(id)));
+    for (const name of ['Select', 'Select All', 'Export', 'Export UDDF']) await phone.tap(name);
+    await phone.sees('Writing the file');
+    await phone.back();
+    release();
+    await phone.until(() => !phone.shows('Writing the file'));
+    expect([phone.shared, phone.shows('2 selected')]).toEqual([[], true]);
+  });
+
+  it("closes the stand-in's controls", async () => {
+    const phone = await launchPhone([], { hasStandIn: true });
+    await phone.tap('Stand-in controls');
+    await expectBackCloses(phone, 'Refuse the clock');
   });
 });
