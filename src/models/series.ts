@@ -21,22 +21,3 @@ export function peakOf(series: Series = []): number | null {
   const [, high] = rangeOf(series);
   return high > 0 ? high : null;
 }
-
-/**
- * Samples from one reading to the next, since computers log some values less often than depth. It is
- * the commonest distance; one that never repeats is a gap, not a habit.
- */
-export function usualStride(series: Series): number {
-  const counts = new Uint32Array(series.length);
-  let usual = 1;
-  let usualCount = 1;
-  for (let at = 0, last = -1; at < series.length; at++) {
-    if (series[at] === null) continue;
-    if (last >= 0 && ++counts[at - last] > usualCount) {
-      usual = at - last;
-      usualCount = counts[usual];
-    }
-    last = at;
-  }
-  return usual;
-}

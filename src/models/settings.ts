@@ -16,7 +16,6 @@ export interface Settings extends Choices {
   appliedParserVersion: number;
 }
 
-export type UnitSystem = Settings['unitSystem'];
 export type FileNaming = Settings['fileNaming'];
 
 export const DEFAULT_SETTINGS: Settings = {
